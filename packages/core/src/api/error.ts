@@ -1,0 +1,5 @@
+import * as v from 'valibot';
+
+export const ErrorReplySchema = v.object({ error: v.object({ code: v.string(), message: v.string() }) });
+
+export type ErrorReply = v.InferOutput<typeof ErrorReplySchema>;
