@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../values/language.ts';
 import { ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
 import { type Labels, LabelsSchema } from './labels.ts';
+import { shorten } from './shorten.ts';
 import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
 /** What a list shows of a record of any type. Long texts are cut short. */
@@ -32,15 +33,6 @@ export type ListRow = v.InferOutput<typeof ListRowSchema>;
 
 const NAME_LENGTH = 200;
 const PROSE_LENGTH = 140;
-
-export function shorten(text: string, length: number): string {
-  if (text.length <= length) return text;
-  // A cut may land inside a surrogate pair.
-  return `${text
-    .slice(0, length - 1)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd()}…`;
-}
 
 export function toListRow(item: ContentItem & Labels): ListRow {
   const { id, sourceId, type, category, sourceBody, publishedAt, firstSeenAt, language } = item;

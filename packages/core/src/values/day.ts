@@ -27,6 +27,11 @@ export function dayInSeoul(epochMs: number): Day {
   return dayOfUtc(epochMs + SEOUL_OFFSET_MS);
 }
 
+/** `HH:MM`, on the 24-hour clock. */
+export function timeInSeoul(epochMs: number): string {
+  return new Date(epochMs + SEOUL_OFFSET_MS).toISOString().slice(11, 16);
+}
+
 export function addDays(day: Day, count: number): Day {
   return dayOfUtc(startInUtc(day) + count * DAY_MS);
 }

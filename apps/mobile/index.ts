@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/app-shell/app.tsx';
+import { runBackgroundWork } from './src/app-shell/features.ts';
+import { defineBackgroundTask } from './src/platform/background-task.ts';
+
+// The system can launch the bundle with no screen, so the task is defined outside React.
+defineBackgroundTask(runBackgroundWork);
+registerRootComponent(App);

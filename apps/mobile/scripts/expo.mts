@@ -1,0 +1,3 @@
+import { runExpo } from './run-expo.mts';
+
+runExpo(process.argv.slice(2));

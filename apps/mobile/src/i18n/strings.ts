@@ -1,0 +1,51 @@
+import type { Language } from '@consumer-safety/core/values/language';
+import { createInstance } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { deviceLanguage } from '../platform/device-language.ts';
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: deviceLanguage(),
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
+  // Everything is drawn as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+
+export interface Strings<Key extends string> {
+  /** For components, which redraw when the language changes. */
+  useT(): Translate<Key>;
+  /** For everything else, such as a notification. */
+  t: Translate<Key>;
+}
+
+/**
+ * A feature's texts, each as `[Korean, English]`, so that neither language can lack one. They load with the feature.
+ * Hermes has no plural rules: word a count so that it needs none, or give the singular its own key.
+ */
+export function defineStrings<Key extends string>(
+  namespace: string,
+  texts: Record<Key, readonly [ko: string, en: string]>,
+): Strings<Key> {
+  for (const [key, [ko, en]] of Object.entries<readonly [string, string]>(texts)) {
+    i18n.addResource('ko', namespace, key, ko, { silent: true });
+    i18n.addResource('en', namespace, key, en, { silent: true });
+  }
+  const t: Translate<Key> = (key, values) => i18n.t(key as string, { ns: namespace, replace: values });
+  return {
+    t,
+    useT() {
+      useLanguage();
+      return t;
+    },
+  };
+}
+
+export function useLanguage(): Language {
+  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language as Language;
+}

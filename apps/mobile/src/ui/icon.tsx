@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type ColorName, TONES, type Tone, useTheme } from './theme.ts';
+
+/** Import each from `lucide-react-native/icons/NAME`: the package's root would bundle them all. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  color?: ColorName;
+  filled?: boolean;
+}
+
+/** Always decoration: the control around it carries the label. */
+export function Icon({ glyph: Shape, size = 22, color = 'ink', filled }: IconProps): ReactNode {
+  const ink = useTheme().colors[color];
+  return (
+    <View aria-hidden>
+      <Shape size={size} color={ink} fill={filled ? ink : 'none'} />
+    </View>
+  );
+}
+
+export function IconPlate({ glyph, tone = 'neutral', size = 44 }: IconProps & { tone?: Tone }): ReactNode {
+  const backgroundColor = useTheme().colors[TONES[tone].fill];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 3,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor,
+      }}
+    >
+      <Icon glyph={glyph} size={size / 2} color={TONES[tone].ink} />
+    </View>
+  );
+}

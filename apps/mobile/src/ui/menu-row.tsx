@@ -1,0 +1,32 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type Glyph, Icon, IconPlate } from './icon.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
+import type { Tone } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface MenuRowProps {
+  label: string;
+  detail?: string;
+  glyph: Glyph;
+  tone?: Tone;
+  onPress(): unknown;
+}
+
+export function MenuRow({ label, detail, glyph, tone, onPress }: MenuRowProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={{ flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 8 }}>
+      <IconPlate glyph={glyph} tone={tone} size={40} />
+      <Column style={{ flex: 1 }}>
+        <Text strong>{label}</Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      <Icon glyph={ChevronRight} size={20} color="muted" />
+    </Touchable>
+  );
+}

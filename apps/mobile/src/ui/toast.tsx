@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { common } from '../i18n/common.ts';
+import { Text } from './text.tsx';
+import { COLUMN_WIDTH, makeStyles, RADIUS, TARGET } from './theme.ts';
+
+interface ToastAction {
+  label: string;
+  run(): unknown;
+}
+
+export function toast(text: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(text);
+  Toast.show({ type: 'plain', text1: text, props: { action }, visibilityTime: action ? 8000 : 3500 });
+}
+
+export function toastFailure(retry: () => unknown, text: string = common.t('actionFailed')): void {
+  toast(text, { label: common.t('retry'), run: retry });
+}
+
+function ToastBody({ text1, isVisible, props: { action } }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const styles = useStyles();
+  // The library keeps a hidden toast mounted off screen, where a keyboard and a screen reader would still find it.
+  if (!isVisible) return null;
+  return (
+    <View role="alert" style={styles.toast}>
+      <Text variant="detail" color="ground" style={styles.text}>
+        {text1}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.run();
+          }}
+        >
+          <Text variant="detail" strong color="accentSoft">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const CONFIG = { plain: (params: ToastConfigParams<{ action?: ToastAction }>) => <ToastBody {...params} /> };
+
+export function ToastHost(): ReactNode {
+  // High enough to clear the tab bar and a screen's main button.
+  return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    width: '90%',
+    maxWidth: COLUMN_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.block,
+    backgroundColor: colors.ink,
+  },
+  text: { flex: 1, padding: 12 },
+  action: { minHeight: TARGET, paddingHorizontal: 12, justifyContent: 'center' },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { toastFailure } from './toast.tsx';
+import { TARGET } from './theme.ts';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  /** If it returns a promise that rejects, the person is told and can retry. */
+  onPress(): unknown;
+}
+
+/** The base of every control: large enough for a thumb, and visibly pressed. */
+export function Touchable({ style, role = 'button', onPress, disabled, ...rest }: TouchableProps): ReactNode {
+  async function press(): Promise<void> {
+    try {
+      await onPress();
+    } catch {
+      toastFailure(press);
+    }
+  }
+  // On the web a Pressable takes the space bar only as a button, but people tick a box with it too.
+  const spaceBar = (role === 'checkbox' || role === 'radio' || role === 'tab') && {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      void press();
+    },
+  };
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [
+        { minHeight: TARGET, minWidth: TARGET, opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
+        style,
+      ]}
+      {...spaceBar}
+      {...rest}
+    />
+  );
+}
