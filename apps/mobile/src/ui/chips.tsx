@@ -18,7 +18,12 @@ export function Chip({ label, selected, role, glyph, onPress }: ChipProps): Reac
   const { colors } = useTheme();
   const ink = selected ? 'onAccent' : 'ink';
   return (
-    <Touchable role={role} aria-checked={role === 'button' ? undefined : selected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.pill, { backgroundColor: selected ? colors.accent : colors.fill }]}>
         {glyph && <Icon glyph={glyph} size={17} color={ink} />}
         <Text variant="detail" strong color={ink}>

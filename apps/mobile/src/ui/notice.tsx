@@ -17,7 +17,11 @@ interface NoticeProps {
 export function Notice({ text, tone = 'neutral', glyph = Info, children }: NoticeProps): ReactNode {
   const { ink } = TONES[tone];
   return (
-    <Block tone={tone} role={tone === 'danger' ? 'alert' : 'status'} style={{ padding: 12, borderRadius: RADIUS.control }}>
+    <Block
+      tone={tone}
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={{ padding: 12, borderRadius: RADIUS.control }}
+    >
       <Row style={{ alignItems: 'flex-start' }}>
         <Icon glyph={glyph} size={20} color={ink} />
         <Text variant="detail" color={ink}>

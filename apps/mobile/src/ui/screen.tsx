@@ -32,7 +32,10 @@ export function Screen({ title, tab, bar, actions, footer, children }: ScreenPro
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View
         role="main"
-        style={[styles.screen, { paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right }]}
+        style={[
+          styles.screen,
+          { paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right },
+        ]}
       >
         <Row gap={2} style={[styles.bar, tab && styles.tabBar]}>
           {!tab && <IconButton glyph={ChevronLeft} label={t('back')} onPress={navigation.goBack} />}

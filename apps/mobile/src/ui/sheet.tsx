@@ -47,7 +47,13 @@ interface ConfirmSheetProps {
   onClose(): void;
 }
 
-export function ConfirmSheet({ message, confirmLabel, destructive, onConfirm, ...sheet }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  destructive,
+  onConfirm,
+  ...sheet
+}: ConfirmSheetProps): ReactNode {
   return (
     <Sheet {...sheet}>
       <Text color="muted">{message}</Text>

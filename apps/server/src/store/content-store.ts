@@ -1,55 +1,40 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
+import type { SearchIndex } from '@consumer-safety/core/search/search';
 import type { Day } from '@consumer-safety/core/values/day';
 
-export interface WriteCounts {
-  added: number;
-  changed: number;
-  unchanged: number;
-}
+export type WriteOutcome = 'added' | 'changed' | 'unchanged';
 
-/** A record's latest state. `item` is null once it is removed. */
-export interface Change {
-  revision: number;
-  id: string;
-  item: ContentItem | null;
+export interface Writer {
+  /** Adds a record, or replaces the one with its id. */
+  put(item: ContentItem): Promise<WriteOutcome>;
+  get(id: string): Promise<ContentItem | undefined>;
+  markUpdated(sourceId: string, at: string): Promise<void>;
 }
 
 export interface SourceTotals {
   sourceId: string;
   records: number;
   newestAt: Day | null;
+  updatedAt: string | null;
 }
 
-/** Named bytes kept beside the records: indexes that can be rebuilt, cached replies, the state of each source. */
-export interface BlobStore {
-  get(key: string): Promise<Uint8Array | undefined>;
-  keys(prefix: string): Promise<string[]>;
-  /** Writes all or none. A null value deletes its key. */
-  put(entries: Iterable<[key: string, value: Uint8Array | null]>): Promise<void>;
+export interface StoredHit {
+  position: number;
+  /** The list row, as JSON. */
+  row: string;
+  /** A recall's whole `modelOrLot`, where it lists several. */
+  models: string | null;
 }
 
-export interface Lease {
-  /** False once the lease has run out and passed to someone else. */
-  renew(): Promise<boolean>;
-  release(): Promise<void>;
-}
-
-/** The records, on SQLite or PostgreSQL. Whatever is derived from them follows `changesSince`. */
-export interface ContentStore {
+export interface ContentStore extends SearchIndex<StoredHit> {
   readonly storeId: string;
-  readonly blobs: BlobStore;
-  /** Adds or replaces records by id in one transaction: if `items` throws, nothing changes. */
-  write(items: AsyncIterable<ContentItem> | Iterable<ContentItem>): Promise<WriteCounts>;
-  remove(ids: string[]): Promise<void>;
-  /** The records that exist, in the order asked. */
-  getMany(ids: string[]): Promise<ContentItem[]>;
-  idsOf(sourceId: string): Promise<string[]>;
+  /** One transaction: if `work` throws or the process dies, nothing changes. */
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Makes searches faster after many writes. It changes no result. */
+  compact(): Promise<void>;
+  get(id: string): Promise<ContentItem | undefined>;
+  /** Every record as of one moment, in order of arrival. */
+  forEach(visit: (item: ContentItem) => unknown): Promise<void>;
   totals(): Promise<SourceTotals[]>;
-  /** Rises with every added, changed or removed record, in the order of commits. 0 in a new store. */
-  revision(): Promise<number>;
-  /** At most `limit` changes after `revision`, oldest first, each id once. */
-  changesSince(revision: number, limit: number): Promise<Change[]>;
-  /** An exclusive hold on `name` among all processes that share the store, or undefined if another has it. */
-  lease(name: string, durationMs: number): Promise<Lease | undefined>;
   close(): Promise<void>;
 }

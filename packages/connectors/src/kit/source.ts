@@ -1,28 +1,30 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
-import type { Scope } from '@consumer-safety/core/content/vocabulary';
 import type { Bilingual } from '@consumer-safety/core/values/language';
 
 /** A file or reply as a whole cannot be used. The message names the cause. */
 export class UnreadableInput extends Error {}
 
-/**
- * What became of a publisher's row. `rows` counts the rows behind a record that groups several (1 if absent), and
- * `position` is where a person would look for it, such as "line 12".
- */
-export type RowResult = { item: ContentItem; rows?: number } | { refused: string; position: string };
+/** One row cannot be used. The message names the cause. */
+export class RefusedRow extends Error {}
 
-/** Bytes that can be read from their start more than once. */
-export interface Input {
-  name: string;
-  open(): AsyncIterable<Uint8Array>;
-}
+/** The longest real row has about 110,000 characters. */
+export const MAX_ROW_LENGTH = 4_000_000;
+export const MAX_NESTING = 32;
+
+export type Bytes = AsyncIterable<Uint8Array>;
+
+/** `position` is where a person would look for the row, such as "line 12". */
+export type RowResult =
+  | { position: string; item: ContentItem /** How many of the publisher's rows the record groups. */; rows: number }
+  | { position: string; refused: string }
+  | { /** The id of a record that the publisher has taken back and no longer lists. */ withdraws: string };
 
 export interface Source {
   id: string;
   publisher: Bilingual;
-  scope: Scope;
   homepage?: string;
+  /** The terms of reuse, with any credit that they demand. */
   licence: Bilingual;
-  /** Reads a file in the publisher's shape into valid records. Throws `UnreadableInput`. */
-  read(input: Input): AsyncIterable<RowResult>;
+  /** Reads a file or reply in the publisher's shape. Throws `UnreadableInput`. */
+  read(bytes: Bytes): AsyncIterable<RowResult>;
 }

@@ -3,13 +3,15 @@ import { DaySchema } from '../values/day.ts';
 import { LANGUAGES } from '../values/language.ts';
 import { CATEGORIES, NOTICE_KINDS, OUTCOME_TYPES, RECALL_CATEGORIES, SCOPES, SEVERITIES } from './vocabulary.ts';
 
+export const MAX_ID_LENGTH = 200;
+
 const Text = v.pipe(v.string(), v.nonEmpty('must not be empty'));
 const OptionalText = v.optional(Text);
 const OptionalTexts = v.optional(v.array(Text));
 const WebAddress = v.pipe(v.string(), v.regex(/^https?:\/\/\S+$/, 'must be an http or https address'));
 
 const common = {
-  id: Text,
+  id: v.pipe(Text, v.maxLength(MAX_ID_LENGTH)),
   sourceId: Text,
   title: Text,
   category: v.picklist(CATEGORIES),
@@ -17,8 +19,6 @@ const common = {
   sourceUrl: v.optional(WebAddress),
   /** Null where the publisher gives no date. It is never guessed. */
   publishedAt: v.nullable(DaySchema),
-  /** The day on which a sync, other than the source's first load, found an undated record. */
-  firstSeenAt: v.optional(DaySchema),
   /** The ISO 639-1 code of the publisher's text. */
   language: Text,
   /** Markdown in articles; the publisher's plain text in every other type. */
@@ -45,13 +45,13 @@ export const RecallSchema = v.object({
   barcodes: OptionalTexts,
   /** GTIN-14 readings of incomplete or doubtful codes, which can only ever give a possible match. */
   possibleBarcodes: OptionalTexts,
+  /** What the publisher gave as a barcode that is no GTIN, such as a marketplace's own number. */
+  otherCodes: OptionalTexts,
   certNumbers: OptionalTexts,
   severity: v.optional(v.picklist(SEVERITIES)),
   /** Absent means a recall. */
   noticeKind: v.optional(v.picklist(NOTICE_KINDS)),
   withdrawn: v.optional(v.boolean()),
-  /** Identifiers that prove another body's notice to be this same recall, such as that notice's address. */
-  sharedKeys: OptionalTexts,
 });
 
 export const ComparisonSchema = v.object({

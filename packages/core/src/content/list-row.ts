@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../values/language.ts';
+import { caseExcerpt } from './case-text.ts';
 import { ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
-import { type Labels, LabelsSchema } from './labels.ts';
 import { shorten } from './shorten.ts';
 import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
 /** What a list shows of a record of any type. Long texts are cut short. */
 export const ListRowSchema = v.object({
-  ...v.pick(RecallSchema, ['id', 'sourceId', 'title', 'sourceBody', 'publishedAt', 'firstSeenAt', 'language']).entries,
+  ...v.pick(RecallSchema, ['id', 'sourceId', 'title', 'sourceBody', 'publishedAt', 'language']).entries,
   type: v.picklist(CONTENT_TYPES),
   category: v.picklist(CATEGORIES),
   ...v.partial(
@@ -26,7 +26,6 @@ export const ListRowSchema = v.object({
   ...v.partial(v.pick(ComparisonSchema, ['productType'])).entries,
   ...v.partial(v.pick(HarmCaseSchema, ['summary', 'outcomeType'])).entries,
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: v.string() }))),
-  ...LabelsSchema.entries,
 });
 
 export type ListRow = v.InferOutput<typeof ListRowSchema>;
@@ -34,10 +33,17 @@ export type ListRow = v.InferOutput<typeof ListRowSchema>;
 const NAME_LENGTH = 200;
 const PROSE_LENGTH = 140;
 
-export function toListRow(item: ContentItem & Labels): ListRow {
-  const { id, sourceId, type, category, sourceBody, publishedAt, firstSeenAt, language } = item;
+/** The models and lots, cut short, with the one that a search was after first so that the cut never hides it. */
+export function modelsForRow(modelOrLot: string, isWanted?: (model: string) => boolean): string {
+  const models = isWanted?.(modelOrLot) ? modelOrLot.split(/, |\n/) : [];
+  const first = isWanted ? models.findIndex(isWanted) : -1;
+  return shorten(first > 0 ? [...models.splice(first, 1), ...models].join(', ') : modelOrLot, PROSE_LENGTH);
+}
+
+export function toListRow(item: ContentItem, isWanted?: (model: string) => boolean): ListRow {
+  const { id, sourceId, type, category, sourceBody, publishedAt, language } = item;
   const title = shorten(item.title, NAME_LENGTH);
-  const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, firstSeenAt, language };
+  const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, language };
   switch (item.type) {
     case 'recall':
       return {
@@ -46,18 +52,20 @@ export function toListRow(item: ContentItem & Labels): ListRow {
         country: item.country,
         productName: shorten(item.productName, NAME_LENGTH),
         maker: item.maker && shorten(item.maker, NAME_LENGTH),
-        modelOrLot: item.modelOrLot && shorten(item.modelOrLot, PROSE_LENGTH),
+        modelOrLot: item.modelOrLot && modelsForRow(item.modelOrLot, isWanted),
         hazard: item.hazard && shorten(item.hazard, PROSE_LENGTH),
         severity: item.severity,
         noticeKind: item.noticeKind,
         withdrawn: item.withdrawn,
-        productLabel: item.productLabel,
-        hazardLabel: item.hazardLabel,
       };
     case 'comparison':
       return { ...row, productType: item.productType };
     case 'case':
-      return { ...row, summary: item.summary && shorten(item.summary, PROSE_LENGTH), outcomeType: item.outcomeType };
+      return {
+        ...row,
+        summary: item.summary && shorten(caseExcerpt(item.summary), PROSE_LENGTH),
+        outcomeType: item.outcomeType,
+      };
     default:
       return {
         ...row,

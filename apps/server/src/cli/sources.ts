@@ -1,0 +1,22 @@
+import { Command } from 'commander';
+import { sourceStatuses } from '../services/source-statuses.ts';
+import { openStore } from '../store/open-store.ts';
+import { dataOption, jsonOption } from './options.ts';
+import { printJson, printTable } from './output.ts';
+
+export function sourcesCommand(): Command {
+  return new Command('sources')
+    .description("show each source's state")
+    .addOption(dataOption())
+    .addOption(jsonOption())
+    .action(async (options: { data: string; json?: boolean }) => {
+      const store = openStore(options.data);
+      const sources = sourceStatuses(await store.totals());
+      await store.close();
+      if (options.json) return printJson({ sources });
+      printTable(
+        ['source', 'records', 'newest', 'imported'],
+        sources.map(({ id, records, newestAt, updatedAt }) => [id, records, newestAt ?? '-', updatedAt ?? 'never']),
+      );
+    });
+}

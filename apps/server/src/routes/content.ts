@@ -1,0 +1,39 @@
+import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
+import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
+import { ContentItemSchema } from '@consumer-safety/core/content/item';
+import type { Api } from '@consumer-safety/service/api';
+import { HttpError } from '@consumer-safety/service/http-error';
+import type { Content } from '../services/content.ts';
+import { sourceStatuses } from '../services/source-statuses.ts';
+
+export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode): void {
+  api.route(
+    { path: '/health', summary: 'The mode and the store, once ready', reply: HealthReplySchema },
+    async ({ reply }) => {
+      const { store, sample } = await content();
+      reply.header('cache-control', 'no-store');
+      return { mode, storeId: store.storeId, sample };
+    },
+  );
+
+  api.route(
+    {
+      path: '/items/:id',
+      summary: 'One whole record',
+      reply: ContentItemSchema,
+      errors: { 404: 'No record has this id.' },
+    },
+    async ({ params }) => {
+      const item = await (await content()).store.get(params.id ?? '');
+      if (!item) throw new HttpError(404, 'not_found', 'No record has this id.');
+      return item;
+    },
+  );
+
+  api.route(
+    { path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
+    async () => ({
+      sources: sourceStatuses(await (await content()).store.totals()),
+    }),
+  );
+}

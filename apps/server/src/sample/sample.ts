@@ -1,0 +1,3 @@
+export function sampleItems(_d: string): never[] {
+  return [];
+}

@@ -1,0 +1,37 @@
+import type { Mode } from '@consumer-safety/core/api/health';
+import { dayInSeoul } from '@consumer-safety/core/values/day';
+import { Api } from '@consumer-safety/service/api';
+import { createHttpService, type Environment } from '@consumer-safety/service/http-service';
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import manifest from '../../../package.json' with { type: 'json' };
+import { addContentRoutes } from './routes/content.ts';
+import { addSearchRoute } from './routes/search.ts';
+import { addWebApp } from './routes/web-app.ts';
+import { chooseContent } from './services/content.ts';
+import { openStore } from './store/open-store.ts';
+
+export interface ServerOptions {
+  dataDir: string;
+  webDir: string;
+  mode: Mode;
+  env: Environment;
+  now(): number;
+}
+
+export async function createServer({ dataDir, webDir, mode, env, now }: ServerOptions): Promise<FastifyInstance> {
+  const store = openStore(dataDir);
+  const today = (): string => dayInSeoul(now());
+  const content = await chooseContent(store, mode, today);
+
+  const app = await createHttpService(env);
+  app.addHook('onClose', () => store.close());
+  // No call relies on a cookie, so any page may read the API, such as the app under its development server.
+  await app.register(cors, { exposedHeaders: ['retry-after'] });
+
+  const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
+  addSearchRoute(api, content);
+  addContentRoutes(api, content, mode);
+  await addWebApp(app, webDir);
+  return app;
+}

@@ -1,0 +1,139 @@
+import { createHash } from 'node:crypto';
+import type { ContentItem } from '@consumer-safety/core/content/item';
+import { INDEX_VERSION, repeatKey } from '@consumer-safety/core/search/document';
+import type { Match } from '@consumer-safety/core/search/match';
+import { positionOf, type Span } from '@consumer-safety/core/search/position';
+import { Sqlite } from '@consumer-safety/service/sqlite';
+import type { ContentStore, SourceTotals, StoredHit, WriteOutcome, Writer } from './content-store.ts';
+import { MIGRATIONS } from './migrations.ts';
+import { SqliteIndex } from './sqlite-index.ts';
+
+const PAGE = 500;
+
+export class SqliteStore implements ContentStore {
+  readonly storeId: string;
+  readonly #db: Sqlite;
+  readonly #index: SqliteIndex;
+
+  constructor(path: string) {
+    this.#db = new Sqlite(path, MIGRATIONS);
+    this.#db.exec('PRAGMA cache_size = -32000');
+    this.#index = new SqliteIndex(this.#db);
+    this.storeId = this.#meta('store_id') ?? '';
+    if (this.#meta('index_version') !== INDEX_VERSION) this.#db.transaction(() => this.#reindex());
+  }
+
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    return this.#db.longTransaction(async () => {
+      // What a failed write left waiting was rolled back with it.
+      this.#index.discard();
+      const result = await work({
+        put: async (item) => this.#put(item),
+        get: (id) => this.get(id),
+        markUpdated: async (sourceId, at) => void this.#db.run('REPLACE INTO sources VALUES (?, ?)', sourceId, at),
+      });
+      this.#index.flush();
+      return result;
+    });
+  }
+
+  async compact(): Promise<void> {
+    this.#index.compact();
+  }
+
+  async get(id: string): Promise<ContentItem | undefined> {
+    const row = this.#db.row<[string]>('SELECT record FROM items WHERE id = ?', id);
+    return row && JSON.parse(row[0]);
+  }
+
+  async find(match: Match, span: Span, limit: number): Promise<StoredHit[]> {
+    return this.#index.find(match, span, limit);
+  }
+
+  forEach(visit: (item: ContentItem) => unknown): Promise<void> {
+    return this.#db.longTransaction(async () => {
+      for (const [, item] of this.#records()) await visit(item);
+    }, 'DEFERRED');
+  }
+
+  async totals(): Promise<SourceTotals[]> {
+    return this.#db
+      .rows<[string, number, string | null, string | null]>(
+        `SELECT source_id, count(*), max(published_at), (SELECT updated_at FROM sources WHERE id = source_id)
+         FROM items GROUP BY source_id`,
+      )
+      .map(([sourceId, records, newestAt, updatedAt]) => ({ sourceId, records, newestAt, updatedAt }));
+  }
+
+  async close(): Promise<void> {
+    this.#db.close();
+  }
+
+  #meta(key: string): string | undefined {
+    return this.#db.row<[string]>('SELECT value FROM meta WHERE key = ?', key)?.[0];
+  }
+
+  *#records(): Generator<[arrival: number, item: ContentItem]> {
+    for (let after = 0; ; ) {
+      const rows = this.#db.rows<[number, string]>(
+        'SELECT arrival, record FROM items WHERE arrival > ? ORDER BY arrival LIMIT ?',
+        after,
+        PAGE,
+      );
+      for (const [arrival, record] of rows) {
+        after = arrival;
+        yield [arrival, JSON.parse(record)];
+      }
+      if (rows.length < PAGE) return;
+    }
+  }
+
+  #put(item: ContentItem): WriteOutcome {
+    const record = JSON.stringify(item);
+    const old = this.#db.row<[number, string | null, string | null, string]>(
+      'SELECT arrival, published_at, repeat_key, record FROM items WHERE id = ?',
+      item.id,
+    );
+    if (old?.[3] === record) return 'unchanged';
+
+    const text = repeatKey(item);
+    const key = text === undefined ? null : createHash('sha256').update(text).digest('base64url');
+    const arrival = this.#db.insert(
+      'REPLACE INTO items VALUES (?, ?, ?, ?, ?, ?)',
+      old?.[0] ?? null,
+      item.id,
+      item.sourceId,
+      item.publishedAt,
+      key,
+      record,
+    );
+    if (old) this.#index.remove(positionOf(old[1], arrival));
+    if (old?.[2] && old[2] !== key) this.#listOneOf(old[2]);
+    if (key) this.#listOneOf(key);
+    else this.#index.add(positionOf(item.publishedAt, arrival), item);
+    return old ? 'changed' : 'added';
+  }
+
+  /** Every copy of a repeated case still opens by its id, but lists show one: a copy that its publisher tagged, if any. */
+  #listOneOf(key: string): void {
+    const copies = this.#db
+      .rows<[number, string]>('SELECT arrival, record FROM items WHERE repeat_key = ? ORDER BY id', key)
+      .map(([arrival, record]) => ({ arrival, item: JSON.parse(record) as ContentItem }));
+    for (const { arrival, item } of copies) this.#index.remove(positionOf(item.publishedAt, arrival));
+    const listed = copies.find(({ item }) => item.tags.length > 0) ?? copies[0];
+    if (listed) this.#index.add(positionOf(listed.item.publishedAt, listed.arrival), listed.item);
+  }
+
+  #reindex(): void {
+    this.#index.clear();
+    for (const [arrival, item] of this.#records()) {
+      if (repeatKey(item) === undefined) this.#index.add(positionOf(item.publishedAt, arrival), item);
+    }
+    for (const [key] of this.#db.rows<[string]>('SELECT DISTINCT repeat_key FROM items WHERE repeat_key IS NOT NULL')) {
+      this.#listOneOf(key);
+    }
+    this.#index.flush();
+    this.#index.compact();
+    this.#db.run("REPLACE INTO meta VALUES ('index_version', ?)", INDEX_VERSION);
+  }
+}

@@ -1,0 +1,82 @@
+import type { Recall } from '@consumer-safety/core/content/item';
+import { shorten } from '@consumer-safety/core/content/shorten';
+import type { RecallCategory, Severity } from '@consumer-safety/core/content/vocabulary';
+import { Barcodes } from '../../kit/barcodes.ts';
+import { jsonRows, valueAt } from '../../kit/json-rows.ts';
+import { contentKey, joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
+import { Row, yearFirstDay } from '../../kit/row.ts';
+import { RefusedRow, type Source, UnreadableInput } from '../../kit/source.ts';
+
+const ID = 'us-fda';
+const TITLE_LENGTH = 120;
+const CATEGORIES: Record<string, RecallCategory> = {
+  Food: 'food',
+  Drugs: 'medicines',
+  Biologics: 'medicines',
+  Devices: 'devices',
+  Cosmetics: 'cosmetics',
+};
+const SEVERITIES: Record<string, Severity> = { 'Class I': 'high', 'Class II': 'medium', 'Class III': 'low' };
+
+function toRecall(row: Row): Recall {
+  const description = row.required('product_description');
+  const category = CATEGORIES[row.required('product_type')];
+  if (!category) throw new RefusedRow(`product_type "${row.text('product_type')}" is not known`);
+  // A new row can lack its number for some weeks.
+  const key = row.text('recall_number')?.toUpperCase() ?? `${row.required('event_id')}-${contentKey(description)}`;
+  const publishedAt = row.day('report_date');
+  const started = yearFirstDay(row.text('recall_initiation_date') ?? '');
+  const [drug] = row.rows('openfda');
+  const lots = joinPresent(' ', row.spaced('code_info'), row.spaced('more_code_info'));
+  return {
+    id: recordId(ID, key),
+    sourceId: ID,
+    type: 'recall',
+    title: shorten(description.replace(/\s+/g, ' '), TITLE_LENGTH),
+    category,
+    sourceBody: 'US FDA',
+    publishedAt,
+    // Mistyped years such as 0212 and 1930 occur.
+    startedAt: started && started >= '1990' && started <= (publishedAt ?? started) ? started : undefined,
+    language: 'en',
+    body:
+      joinPresent(
+        '\n',
+        labelled('Recall number', row.text('recall_number')),
+        labelled('Distribution', row.text('distribution_pattern')),
+        labelled('Quantity', row.text('product_quantity')),
+      ) ?? '',
+    tags: unlessEmpty([...(drug?.texts('brand_name') ?? []), ...(drug?.texts('generic_name') ?? [])]) ?? [],
+    scope: 'overseas',
+    country: 'US',
+    productName: description,
+    maker: row.text('recalling_firm'),
+    modelOrLot: lots?.replaceAll('  ', ' '),
+    hazard: row.text('reason_for_recall'),
+    // openfda lists the codes of the whole product family, not only of the recalled pack.
+    ...new Barcodes()
+      .addProse(`${row.spaced('product_description')}. ${lots ?? ''}`)
+      .addPossible(drug?.texts('upc') ?? [])
+      .fields(),
+    severity: SEVERITIES[row.text('classification') ?? ''],
+    noticeKind: 'recall',
+  };
+}
+
+function readEnvelope(document: unknown): boolean {
+  const code = valueAt(document, 'error', 'code');
+  if (code === undefined || code === 'NOT_FOUND') return code === 'NOT_FOUND';
+  throw new UnreadableInput(`it is an error from openFDA: ${code} ${valueAt(document, 'error', 'message') ?? ''}`);
+}
+
+export const usFda: Source = {
+  id: ID,
+  publisher: { ko: '미국 식품의약국(FDA)', en: 'US Food and Drug Administration' },
+  homepage: 'https://open.fda.gov',
+  licence: { ko: 'CC0. FDA가 이 앱을 보증하지는 않아요', en: 'CC0. The FDA does not endorse this app' },
+  async *read(bytes) {
+    for await (const [position, fields] of jsonRows(bytes, { path: ['results'], readEnvelope })) {
+      yield toResult(position, () => toRecall(new Row(fields)));
+    }
+  },
+};

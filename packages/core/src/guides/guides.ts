@@ -1,0 +1,2 @@
+import type { Article } from '../content/item.ts';
+export const GUIDES: Article[] = [];

@@ -1,0 +1,68 @@
+import { caseExcerpt, isTitledByNumber } from '../content/case-text.ts';
+import type { ContentItem } from '../content/item.ts';
+import { printedBarcode } from '../values/barcode.ts';
+import { certKey } from '../values/cert-number.ts';
+import { type Field, facet } from './match.ts';
+import { fold, tokenText } from './tokens.ts';
+
+/** Raise it with any change to tokens, documents or list rows: a store that was indexed otherwise reindexes itself. */
+export const INDEX_VERSION = '1';
+
+// A long product name goes on to list ingredients and packaging.
+const LEAD_LENGTH = 70;
+
+type Texts = (string | undefined)[];
+
+function textsOf(item: ContentItem): { lead: string; names: Texts; details: Texts } {
+  switch (item.type) {
+    case 'recall': {
+      const barcodes = [...(item.barcodes ?? []), ...(item.possibleBarcodes ?? [])].map(printedBarcode);
+      const codes = [
+        ...barcodes,
+        ...(item.otherCodes ?? []),
+        ...(item.certNumbers ?? []).flatMap((n) => [n, certKey(n)]),
+      ];
+      const title = item.productName.startsWith(item.title.slice(0, -1)) ? undefined : item.title;
+      return {
+        lead: item.productName,
+        names: [title, item.productName, item.maker, item.modelOrLot, ...codes],
+        details: [item.hazard],
+      };
+    }
+    case 'comparison':
+      return { lead: item.productType, names: [item.title, ...item.rows.map((row) => row.product)], details: [] };
+    case 'case':
+      return {
+        lead: isTitledByNumber(item.title) ? '' : item.title,
+        names: [item.title, isTitledByNumber(item.title) ? caseExcerpt(item.summary ?? '').slice(0, 150) : undefined],
+        details: [item.summary, item.counselling, item.outcome],
+      };
+    default: {
+      const translations = Object.values(item.translations ?? {});
+      const names = [item.title, ...translations.map(({ title }) => title)];
+      return { lead: item.title, names, details: translations.map(({ body }) => body) };
+    }
+  }
+}
+
+// No query yields this token, so no phrase can run from one text into the next.
+const joined = (texts: Texts): string => texts.flatMap((text) => (text ? tokenText(text) : [])).join(' 0x ');
+
+/** What an index holds of a record: each field's tokens. */
+export function documentOf(item: ContentItem): Record<Field, string> {
+  const { lead, names, details } = textsOf(item);
+  const facets = [facet('type', item.type), facet('category', item.category)];
+  if (item.type === 'recall') facets.push(facet('scope', item.scope));
+  return {
+    lead: tokenText(lead.slice(0, LEAD_LENGTH)),
+    names: joined([lead.length > 0 && !names.includes(lead) ? lead : undefined, ...names]),
+    details: joined([...details, item.body, ...item.tags]),
+    facets: facets.join(' '),
+  };
+}
+
+/** What the copies of one harm case share. Boards repeat a case, with other spacing and punctuation. */
+export function repeatKey(item: ContentItem): string | undefined {
+  if (item.type !== 'case') return undefined;
+  return fold([item.title, item.summary, item.counselling, item.outcome].join('')).replace(/[^\p{L}\p{N}]/gu, '');
+}

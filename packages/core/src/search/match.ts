@@ -1,0 +1,24 @@
+/**
+ * `lead` is how a record's name begins, `names` all that identifies its product, `details` its prose, and `facets`
+ * its filters.
+ */
+export const FIELDS = ['lead', 'names', 'details', 'facets'] as const;
+export type Field = (typeof FIELDS)[number];
+
+/** Tokens that stand next to each other. With `open`, the last one need only begin a token. */
+export interface Phrase {
+  tokens: string[];
+  open?: boolean;
+}
+
+/** A condition on a record's tokens. Every index evaluates the same one, so that a query means the same everywhere. */
+export type Match =
+  { phrase: Phrase; fields: readonly Field[] } | { all: Match[] } | { any: Match[] } | { match: Match; except: Match };
+
+export function facet(name: string, value: string): string {
+  return `${name}${value.replace(/[^a-z0-9]/g, '')}`;
+}
+
+export function hasFacet(name: string, values: readonly string[]): Match {
+  return { any: values.map((value) => ({ phrase: { tokens: [facet(name, value)] }, fields: ['facets'] })) };
+}

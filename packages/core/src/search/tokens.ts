@@ -1,0 +1,52 @@
+const WORD =
+  /[가-힣]+|[0-9]+|[a-z]+|[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]|[^\P{L}a-z가-힣\p{Script=Han}]+/gu;
+const ASCII_WORD = /[0-9]+|[a-z]+/g;
+const NOT_ASCII = /[^\0-\x7f]/;
+
+/** The form in which text is indexed and searched: one case, one width, composed Hangul, no accents. */
+export function fold(text: string): string {
+  const plain = NOT_ASCII.test(text)
+    ? text
+        // NFKD would spell these out and glue the letters onto the brand.
+        .replace(/[™℠]/g, ' ')
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f\u200b-\u200d\u00ad]/g, '')
+        .normalize('NFC')
+    : text;
+  return plain.toLowerCase().replace(/['’]s\b/g, 's');
+}
+
+/** Runs of Hangul, of digits and of letters, so that `PB-1000X`, `pb1000x` and `PB 1000 X` are the same three words. */
+export function wordsOf(folded: string): string[] {
+  return folded.match(NOT_ASCII.test(folded) ? WORD : ASCII_WORD) ?? [];
+}
+
+export function isHangul(word: string): boolean {
+  return word >= '가' && word < '\ud7a4';
+}
+
+/** Makes singular and plural meet. The result need not be a word: `cookie` and `cookies` both give `cooky`. */
+export function stem(word: string): string {
+  if (word.length < 4) return word;
+  if (word.endsWith('ie')) return `${word.slice(0, -2)}y`;
+  if (!word.endsWith('s') || /(?:ss|us|is)$/.test(word)) return word;
+  if (word.endsWith('ies') && word.length > 4) return `${word.slice(0, -3)}y`;
+  if (/(?:kni|wi)ves$/.test(word)) return `${word.slice(0, -3)}fe`;
+  if (/(?:l|ar|ea|oa)ves$/.test(word) && word !== 'valves') return `${word.slice(0, -3)}f`;
+  return /(?:ss|sh|ch|x|ato|ngo|lens)es$/.test(word) ? word.slice(0, -2) : word.slice(0, -1);
+}
+
+/**
+ * Hangul is indexed as overlapping pairs of syllables, which finds 분유 inside 조제분유. The last syllable follows on
+ * its own, so that every syllable starts a token and a word's end can be told.
+ */
+export function tokensOfWord(word: string): string[] {
+  return isHangul(word) ? [...word].map((_, index) => word.slice(index, index + 2)) : [stem(word)];
+}
+
+/** A text's tokens with single spaces between them. */
+export function tokenText(text: string): string {
+  let tokens = '';
+  for (const word of wordsOf(fold(text))) tokens += ` ${isHangul(word) ? tokensOfWord(word).join(' ') : stem(word)}`;
+  return tokens.slice(1);
+}
