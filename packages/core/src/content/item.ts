@@ -66,6 +66,8 @@ export const ComparisonSchema = v.object({
 export const ArticleSchema = v.object({
   ...common,
   type: v.picklist(['safety', 'prevention']),
+  /** When a standing guide, which has no day of publication, was last compared with its sources. */
+  checkedAt: v.optional(DaySchema),
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: Text, body: v.string() }))),
 });
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../values/language.ts';
 import { caseExcerpt } from './case-text.ts';
-import { ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
+import { ArticleSchema, ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
 import { shorten } from './shorten.ts';
 import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
@@ -25,6 +25,7 @@ export const ListRowSchema = v.object({
   ).entries,
   ...v.partial(v.pick(ComparisonSchema, ['productType'])).entries,
   ...v.partial(v.pick(HarmCaseSchema, ['summary', 'outcomeType'])).entries,
+  ...v.pick(ArticleSchema, ['checkedAt']).entries,
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: v.string() }))),
 });
 
@@ -69,6 +70,7 @@ export function toListRow(item: ContentItem, isWanted?: (model: string) => boole
     default:
       return {
         ...row,
+        checkedAt: item.checkedAt,
         translations:
           item.translations &&
           Object.fromEntries(Object.entries(item.translations).map(([code, text]) => [code, { title: text.title }])),
