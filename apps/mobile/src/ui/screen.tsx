@@ -7,7 +7,7 @@ import { common } from '../i18n/common.ts';
 import { IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { MARGIN, makeStyles } from './theme.ts';
+import { MARGIN, themedStyles, useStyles } from './theme.ts';
 
 interface ScreenProps {
   title: string;
@@ -22,7 +22,7 @@ interface ScreenProps {
 }
 
 export function Screen({ title, tab, bar, actions, footer, children }: ScreenProps): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   const t = common.useT();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -66,7 +66,7 @@ interface PageProps {
 
 /** A screen's scrolling content. */
 export function Page({ children, edgeToEdge, ref }: PageProps): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   return (
     <ScrollView
       ref={ref}
@@ -80,7 +80,7 @@ export function Page({ children, edgeToEdge, ref }: PageProps): ReactNode {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const sheet = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   bar: { minHeight: 56, paddingLeft: 6, paddingRight: 10, paddingVertical: 4 },
   tabBar: { paddingLeft: MARGIN },

@@ -6,7 +6,7 @@ import { common } from '../i18n/common.ts';
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { COLUMN_WIDTH, MARGIN, makeStyles } from './theme.ts';
+import { COLUMN_WIDTH, MARGIN, themedStyles, useStyles } from './theme.ts';
 
 interface SheetProps {
   title: string;
@@ -16,7 +16,7 @@ interface SheetProps {
 
 /** A dialog at the foot of the screen, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
@@ -55,24 +55,24 @@ export function ConfirmSheet({
   ...sheet
 }: ConfirmSheetProps): ReactNode {
   return (
-    <Sheet {...sheet}>
+    <Sheet {...frame}>
       <Text color="muted">{message}</Text>
       <Column gap={8}>
         <Button
           kind={destructive ? 'danger' : 'main'}
           label={confirmLabel}
           onPress={() => {
-            sheet.onClose();
+            frame.onClose();
             return onConfirm();
           }}
         />
-        <Button kind="quiet" label={common.useT()('cancel')} onPress={sheet.onClose} />
+        <Button kind="quiet" label={common.useT()('cancel')} onPress={frame.onClose} />
       </Column>
     </Sheet>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const sheet = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   sheet: {
     width: '100%',

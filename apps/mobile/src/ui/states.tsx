@@ -6,12 +6,12 @@ import { Button } from './button.tsx';
 import { type Glyph, IconPlate } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { makeStyles } from './theme.ts';
+import { themedStyles, useStyles } from './theme.ts';
 
 const SKELETON_WIDTHS = ['82%', '64%', '74%', '58%'] as const;
 
 export function LoadingState(): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   return (
     <Column inset gap={28} role="progressbar" aria-label={common.useT()('loading')} style={styles.loading}>
       {SKELETON_WIDTHS.map((width) => (
@@ -37,7 +37,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ glyph, title, hint, children }: EmptyStateProps): ReactNode {
   return (
-    <Column inset gap={12} style={useStyles().empty}>
+    <Column inset gap={12} style={useStyles(sheet).empty}>
       <IconPlate glyph={glyph} size={60} />
       <Column gap={4} role="status">
         <Text variant="heading" level={2} centered>
@@ -61,7 +61,7 @@ export function ErrorState({ onRetry, hint }: { onRetry(): unknown; hint?: strin
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const sheet = themedStyles((colors) => ({
   loading: { paddingVertical: 16 },
   plate: { width: 44, height: 44, borderRadius: 15, backgroundColor: colors.fill },
   lines: { flex: 1 },

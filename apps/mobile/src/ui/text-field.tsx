@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout.tsx';
 import { Text, useTextStyle } from './text.tsx';
-import { makeStyles, RADIUS, useTheme } from './theme.ts';
+import { themedStyles, useStyles, RADIUS, useTheme } from './theme.ts';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -13,7 +13,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, multiline, ...input }: TextFieldProps): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   const noteId = useId();
   const { fontSize, color } = useTextStyle('body');
   const note = error ?? hint;
@@ -45,7 +45,7 @@ export function FieldNote({ id, text, error }: { id?: string; text: string; erro
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const sheet = themedStyles((colors) => ({
   input: {
     minHeight: 52,
     paddingHorizontal: 14,

@@ -77,13 +77,18 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Returns a hook for styles that depend on the palette. Each palette's sheet is made once. */
-export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T): () => T {
+export type ThemedStyles<T> = (colors: Colors) => T;
+
+/** Styles that depend on the palette. Each palette's sheet is made once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: ThemedStyles<T>): ThemedStyles<T> {
   const sheets = new Map<Colors, T>();
-  return function useStyles() {
-    const { colors } = useTheme();
+  return (colors) => {
     const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
     sheets.set(colors, sheet);
     return sheet;
   };
+}
+
+export function useStyles<T>(styles: ThemedStyles<T>): T {
+  return styles(useTheme().colors);
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { common } from '../i18n/common.ts';
 import { Text } from './text.tsx';
-import { COLUMN_WIDTH, makeStyles, RADIUS, TARGET } from './theme.ts';
+import { COLUMN_WIDTH, themedStyles, useStyles, RADIUS, TARGET } from './theme.ts';
 
 interface ToastAction {
   label: string;
@@ -21,7 +21,7 @@ export function toastFailure(retry: () => unknown, text: string = common.t('acti
 }
 
 function ToastBody({ text1, isVisible, props: { action } }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
-  const styles = useStyles();
+  const styles = useStyles(sheet);
   // The library keeps a hidden toast mounted off screen, where a keyboard and a screen reader would still find it.
   if (!isVisible) return null;
   return (
@@ -54,7 +54,7 @@ export function ToastHost(): ReactNode {
   return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} />;
 }
 
-const useStyles = makeStyles((colors) => ({
+const sheet = themedStyles((colors) => ({
   toast: {
     width: '90%',
     maxWidth: COLUMN_WIDTH,

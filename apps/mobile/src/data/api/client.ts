@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { apiAddress } from '../../platform/api-address';
 
 const TIMEOUT_MS = 5000;
+/** For large downloads that no screen is waiting on. */
+export const BULK_TIMEOUT_MS = 120_000;
 
 export type QueryParams = Record<string, string | number | readonly string[] | undefined>;
 

@@ -1,44 +1,75 @@
-import { type QueryReading, SearchReplySchema, type SearchRequest } from '@consumer-safety/core/api/search';
+import type { SearchReply, SearchRequest } from '@consumer-safety/core/api/search';
 import type { ListRow } from '@consumer-safety/core/content/list-row';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getJson } from '../api/client.ts';
+import { remoteSearch } from './remote-search.ts';
+import { savedContent } from './saved-content.ts';
+import { useSlow } from './use-slow.ts';
 
 export interface ItemList {
   /** `failed` has no rows to show. It is never an empty result. */
   status: 'loading' | 'failed' | 'ready';
   rows: ListRow[];
-  reading?: QueryReading;
-  /** The backend did not answer, and the rows are only those saved on this device. */
-  savedOnly: boolean;
+  /** Set when the backend did not answer, so that the rows are only those on this device, as of this time. */
+  offline?: { updatedAt: number | null };
   more: 'none' | 'available' | 'loading' | 'failed';
   loadMore(): void;
   refresh(): Promise<unknown>;
 }
 
-export function useItemList(request: SearchRequest): ItemList {
-  const query = useInfiniteQuery({
-    queryKey: ['search', request],
-    queryFn: ({ pageParam }) => getJson('/search', SearchReplySchema, { params: { ...request, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+const PAGING = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: SearchReply): string | null => page.nextCursor,
+};
+
+/** The backend's answer, page by page, or else the same search of what is saved. */
+export function useItemList(request: SearchRequest, enabled = true): ItemList {
+  const remote = useInfiniteQuery({
+    queryKey: ['content', 'search', request],
+    queryFn: ({ pageParam }) => remoteSearch.search({ ...request, cursor: pageParam }),
+    enabled,
+    ...PAGING,
   });
-  const pages = query.data?.pages;
+  const unanswered = !remote.data && remote.errorUpdateCount > 0;
+  // A search waits for the whole answer: a few saved hits that looked like all of them would mislead.
+  const fillsWait = useSlow(enabled && remote.isPending) && !request.q;
+  const saved = useInfiniteQuery({
+    queryKey: ['saved', 'search', request],
+    queryFn: async ({ pageParam }) => {
+      const content = await savedContent();
+      return { ...(await content.search({ ...request, cursor: pageParam })), syncedAt: content.syncedAt };
+    },
+    enabled: unanswered || fillsWait,
+    gcTime: 0,
+    ...PAGING,
+  });
+
+  const shown = remote.data ? remote : saved;
+  const pages: SearchReply[] | undefined = shown.data?.pages;
   const rows = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
+  function status(): ItemList['status'] {
+    if (remote.data || rows.length > 0 || (unanswered && saved.data)) return 'ready';
+    return unanswered && saved.isError ? 'failed' : 'loading';
+  }
+
+  function offline(): ItemList['offline'] {
+    if (remote.isRefetchError) return { updatedAt: remote.dataUpdatedAt };
+    return unanswered && saved.data ? { updatedAt: saved.data.pages[0]?.syncedAt ?? null } : undefined;
+  }
+
   function more(): ItemList['more'] {
-    if (query.isFetchingNextPage) return 'loading';
-    if (query.isFetchNextPageError) return 'failed';
-    return query.hasNextPage ? 'available' : 'none';
+    if (shown.isFetchingNextPage) return 'loading';
+    if (shown.isFetchNextPageError) return 'failed';
+    return shown.hasNextPage ? 'available' : 'none';
   }
 
   return {
-    status: pages ? 'ready' : query.isError && !query.isFetching ? 'failed' : 'loading',
+    status: status(),
     rows,
-    reading: pages?.[0]?.reading,
-    savedOnly: false,
+    offline: offline(),
     more: more(),
-    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
-    refresh: query.refetch,
+    loadMore: () => void shown.fetchNextPage({ cancelRefetch: false }),
+    refresh: remote.refetch,
   };
 }

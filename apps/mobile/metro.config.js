@@ -1,0 +1,18 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const ABSENT = path.join(__dirname, 'src', 'data', 'bundled');
+const SNAPSHOT = path.join(__dirname, 'snapshot');
+
+const config = getDefaultConfig(__dirname);
+
+// The files in src/data/bundled hold `null`. Where `consumer-safety snapshot` has written the real one, it is bundled instead.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolved = context.resolveRequest(context, name, platform);
+  if (resolved.type !== 'sourceFile' || path.dirname(resolved.filePath) !== ABSENT) return resolved;
+  const real = path.join(SNAPSHOT, path.basename(resolved.filePath));
+  return existsSync(real) ? { type: 'sourceFile', filePath: real } : resolved;
+};
+
+module.exports = config;

@@ -1,0 +1,26 @@
+import type { Routes, TabRoutes } from '../navigation/routes.ts';
+import type { ScreenLoader } from './lazy-screen.tsx';
+
+interface Screen extends ScreenLoader {
+  /** Its address under /app/. */
+  path: string;
+}
+
+export const TAB_SCREENS: Record<Exclude<keyof TabRoutes, 'Home'>, Screen> = {
+  Bookmarks: { path: 'bookmarks', load: async () => (await import('../features/bookmarks/bookmarks-screen.tsx')).BookmarksScreen },
+  Requests: { path: 'requests', load: async () => (await import('../features/redress/requests-screen.tsx')).RequestsScreen },
+  Settings: { path: 'settings', load: async () => (await import('../features/settings/settings-screen.tsx')).SettingsScreen },
+};
+
+export const STACK_SCREENS: Record<Exclude<keyof Routes, 'Tabs'>, Screen> = {
+  Search: { path: 'search', load: async () => (await import('../features/search/search-screen.tsx')).SearchScreen },
+  Item: { path: 'items/:id', load: async () => (await import('../features/content/item-screen.tsx')).ItemScreen },
+  Recalls: { path: 'recalls', load: async () => (await import('../features/recalls/recalls-screen.tsx')).RecallsScreen },
+  Comparisons: { path: 'comparisons', load: async () => (await import('../features/comparisons/comparisons-screen.tsx')).ComparisonsScreen },
+  Safety: { path: 'safety', load: async () => (await import('../features/content/category-screens.tsx')).SafetyScreen },
+  Prevention: { path: 'prevention', load: async () => (await import('../features/content/category-screens.tsx')).PreventionScreen },
+  Cases: { path: 'cases', load: async () => (await import('../features/content/category-screens.tsx')).CasesScreen },
+  Sources: { path: 'sources', load: async () => (await import('../features/settings/sources-screen.tsx')).SourcesScreen },
+  Privacy: { path: 'privacy', load: async () => (await import('../features/settings/privacy-screen.tsx')).PrivacyScreen },
+  Check: { path: 'check', load: async () => (await import('../features/check/check-screen.tsx')).CheckScreen },
+};

@@ -1,0 +1,23 @@
+import { sync } from '../data/sync.ts';
+import { scheduleBackgroundTask } from '../platform/background-task';
+import { onConnectionChange } from '../platform/connection.ts';
+import { onForegroundChange } from '../platform/foreground.ts';
+import { installOfflineShell } from '../platform/offline-shell';
+
+/** Resolves to whether all of it succeeded. A failure waits for the next chance: the screens report their own. */
+export async function runBackgroundWork(): Promise<boolean> {
+  const results = await Promise.allSettled([sync()]);
+  return results.every(({ status }) => status === 'fulfilled');
+}
+
+/** Runs the work now and whenever the app or its connection comes back. Returns the function that stops that. */
+export function startUpkeep(): () => void {
+  const runIf = (back: boolean): void => void (back && runBackgroundWork());
+  runIf(true);
+  // Both are extras that a system may refuse.
+  void Promise.allSettled([scheduleBackgroundTask(), installOfflineShell()]);
+  const stops = [onConnectionChange(runIf), onForegroundChange(runIf)];
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

@@ -1,0 +1,28 @@
+import { type HealthReply, HealthReplySchema } from '@consumer-safety/core/api/health';
+import * as v from 'valibot';
+import { getJson } from '../api/client.ts';
+import { defineStored, useStored } from '../storage/stored.ts';
+
+/** The backend as it last described itself, remembered so that the app knows its mode offline too. */
+export const knownBackend = defineStored<HealthReply | null>({
+  name: 'backend.json',
+  version: 1,
+  schema: v.nullable(HealthReplySchema),
+  empty: null,
+});
+
+export function useBackend(): HealthReply | undefined {
+  return useStored(knownBackend) ?? undefined;
+}
+
+export async function askBackend(): Promise<HealthReply> {
+  const health = await getJson('/health', HealthReplySchema);
+  await knownBackend.update(() => health);
+  return health;
+}
+
+/** Cached and bundled data belong to one store, so that sample records never linger beside real ones. */
+export async function isOfCurrentStore(storeId: string): Promise<boolean> {
+  const backend = await knownBackend.read();
+  return !backend || backend.storeId === storeId;
+}

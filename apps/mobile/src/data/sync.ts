@@ -1,0 +1,30 @@
+import { queryClient } from './api/query-client.ts';
+import { askBackend, knownBackend } from './content/backend.ts';
+import { contentCache } from './content/cache.ts';
+import { syncContent } from './content/sync-content.ts';
+import { savedSources, syncSources } from './content/use-sources.ts';
+
+let running: Promise<void> | undefined;
+
+async function syncOnce(): Promise<void> {
+  const before = await knownBackend.read();
+  const { storeId } = await askBackend();
+  if (before && before.storeId !== storeId) void queryClient.resetQueries();
+  const results = await Promise.allSettled([syncContent(storeId), syncSources(storeId)]);
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
+}
+
+/** Brings everything that is kept for use offline up to date. */
+export function sync(): Promise<void> {
+  running ??= syncOnce().finally(() => {
+    running = undefined;
+  });
+  return running;
+}
+
+/** Removes only what can be fetched again. */
+export async function clearCache(): Promise<void> {
+  await running?.catch(() => undefined);
+  await Promise.all([contentCache.clear(), savedSources.clear()]);
+  void queryClient.resetQueries({ queryKey: ['saved'] });
+}

@@ -1,0 +1,57 @@
+import type { ListRow } from '@consumer-safety/core/content/list-row';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/strings.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { IconPlate } from '../../ui/icon.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { MARGIN } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { bodyOf, dateOf, dotted, headlineOf } from './describe.ts';
+import { CATEGORY_GLYPHS } from './glyphs.ts';
+import { ItemBadges } from './item-badges.tsx';
+
+interface ItemRowProps {
+  row: ListRow;
+  /** In search results, where the model may be what matched. */
+  withModel?: boolean;
+}
+
+export const ItemRow = memo(function ItemRow({ row, withModel }: ItemRowProps): ReactNode {
+  const language = useLanguage();
+  const navigator = useNavigator();
+  const headline = headlineOf(row, language);
+  const model = withModel && row.modelOrLot && !headline.includes(row.modelOrLot) && row.modelOrLot;
+  const maker = dotted(row.maker, model);
+  const about = row.hazard ?? (row.summary === headline ? row.title : row.summary);
+  return (
+    <Touchable role="link" style={styles.row} onPress={() => navigator.push('Item', { id: row.id })}>
+      <IconPlate glyph={CATEGORY_GLYPHS[row.category]} />
+      <Column gap={3} style={styles.texts}>
+        <ItemBadges item={row} />
+        <Text strong numberOfLines={2}>
+          {headline}
+        </Text>
+        {about ? (
+          <Text variant="detail" numberOfLines={2}>
+            {about.replace(/\s+/g, ' ')}
+          </Text>
+        ) : null}
+        {maker ? (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {maker}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="muted">
+          {dotted(dateOf(row, language), bodyOf(row))}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 14, paddingHorizontal: MARGIN, paddingVertical: 13 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { ContentType } from '@consumer-safety/core/content/vocabulary';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Bookmarks: undefined;
+  Requests: undefined;
+  Settings: undefined;
+};
+
+/** On the web every parameter is part of the address, so none may be personal, and each may arrive as any text. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Search: { q?: string; type?: ContentType } | undefined;
+  Item: { id: string };
+  Recalls: undefined;
+  Comparisons: undefined;
+  Safety: undefined;
+  Prevention: undefined;
+  Cases: undefined;
+  Sources: undefined;
+  Privacy: undefined;
+  Check: { code?: string } | undefined;
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+}
+
+export type Navigator = NativeStackNavigationProp<Routes>;
+
+export function useNavigator(): Navigator {
+  return useNavigation() as Navigator;
+}
