@@ -6,6 +6,7 @@ const ABSENT = path.join(__dirname, 'src', 'data', 'bundled');
 const SNAPSHOT = path.join(__dirname, 'snapshot');
 
 const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
 
 // The files in src/data/bundled hold `null`. Where `consumer-safety snapshot` has written the real one, it is bundled instead.
 config.resolver.resolveRequest = (context, name, platform) => {

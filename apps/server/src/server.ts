@@ -2,6 +2,11 @@ import type { Mode } from '@consumer-safety/core/api/health';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { Api } from '@consumer-safety/service/api';
 import { createHttpService, type Environment } from '@consumer-safety/service/http-service';
+import { standInRegistry } from '@consumer-safety/connectors/registries/stand-in';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import { addCheckRoutes } from './routes/check.ts';
+import { readProductFacts } from './services/product-facts.ts';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
@@ -29,9 +34,15 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   // No call relies on a cookie, so any page may read the API, such as the app under its development server.
   await app.register(cors, { exposedHeaders: ['retry-after'] });
 
+  await app.register(etag, { weak: true });
+  // A page of search results is small enough that compressing it costs more than it saves.
+  await app.register(compress, { threshold: 32_768, globalDecompression: false });
+
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
   addContentRoutes(api, content, mode);
+  const registries = mode === 'demo' ? [standInRegistry(today)] : [];
+  addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), now });
   await addWebApp(app, webDir);
   return app;
 }

@@ -6,6 +6,10 @@ function pathsOf(screens: Record<string, { path: string }>): Record<string, stri
   return Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 }
 
+function withoutUnlisted(path: string): string {
+  return path.replace(/([?&])unlisted=[^&]*&?/g, '$1').replace(/[?&]$/, '');
+}
+
 export const linking: LinkingOptions<Routes> = {
   prefixes: ['consumersafety://'],
   config: {
@@ -16,8 +20,8 @@ export const linking: LinkingOptions<Routes> = {
   // Addresses made by forms and URLSearchParams write a space as a plus.
   getStateFromPath: (path, config) =>
     getStateFromPath(
-      path.replace(/^\/?app(?=[/?]|$)/, '').replace(/\?.*/, (query) => query.replaceAll('+', '%20')),
+      withoutUnlisted(path).replace(/^\/?app(?=[/?]|$)/, '').replace(/\?.*/, (query) => query.replaceAll('+', '%20')),
       config,
     ),
-  getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
+  getPathFromState: (state, config) => `/app${withoutUnlisted(getPathFromState(state, config))}`,
 };

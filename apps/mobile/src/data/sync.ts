@@ -1,3 +1,4 @@
+import { loadCheckData } from './check/load-check-data.ts';
 import { queryClient } from './api/query-client.ts';
 import { askBackend, knownBackend } from './content/backend.ts';
 import { contentCache } from './content/cache.ts';
@@ -7,10 +8,13 @@ import { savedSources, syncSources } from './content/use-sources.ts';
 let running: Promise<void> | undefined;
 
 async function syncOnce(): Promise<void> {
+  const checkData = loadCheckData();
+  // Needs no connection, and so comes before anything that does.
+  await checkData.then((data) => data.installBundledIndex()).catch(() => undefined);
   const before = await knownBackend.read();
   const { storeId } = await askBackend();
   if (before && before.storeId !== storeId) void queryClient.resetQueries();
-  const results = await Promise.allSettled([syncContent(storeId), syncSources(storeId)]);
+  const results = await Promise.allSettled([syncContent(storeId), syncSources(storeId), checkData.then((data) => data.syncCheckData(storeId))]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
 

@@ -10,7 +10,10 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** On the web every parameter is part of the address, so none may be personal, and each may arrive as any text. */
+/**
+ * On the web a parameter is part of the address, so it may arrive as any text, and must not be personal. What is
+ * personal goes under `unlisted`, which never enters an address.
+ */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Search: { q?: string; type?: ContentType } | undefined;
@@ -22,7 +25,11 @@ export type Routes = {
   Cases: undefined;
   Sources: undefined;
   Privacy: undefined;
-  Check: { code?: string } | undefined;
+  Check: { code?: string; unlisted?: { code: string } } | undefined;
+  Products: { unlisted?: { name?: string; code?: string } } | undefined;
+  Move: undefined;
+  Chat: undefined;
+  Redress: undefined;
 };
 
 export interface ScreenProps<Name extends keyof Routes> {

@@ -5,6 +5,7 @@ import { exportCommand } from './export.ts';
 import { importCommand } from './import.ts';
 import { printProblem } from './output.ts';
 import { serveCommand } from './serve.ts';
+import { snapshotCommand } from './snapshot.ts';
 import { sourcesCommand } from './sources.ts';
 
 /** `packageRoot` is the checkout or the installed package. */
@@ -21,7 +22,8 @@ export async function run(packageRoot: URL): Promise<void> {
     .addCommand(serveCommand(fileURLToPath(new URL('apps/mobile/dist', packageRoot))))
     .addCommand(importCommand())
     .addCommand(exportCommand())
-    .addCommand(sourcesCommand());
+    .addCommand(sourcesCommand())
+    .addCommand(snapshotCommand(fileURLToPath(new URL('apps/mobile/snapshot', packageRoot))));
   try {
     await program.parseAsync();
   } catch (error) {

@@ -1,3 +1,5 @@
+import { snapshotOf } from '../services/snapshot.ts';
+import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
 import { ContentItemSchema } from '@consumer-safety/core/content/item';
@@ -31,7 +33,11 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
   );
 
   api.route(
-    { path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
+    { path: '/snapshot', summary: 'The newest whole records of every kind, for reading offline', reply: SnapshotReplySchema },
+    async () => snapshotOf((await content()).store),
+  );
+
+  api.route({ path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
     async () => ({
       sources: sourceStatuses(await (await content()).store.totals()),
     }),

@@ -1,7 +1,7 @@
 import type { Recall } from '@consumer-safety/core/content/item';
 import type { RecallCategory } from '@consumer-safety/core/content/vocabulary';
 import { padToGtin } from '@consumer-safety/core/values/barcode';
-import { SAMPLE_CODES } from './codes.ts';
+import { PRACTICE_CODES } from '@consumer-safety/core/check/practice-codes';
 
 export type SampleRecall = [
   daysAgo: number | null,
@@ -23,7 +23,7 @@ export const DOMESTIC_RECALLS: SampleRecall[] = [
       modelOrLot: '제조번호 GR2401, GR2402',
       remedy: '먹이지 말고 구입처에 반품해 주세요.',
       severity: 'high',
-      barcodes: [padToGtin(SAMPLE_CODES.recalledFormula)],
+      barcodes: [padToGtin(PRACTICE_CODES.recalledFormula)],
     },
   ],
   [
@@ -36,8 +36,8 @@ export const DOMESTIC_RECALLS: SampleRecall[] = [
       modelOrLot: 'DD-48',
       remedy: '사용을 멈추고 환불받으세요.',
       severity: 'high',
-      barcodes: [padToGtin(SAMPLE_CODES.recalledToy)],
-      certNumbers: [SAMPLE_CODES.recalledToyCertificate],
+      barcodes: [padToGtin(PRACTICE_CODES.recalledToy)],
+      certNumbers: [PRACTICE_CODES.recalledToyCertificate],
     },
   ],
   [

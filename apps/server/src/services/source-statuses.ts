@@ -26,3 +26,8 @@ export function sourceStatuses(totals: SourceTotals[]): SourceStatus[] {
     return { id, records, newestAt, updatedAt, publisher, homepage, licence };
   });
 }
+
+/** The sources that a product check searches. */
+export function recallSources(totals: SourceTotals[]): SourceStatus[] {
+  return sourceStatuses(totals.filter(({ recalls }) => recalls > 0)).filter(({ records }) => records > 0);
+}

@@ -14,6 +14,7 @@ export interface Writer {
 export interface SourceTotals {
   sourceId: string;
   records: number;
+  recalls: number;
   newestAt: Day | null;
   updatedAt: string | null;
 }
@@ -35,6 +36,8 @@ export interface ContentStore extends SearchIndex<StoredHit> {
   get(id: string): Promise<ContentItem | undefined>;
   /** Every record as of one moment, in order of arrival. */
   forEach(visit: (item: ContentItem) => unknown): Promise<void>;
+  /** At most `limit` records that were added or changed after `revision`, oldest change first. */
+  changesSince(revision: number, limit: number): Promise<{ revision: number; item: ContentItem }[]>;
   totals(): Promise<SourceTotals[]>;
   close(): Promise<void>;
 }

@@ -9,11 +9,13 @@ export const MIGRATIONS: readonly string[] = [
      arrival INTEGER PRIMARY KEY,
      id TEXT NOT NULL UNIQUE,
      source_id TEXT NOT NULL,
+     type TEXT NOT NULL,
      published_at TEXT,
      repeat_key TEXT,
+     revision INTEGER NOT NULL UNIQUE,
      record TEXT NOT NULL
    );
-   CREATE INDEX items_by_source ON items (source_id, published_at);
+   CREATE INDEX items_by_source ON items (source_id, type, published_at);
    CREATE INDEX items_by_repeat_key ON items (repeat_key) WHERE repeat_key IS NOT NULL;
 
    -- These two derive from items, and are keyed by a record's position in newest-first order.

@@ -14,6 +14,7 @@ export class SqliteStore implements ContentStore {
   readonly storeId: string;
   readonly #db: Sqlite;
   readonly #index: SqliteIndex;
+  #totals?: { version?: number; totals: SourceTotals[] };
 
   constructor(path: string) {
     this.#db = new Sqlite(path, MIGRATIONS);
@@ -33,6 +34,7 @@ export class SqliteStore implements ContentStore {
         markUpdated: async (sourceId, at) => void this.#db.run('REPLACE INTO sources VALUES (?, ?)', sourceId, at),
       });
       this.#index.flush();
+      this.#totals = undefined;
       return result;
     });
   }
@@ -56,13 +58,25 @@ export class SqliteStore implements ContentStore {
     }, 'DEFERRED');
   }
 
-  async totals(): Promise<SourceTotals[]> {
+  async changesSince(after: number, limit: number): Promise<{ revision: number; item: ContentItem }[]> {
     return this.#db
-      .rows<[string, number, string | null, string | null]>(
-        `SELECT source_id, count(*), max(published_at), (SELECT updated_at FROM sources WHERE id = source_id)
+      .rows<[number, string]>('SELECT revision, record FROM items WHERE revision > ? ORDER BY revision LIMIT ?', after, limit)
+      .map(([revision, record]) => ({ revision, item: JSON.parse(record) }));
+  }
+
+  async totals(): Promise<SourceTotals[]> {
+    // Counting walks every record, so it is done again only after a commit, here or by another process.
+    const version = this.#db.row<[number]>('PRAGMA data_version')?.[0];
+    if (!this.#totals || this.#totals.version !== version) {
+      const rows = this.#db.rows<[string, number, number, string | null, string | null]>(
+        `SELECT source_id, count(*), sum(type = 'recall'), max(published_at),
+                (SELECT updated_at FROM sources WHERE id = source_id)
          FROM items GROUP BY source_id`,
-      )
-      .map(([sourceId, records, newestAt, updatedAt]) => ({ sourceId, records, newestAt, updatedAt }));
+      );
+      const totals = rows.map(([sourceId, records, recalls, newestAt, updatedAt]) => ({ sourceId, records, recalls, newestAt, updatedAt }));
+      this.#totals = { version, totals };
+    }
+    return this.#totals.totals;
   }
 
   async close(): Promise<void> {
@@ -99,10 +113,11 @@ export class SqliteStore implements ContentStore {
     const text = repeatKey(item);
     const key = text === undefined ? null : createHash('sha256').update(text).digest('base64url');
     const arrival = this.#db.insert(
-      'REPLACE INTO items VALUES (?, ?, ?, ?, ?, ?)',
+      'REPLACE INTO items VALUES (?, ?, ?, ?, ?, ?, (SELECT coalesce(max(revision), 0) + 1 FROM items), ?)',
       old?.[0] ?? null,
       item.id,
       item.sourceId,
+      item.type,
       item.publishedAt,
       key,
       record,

@@ -1,0 +1,99 @@
+import { fromColumns, type RecallChanges, RecallChangesSchema } from '@consumer-safety/core/api/recall-changes';
+import { type SourceStatus, SourceStatusSchema } from '@consumer-safety/core/api/sources';
+import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
+import * as v from 'valibot';
+import { withLock } from '../../platform/lock';
+import { BULK_TIMEOUT_MS, getJson } from '../api/client.ts';
+import { isOfCurrentStore } from '../content/backend.ts';
+import { defineStored } from '../storage/stored.ts';
+import { amendIndex, DamagedIndex, writeIndex } from './index-files.ts';
+
+const LOCK = 'recall-index';
+
+const state = defineStored({
+  name: 'recall-index.json',
+  version: 1,
+  schema: v.object({
+    storeId: v.string(),
+    /** Every change up to this one has been applied, and compared with the person's products. */
+    revision: v.number(),
+    /** False until every file is written, and again once one is found damaged. */
+    complete: v.boolean(),
+    sources: v.array(SourceStatusSchema),
+  }),
+  empty: { storeId: '', revision: 0, complete: false, sources: [] },
+});
+
+async function noticingDamage<T>(work: () => Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof DamagedIndex) await state.update((old) => ({ ...old, complete: false }));
+    throw error;
+  }
+}
+
+/** The result of reading the index, with the sources that it covers. Undefined where there is no index to trust. */
+export async function readIndex<T>(read: () => Promise<T>): Promise<{ found: T; sources: SourceStatus[] } | undefined> {
+  const { complete, storeId, sources } = await state.read();
+  if (!complete || sources.length === 0 || !(await isOfCurrentStore(storeId))) return undefined;
+  return noticingDamage(read).then(
+    (found) => ({ found, sources }),
+    () => undefined,
+  );
+}
+
+async function install(pages: RecallChanges[]): Promise<void> {
+  const { storeId, revision, sources } = pages.at(-1) as RecallChanges;
+  const old = await state.update((current) => ({ ...current, complete: false }));
+  const entries: RecallEntry[] = [];
+  for (const page of pages) {
+    entries.push(...fromColumns(page.recalls));
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  await writeIndex(entries);
+  // After a repair, the changes that the products have not yet been compared with must still come.
+  await state.update(() => ({ storeId, sources, complete: true, revision: old.storeId === storeId ? Math.min(old.revision, revision) : revision }));
+}
+
+export function installBundledIndex(): Promise<void> {
+  return withLock(LOCK, async () => {
+    if ((await state.read()).complete) return;
+    const texts = v.parse(v.nullable(v.array(v.string())), (await import('../bundled/recall-index.json')).default) ?? [];
+    const pages = texts.map((text) => v.parse(RecallChangesSchema, JSON.parse(text)));
+    if (pages[0] && (await isOfCurrentStore(pages[0].storeId))) await install(pages);
+  });
+}
+
+async function fetchChanges(storeId: string, since: number, only?: 'index'): Promise<RecallChanges> {
+  const page = await getJson('/recalls/changes', RecallChangesSchema, { params: { since, only }, timeoutMs: BULK_TIMEOUT_MS });
+  if (page.storeId !== storeId) throw new Error('The backend changed its store during the sync.');
+  return page;
+}
+
+interface Listeners {
+  onInstalled(): Promise<void>;
+  /** Sees every new and amended recall at least once, however long the phone was off. */
+  onRecalls(recalls: RecallEntry[]): Promise<void>;
+}
+
+/** Every phone asks for the same pages, whatever its owner has saved. */
+export function syncRecallIndex(storeId: string, { onInstalled, onRecalls }: Listeners): Promise<void> {
+  return withLock(LOCK, async () => {
+    const before = await state.read();
+    if (!before.complete || before.storeId !== storeId) {
+      const pages = [await fetchChanges(storeId, 0, 'index')];
+      for (let last = pages[0]; last?.more; last = pages.at(-1)) pages.push(await fetchChanges(storeId, last.revision, 'index'));
+      await install(pages);
+      await onInstalled();
+    }
+    for (let more = true; more; ) {
+      const page = await fetchChanges(storeId, (await state.read()).revision);
+      const recalls = fromColumns(page.recalls);
+      await noticingDamage(() => amendIndex(recalls));
+      await onRecalls(recalls);
+      more = page.more;
+      await state.update((old) => ({ ...old, revision: page.revision, sources: page.more ? old.sources : page.sources }));
+    }
+  });
+}

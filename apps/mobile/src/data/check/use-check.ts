@@ -1,0 +1,44 @@
+import { type CheckReply, CheckReplySchema } from '@consumer-safety/core/api/check';
+import type { CodeReading } from '@consumer-safety/core/check/read-code';
+import { useQuery } from '@tanstack/react-query';
+import { getJson } from '../api/client.ts';
+import { checkOnDevice } from './check-on-device.ts';
+
+export type Checkable = Exclude<CodeReading, { kind: 'vehicle' | 'nothing' }>;
+
+export interface CheckState {
+  /** Undefined while there is nothing to say yet. */
+  reply?: CheckReply;
+  /** `device`: the backend failed, or was not asked. `waiting`: this is the device's answer, and the backend's is coming. */
+  from: 'backend' | 'device' | 'waiting';
+  retry(): unknown;
+}
+
+/** Only the code itself is sent: not the lot or serial number that a scan may also hold. */
+export function textOf(code: Checkable): string {
+  return code.kind === 'barcode' ? code.digits : code.kind === 'certificate' ? code.number : code.text;
+}
+
+export function useCheck(code: Checkable, maySend: boolean): CheckState {
+  const text = textOf(code);
+  const remote = useQuery({
+    queryKey: ['content', 'check', text],
+    queryFn: () => getJson('/check', CheckReplySchema, { params: { code: text } }),
+    enabled: maySend,
+    gcTime: 0,
+  });
+  const unanswered = !maySend || remote.errorUpdateCount > 0;
+  const local = useQuery({
+    queryKey: ['saved', 'check', text],
+    queryFn: () => checkOnDevice(code),
+    // A name means reading the whole index, which is worth it only without the backend.
+    enabled: code.kind !== 'name' || unanswered,
+    gcTime: 0,
+  });
+
+  const retry = (): unknown => Promise.all([maySend && remote.refetch(), local.refetch()]);
+  if (remote.data) return { reply: remote.data, from: 'backend', retry };
+  if (unanswered) return { reply: local.data, from: 'device', retry };
+  // A hit is worth showing at once. "None" waits for the backend, which may know better.
+  return { reply: local.data?.recalls.items.length ? local.data : undefined, from: 'waiting', retry };
+}

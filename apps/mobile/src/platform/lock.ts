@@ -1,0 +1,1 @@
+export { withLocalLock as withLock } from './local-lock.ts';

@@ -1,0 +1,46 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera as VisionCamera, useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
+import { type TargetBarcodeFormat, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { onForegroundChange } from '../foreground.ts';
+import type { CameraProps } from './scanner.types.ts';
+
+// Few formats mean fewer wrong reads: https://github.com/margelo/react-native-vision-camera/issues/3544
+const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'itf', 'code-128', 'data-matrix', 'qr-code'];
+
+export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): ReactNode {
+  // The hook reads the permission again whenever the app returns to the front.
+  const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
+  const device = useCameraDevice('back');
+  const [inFront, setInFront] = useState(true);
+  const [asked, setAsked] = useState(false);
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    onBarcodeScanned: (barcodes) => onRead(barcodes.flatMap(({ rawValue }) => rawValue ?? [])),
+    onError: () => onProblem('unavailable'),
+  });
+
+  useEffect(() => onForegroundChange(setInFront), []);
+  useEffect(() => {
+    if (hasPermission) {
+      onProblem(device ? undefined : 'unavailable');
+      onReady({ hasTorch: device?.hasTorch ?? false });
+    } else if (canRequestPermission && !asked) {
+      void requestPermission().finally(() => setAsked(true));
+    } else {
+      onProblem('denied');
+    }
+  }, [hasPermission, canRequestPermission, requestPermission, asked, device, onProblem, onReady]);
+
+  if (!hasPermission || !device) return null;
+  return (
+    <VisionCamera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      isActive={inFront}
+      outputs={[output]}
+      torchMode={device.hasTorch ? (torch ? 'on' : 'off') : undefined}
+      onError={() => onProblem('unavailable')}
+    />
+  );
+}

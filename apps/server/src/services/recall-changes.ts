@@ -1,0 +1,28 @@
+import { type RecallChanges, toColumns } from '@consumer-safety/core/api/recall-changes';
+import { belongsInIndex, toEntry } from '@consumer-safety/core/check/recall-entry';
+import type { ContentStore } from '../store/content-store.ts';
+import { recallSources } from './source-statuses.ts';
+
+// Small enough that neither this server nor a slow phone stalls on one page.
+const RECORDS_PER_PAGE = 4000;
+
+export async function recallChanges(store: ContentStore, since: number, onlyIndex: boolean): Promise<RecallChanges> {
+  // Read first, so that the sources never claim to be newer than the records that go with them.
+  const sources = recallSources(await store.totals());
+  const changes = await store.changesSince(since, RECORDS_PER_PAGE);
+  return {
+    storeId: store.storeId,
+    revision: changes.at(-1)?.revision ?? since,
+    more: changes.length === RECORDS_PER_PAGE,
+    sources,
+    recalls: toColumns(changes.flatMap(({ item }) => (item.type === 'recall' && (!onlyIndex || belongsInIndex(item)) ? toEntry(item) : []))),
+  };
+}
+
+/** The whole recall index, as the pages of a first load. */
+export async function* wholeIndex(store: ContentStore): AsyncGenerator<RecallChanges> {
+  for (let page: RecallChanges | undefined; page?.more !== false; ) {
+    page = await recallChanges(store, page?.revision ?? 0, true);
+    yield page;
+  }
+}

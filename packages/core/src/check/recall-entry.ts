@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { type Recall, RecallSchema } from '../content/item.ts';
+import { shorten } from '../content/shorten.ts';
+
+/** What the product check knows of a recall, on the phone and on the server alike. */
+export const RecallEntrySchema = v.pick(RecallSchema, [
+  'id',
+  'sourceId',
+  'title',
+  'category',
+  'scope',
+  'sourceBody',
+  'publishedAt',
+  'maker',
+  'modelOrLot',
+  'hazard',
+  'noticeKind',
+  'withdrawn',
+  'barcodes',
+  'possibleBarcodes',
+  'certNumbers',
+]);
+
+export type RecallEntry = v.InferOutput<typeof RecallEntrySchema>;
+
+const TITLE_LENGTH = 56;
+const MAKER_LENGTH = 32;
+const HAZARD_LENGTH = 40;
+const UNINDEXED_TITLE_LENGTH = 140;
+const UNINDEXED_MODELS_LENGTH = 400;
+
+/** The phone keeps every recall that has a code, and every domestic one. */
+export function belongsInIndex(recall: RecallEntry): boolean {
+  return recall.scope === 'domestic' || Boolean(recall.barcodes ?? recall.possibleBarcodes ?? recall.certNumbers);
+}
+
+/** A recall that the phone keeps has its lots whole, since a person compares theirs with them. */
+export function toEntry(recall: Recall): RecallEntry {
+  const { id, sourceId, category, scope, sourceBody, publishedAt, withdrawn, barcodes, possibleBarcodes, certNumbers } = recall;
+  const kept = belongsInIndex(recall);
+  return {
+    id,
+    sourceId,
+    category,
+    scope,
+    sourceBody,
+    publishedAt,
+    noticeKind: recall.noticeKind,
+    withdrawn,
+    hazard: recall.hazard && shorten(recall.hazard, HAZARD_LENGTH),
+    maker: recall.maker && shorten(recall.maker, MAKER_LENGTH),
+    title: shorten(recall.title, kept ? TITLE_LENGTH : UNINDEXED_TITLE_LENGTH),
+    modelOrLot: recall.modelOrLot && (kept ? recall.modelOrLot : shorten(recall.modelOrLot, UNINDEXED_MODELS_LENGTH)),
+    barcodes,
+    possibleBarcodes,
+    certNumbers,
+  };
+}
