@@ -5,7 +5,9 @@ import { build } from 'esbuild';
 import { APP_DIR } from './run-expo.mts';
 
 export async function buildServiceWorker(dist: string): Promise<void> {
-  const names = (await readdir(dist, { recursive: true })).filter((name) => /\.(js|wasm|png|svg|ttf|webmanifest)$/.test(name)).sort();
+  const names = (await readdir(dist, { recursive: true }))
+    .filter((name) => /\.(js|wasm|png|svg|ttf|webmanifest)$/.test(name))
+    .sort();
   const hash = createHash('sha256');
   for (const name of [...names, 'index.html']) hash.update(name).update(await readFile(join(dist, name)));
   await build({

@@ -30,7 +30,14 @@ async function page(): Promise<Response> {
 self.addEventListener('fetch', (event) => {
   const { pathname, origin } = new URL(event.request.url);
   if (origin !== self.location.origin || !pathname.startsWith(PAGE)) return;
-  event.respondWith(event.request.mode === 'navigate' ? page() : kept(pathname).then((file) => file ?? fetch(event.request)));
+  event.respondWith(
+    event.request.mode === 'navigate' ? page() : kept(pathname).then((file) => file ?? fetch(event.request)),
+  );
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(self.clients.openWindow(PAGE + event.notification.data));
 });
 
 export {};

@@ -1,19 +1,23 @@
+import { standInRegistry } from '@consumer-safety/connectors/registries/stand-in';
 import type { Mode } from '@consumer-safety/core/api/health';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { Api } from '@consumer-safety/service/api';
 import { createHttpService, type Environment } from '@consumer-safety/service/http-service';
-import { standInRegistry } from '@consumer-safety/connectors/registries/stand-in';
+import { acceptUploads } from '@consumer-safety/service/uploads';
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
-import { addCheckRoutes } from './routes/check.ts';
-import { readProductFacts } from './services/product-facts.ts';
 import cors from '@fastify/cors';
+import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
+import { intakeAddresses } from './redress/intake-addresses.ts';
+import { startStandInIntake } from './redress/stand-in.ts';
+import { addCheckRoutes } from './routes/check.ts';
 import { addContentRoutes } from './routes/content.ts';
+import { addRedressRoutes } from './routes/redress.ts';
 import { addSearchRoute } from './routes/search.ts';
 import { addWebApp } from './routes/web-app.ts';
 import { chooseContent } from './services/content.ts';
+import { readProductFacts } from './services/product-facts.ts';
 import { openStore } from './store/open-store.ts';
 
 export interface ServerOptions {
@@ -25,6 +29,8 @@ export interface ServerOptions {
 }
 
 export async function createServer({ dataDir, webDir, mode, env, now }: ServerOptions): Promise<FastifyInstance> {
+  // The demo ignores these settings, so that a practice request can never reach a real body.
+  const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
   const store = openStore(dataDir);
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
@@ -38,11 +44,14 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   // A page of search results is small enough that compressing it costs more than it saves.
   await app.register(compress, { threshold: 32_768, globalDecompression: false });
 
+  await acceptUploads(app);
+
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
   addContentRoutes(api, content, mode);
   const registries = mode === 'demo' ? [standInRegistry(today)] : [];
   addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), now });
+  addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');
   await addWebApp(app, webDir);
   return app;
 }

@@ -2,9 +2,9 @@ import { ErrorReplySchema } from '@consumer-safety/core/api/error';
 import { type JsonSchema, toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { badParameter } from './http-error.ts';
+import { badParameter } from './bad-parameter.ts';
 
-interface Operation<Query, Reply> {
+export interface Operation<Query, Reply> {
   method?: 'GET' | 'POST';
   path: string;
   summary: string;

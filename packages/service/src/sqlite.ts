@@ -4,7 +4,7 @@ import Database from 'libsql';
 
 export const IN_MEMORY = ':memory:';
 
-type Value = string | number | null;
+type Value = string | number | Buffer | null;
 
 /** A SQLite connection that prepares each statement once. Rows are arrays, in the order of their columns. */
 export class Sqlite {

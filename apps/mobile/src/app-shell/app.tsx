@@ -17,7 +17,8 @@ import { RootNavigator } from './navigators.tsx';
 import { startUpkeep } from './upkeep.ts';
 
 const PAGE_TITLE = {
-  formatter: (options?: { title?: string }): string => [...new Set([options?.title ?? [], common.t('appName')].flat())].join(' · '),
+  formatter: (options?: { title?: string }): string =>
+    [...new Set([options?.title ?? [], common.t('appName')].flat())].join(' · '),
 };
 
 export function App(): ReactNode {

@@ -35,5 +35,7 @@ export function LazyScreen({ loader, route }: { loader: ScreenLoader; route: unk
 
   if (state === 'failed') return <ErrorState onRetry={() => setState('loading')} />;
   if (!loader.loaded) return <LoadingState />;
-  return <FailureBoundary>{createElement(loader.loaded as ComponentType<{ route: unknown }>, { route })}</FailureBoundary>;
+  return (
+    <FailureBoundary>{createElement(loader.loaded as ComponentType<{ route: unknown }>, { route })}</FailureBoundary>
+  );
 }

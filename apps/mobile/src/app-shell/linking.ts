@@ -1,6 +1,10 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { Routes } from '../navigation/routes.ts';
+import { notifications } from '../platform/notifications';
 import { STACK_SCREENS, TAB_SCREENS } from './screens.ts';
+
+const SCHEME = 'consumersafety://';
 
 function pathsOf(screens: Record<string, { path: string }>): Record<string, string> {
   return Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
@@ -11,7 +15,15 @@ function withoutUnlisted(path: string): string {
 }
 
 export const linking: LinkingOptions<Routes> = {
-  prefixes: ['consumersafety://'],
+  prefixes: [SCHEME],
+  subscribe(listener) {
+    const links = Linking.addEventListener('url', ({ url }) => listener(url));
+    const stopTaps = notifications.onOpen((path) => setTimeout(() => listener(SCHEME + path)));
+    return () => {
+      links.remove();
+      stopTaps();
+    };
+  },
   config: {
     // A link opens its screen with Home beneath it, so that Back always leads somewhere.
     initialRouteName: 'Tabs',
@@ -20,7 +32,9 @@ export const linking: LinkingOptions<Routes> = {
   // Addresses made by forms and URLSearchParams write a space as a plus.
   getStateFromPath: (path, config) =>
     getStateFromPath(
-      withoutUnlisted(path).replace(/^\/?app(?=[/?]|$)/, '').replace(/\?.*/, (query) => query.replaceAll('+', '%20')),
+      withoutUnlisted(path)
+        .replace(/^\/?app(?=[/?]|$)/, '')
+        .replace(/\?.*/, (query) => query.replaceAll('+', '%20')),
       config,
     ),
   getPathFromState: (state, config) => `/app${withoutUnlisted(getPathFromState(state, config))}`,

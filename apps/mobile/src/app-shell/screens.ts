@@ -6,21 +6,50 @@ interface Screen extends ScreenLoader {
   path: string;
 }
 
+// One download for the whole feature: the web build moves whatever two lazy files share into the first one.
+const loadRedressScreens = (): Promise<typeof import('../features/redress/screens.ts')> =>
+  import('../features/redress/screens.ts');
+
 export const TAB_SCREENS: Record<Exclude<keyof TabRoutes, 'Home'>, Screen> = {
-  Bookmarks: { path: 'bookmarks', load: async () => (await import('../features/bookmarks/bookmarks-screen.tsx')).BookmarksScreen },
-  Requests: { path: 'requests', load: async () => (await import('../features/redress/requests-screen.tsx')).RequestsScreen },
-  Settings: { path: 'settings', load: async () => (await import('../features/settings/settings-screen.tsx')).SettingsScreen },
+  Bookmarks: {
+    path: 'bookmarks',
+    load: async () => (await import('../features/bookmarks/bookmarks-screen.tsx')).BookmarksScreen,
+  },
+  Requests: { path: 'requests', load: async () => (await loadRedressScreens()).RequestsScreen },
+  Settings: {
+    path: 'settings',
+    load: async () => (await import('../features/settings/settings-screen.tsx')).SettingsScreen,
+  },
 };
 
 export const STACK_SCREENS: Record<Exclude<keyof Routes, 'Tabs'>, Screen> = {
   Search: { path: 'search', load: async () => (await import('../features/search/search-screen.tsx')).SearchScreen },
   Item: { path: 'items/:id', load: async () => (await import('../features/content/item-screen.tsx')).ItemScreen },
-  Recalls: { path: 'recalls', load: async () => (await import('../features/recalls/recalls-screen.tsx')).RecallsScreen },
-  Comparisons: { path: 'comparisons', load: async () => (await import('../features/comparisons/comparisons-screen.tsx')).ComparisonsScreen },
+  Recalls: {
+    path: 'recalls',
+    load: async () => (await import('../features/recalls/recalls-screen.tsx')).RecallsScreen,
+  },
+  Comparisons: {
+    path: 'comparisons',
+    load: async () => (await import('../features/comparisons/comparisons-screen.tsx')).ComparisonsScreen,
+  },
   Safety: { path: 'safety', load: async () => (await import('../features/content/category-screens.tsx')).SafetyScreen },
-  Prevention: { path: 'prevention', load: async () => (await import('../features/content/category-screens.tsx')).PreventionScreen },
+  Prevention: {
+    path: 'prevention',
+    load: async () => (await import('../features/content/category-screens.tsx')).PreventionScreen,
+  },
   Cases: { path: 'cases', load: async () => (await import('../features/content/category-screens.tsx')).CasesScreen },
-  Sources: { path: 'sources', load: async () => (await import('../features/settings/sources-screen.tsx')).SourcesScreen },
-  Privacy: { path: 'privacy', load: async () => (await import('../features/settings/privacy-screen.tsx')).PrivacyScreen },
+  Sources: {
+    path: 'sources',
+    load: async () => (await import('../features/settings/sources-screen.tsx')).SourcesScreen,
+  },
+  Privacy: {
+    path: 'privacy',
+    load: async () => (await import('../features/settings/privacy-screen.tsx')).PrivacyScreen,
+  },
+  Redress: { path: 'redress', load: async () => (await loadRedressScreens()).RedressScreen },
+  RequestForm: { path: 'redress/form', load: async () => (await loadRedressScreens()).FormScreen },
+  AddCase: { path: 'redress/track', load: async () => (await loadRedressScreens()).AddCaseScreen },
+  Request: { path: 'requests/:id', load: async () => (await loadRedressScreens()).RequestScreen },
   Check: { path: 'check', load: async () => (await import('../features/check/check-screen.tsx')).CheckScreen },
 };

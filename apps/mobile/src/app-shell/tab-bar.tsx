@@ -31,9 +31,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {TABS.map(({ name, label, glyph }) => {
           const color = name === current ? 'accent' : 'muted';
           return (
-            <Touchable key={name} role="tab" aria-selected={name === current} style={styles.tab} onPress={() => navigation.navigate(name)}>
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === current}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
               <Icon glyph={glyph} color={color} />
-              <Text variant="caption" color={color} strong={name === current} centered maxFontSizeMultiplier={1.2} style={styles.label}>
+              <Text
+                variant="caption"
+                color={color}
+                strong={name === current}
+                centered
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
                 {t(label)}
               </Text>
             </Touchable>

@@ -1,3 +1,4 @@
+import { loadRedress } from '../data/redress/load-redress.ts';
 import { sync } from '../data/sync.ts';
 import { scheduleBackgroundTask } from '../platform/background-task';
 import { onConnectionChange } from '../platform/connection.ts';
@@ -6,7 +7,7 @@ import { installOfflineShell } from '../platform/offline-shell';
 
 /** Resolves to whether all of it succeeded. A failure waits for the next chance: the screens report their own. */
 export async function runBackgroundWork(): Promise<boolean> {
-  const results = await Promise.allSettled([sync()]);
+  const results = await Promise.allSettled([sync(), loadRedress().then((redress) => redress.sendAndRefresh())]);
   return results.every(({ status }) => status === 'fulfilled');
 }
 

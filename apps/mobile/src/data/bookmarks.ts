@@ -16,7 +16,9 @@ export const bookmarks = defineStored<Bookmark[]>({
 
 export async function addBookmarks(added: Bookmark[]): Promise<void> {
   await bookmarks.update((all) =>
-    [...all, ...added.filter(({ item }) => !all.some((old) => old.item.id === item.id))].sort((a, b) => b.savedAt - a.savedAt),
+    [...all, ...added.filter(({ item }) => !all.some((old) => old.item.id === item.id))].sort(
+      (a, b) => b.savedAt - a.savedAt,
+    ),
   );
 }
 
@@ -27,5 +29,7 @@ export async function removeBookmark(id: string): Promise<void> {
 /** Keeps a bookmark's copy in step with amendments. */
 export async function refreshBookmark(item: ContentItem): Promise<void> {
   if (!(await bookmarks.read()).some((old) => old.item.id === item.id)) return;
-  await bookmarks.update((all) => all.map((old) => (old.item.id === item.id ? { ...old, item, fetchedAt: Date.now() } : old)));
+  await bookmarks.update((all) =>
+    all.map((old) => (old.item.id === item.id ? { ...old, item, fetchedAt: Date.now() } : old)),
+  );
 }

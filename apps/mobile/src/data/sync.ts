@@ -1,5 +1,5 @@
-import { loadCheckData } from './check/load-check-data.ts';
 import { queryClient } from './api/query-client.ts';
+import { loadCheckData } from './check/load-check-data.ts';
 import { askBackend, knownBackend } from './content/backend.ts';
 import { contentCache } from './content/cache.ts';
 import { syncContent } from './content/sync-content.ts';
@@ -14,7 +14,11 @@ async function syncOnce(): Promise<void> {
   const before = await knownBackend.read();
   const { storeId } = await askBackend();
   if (before && before.storeId !== storeId) void queryClient.resetQueries();
-  const results = await Promise.allSettled([syncContent(storeId), syncSources(storeId), checkData.then((data) => data.syncCheckData(storeId))]);
+  const results = await Promise.allSettled([
+    syncContent(storeId),
+    syncSources(storeId),
+    checkData.then((data) => data.syncCheckData(storeId)),
+  ]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
 

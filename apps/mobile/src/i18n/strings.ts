@@ -15,7 +15,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+export type Translate<Key extends string> = (
+  key: Key,
+  values?: Record<string, string | number>,
+  language?: Language,
+) => string;
 
 export interface Strings<Key extends string> {
   /** For components, which redraw when the language changes. */
@@ -36,7 +40,7 @@ export function defineStrings<Key extends string>(
     i18n.addResource('ko', namespace, key, ko, { silent: true });
     i18n.addResource('en', namespace, key, en, { silent: true });
   }
-  const t: Translate<Key> = (key, values) => i18n.t(key as string, { ns: namespace, replace: values });
+  const t: Translate<Key> = (key, values, lng) => i18n.t(key as string, { ns: namespace, replace: values, lng });
   return {
     t,
     useT() {

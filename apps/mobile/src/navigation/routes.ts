@@ -1,4 +1,5 @@
 import type { ContentType } from '@consumer-safety/core/content/vocabulary';
+import type { Draft } from '@consumer-safety/core/redress/stored-request';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
@@ -30,6 +31,10 @@ export type Routes = {
   Move: undefined;
   Chat: undefined;
   Redress: undefined;
+  /** With no id, a new draft. */
+  RequestForm: { id?: string; unlisted?: { draft: Partial<Draft>; bodyId?: string } } | undefined;
+  Request: { id: string; unlisted?: { justSent: true } };
+  AddCase: undefined;
 };
 
 export interface ScreenProps<Name extends keyof Routes> {

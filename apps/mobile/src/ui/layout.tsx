@@ -29,9 +29,9 @@ export function Block({ tone = 'neutral', gap = 8, style, ...rest }: GroupProps 
   return <Column gap={gap} style={[{ backgroundColor, borderRadius: RADIUS.block, padding: 16 }, style]} {...rest} />;
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function Section({ title, gap = 8, children }: { title: string; gap?: number; children: ReactNode }): ReactNode {
   return (
-    <Column gap={8}>
+    <Column gap={gap}>
       <Text variant="heading" level={2}>
         {title}
       </Text>

@@ -20,7 +20,13 @@ export function Segments<T>({ label, choices, value, onChange }: SegmentsProps<T
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
-          <Touchable key={choice.label} role="radio" aria-checked={chosen} style={[styles.segment, chosen && styles.chosen]} onPress={() => onChange(choice.value)}>
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={chosen}
+            style={[styles.segment, chosen && styles.chosen]}
+            onPress={() => onChange(choice.value)}
+          >
             <Text strong={chosen} color={chosen ? 'ink' : 'muted'} centered>
               {choice.label}
             </Text>
@@ -32,7 +38,19 @@ export function Segments<T>({ label, choices, value, onChange }: SegmentsProps<T
 }
 
 const sheet = themedStyles((colors) => ({
-  segments: { flexDirection: 'row', marginBottom: 8, paddingHorizontal: MARGIN, borderBottomWidth: 1, borderBottomColor: colors.line },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', borderBottomWidth: 2, borderBottomColor: 'transparent' },
+  segments: {
+    flexDirection: 'row',
+    marginBottom: 8,
+    paddingHorizontal: MARGIN,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
   chosen: { borderBottomColor: colors.ink },
 }));

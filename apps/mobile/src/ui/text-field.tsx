@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout.tsx';
 import { Text, useTextStyle } from './text.tsx';
-import { themedStyles, useStyles, RADIUS, useTheme } from './theme.ts';
+import { RADIUS, themedStyles, useStyles, useTheme } from './theme.ts';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { common } from '../i18n/common.ts';
 import { Text } from './text.tsx';
-import { COLUMN_WIDTH, themedStyles, useStyles, RADIUS, TARGET } from './theme.ts';
+import { COLUMN_WIDTH, RADIUS, TARGET, themedStyles, useStyles } from './theme.ts';
 
 interface ToastAction {
   label: string;

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { TARGET } from './theme.ts';
 import { toastFailure } from './toast.tsx';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** If it returns a promise that rejects, the person is told and can retry. */
   onPress(): unknown;

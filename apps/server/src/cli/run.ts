@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { exportCommand } from './export.ts';
 import { importCommand } from './import.ts';
+import { intakeCommand } from './intake.ts';
 import { printProblem } from './output.ts';
 import { serveCommand } from './serve.ts';
 import { snapshotCommand } from './snapshot.ts';
@@ -23,6 +24,7 @@ export async function run(packageRoot: URL): Promise<void> {
     .addCommand(importCommand())
     .addCommand(exportCommand())
     .addCommand(sourcesCommand())
+    .addCommand(intakeCommand())
     .addCommand(snapshotCommand(fileURLToPath(new URL('apps/mobile/snapshot', packageRoot))));
   try {
     await program.parseAsync();

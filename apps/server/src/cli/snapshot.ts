@@ -27,11 +27,17 @@ export function snapshotCommand(defaultOut: string): Command {
       await mkdir(options.out, { recursive: true });
       await writeFile(join(options.out, 'cache.json'), JSON.stringify(cache));
       // Each page stays a text until it is needed, so that loading the bundle does not parse the whole index.
-      await writeFile(join(options.out, 'recall-index.json'), JSON.stringify(pages.map((page) => JSON.stringify(page))));
+      await writeFile(
+        join(options.out, 'recall-index.json'),
+        JSON.stringify(pages.map((page) => JSON.stringify(page))),
+      );
       await writeFile(join(options.out, 'productFacts.json'), JSON.stringify(facts));
 
       const report = { out: options.out, items: cache.items.length, recalls, products: Object.keys(facts).length };
       if (options.json) printJson(report);
-      else print(`Wrote ${report.items} items, ${recalls} indexed recalls and ${report.products} products to ${options.out}`);
+      else
+        print(
+          `Wrote ${report.items} items, ${recalls} indexed recalls and ${report.products} products to ${options.out}`,
+        );
     });
 }

@@ -1,9 +1,13 @@
 import { CheckReplySchema, CheckRequestSchema } from '@consumer-safety/core/api/check';
 import { RecallChangesRequestSchema, RecallChangesSchema } from '@consumer-safety/core/api/recall-changes';
-import { localProductFacts, type ProductFactsFile, ProductFactsFileSchema } from '@consumer-safety/core/check/product-facts';
+import {
+  localProductFacts,
+  type ProductFactsFile,
+  ProductFactsFileSchema,
+} from '@consumer-safety/core/check/product-facts';
 import { readCode } from '@consumer-safety/core/check/read-code';
 import type { Api } from '@consumer-safety/service/api';
-import { badParameter } from '@consumer-safety/service/http-error';
+import { badParameter } from '@consumer-safety/service/bad-parameter';
 import { type CheckServices, check } from '../services/check.ts';
 import type { Content } from '../services/content.ts';
 import { recallChanges } from '../services/recall-changes.ts';
@@ -16,20 +20,34 @@ export function addCheckRoutes(
   const services = { ...rest, facts: localProductFacts(facts) };
 
   api.route(
-    { path: '/check', summary: 'Recalls, certification and facts for a code or a name', query: CheckRequestSchema, reply: CheckReplySchema },
+    {
+      path: '/check',
+      summary: 'Recalls, certification and facts for a code or a name',
+      query: CheckRequestSchema,
+      reply: CheckReplySchema,
+    },
     async ({ query, reply }) => {
       const code = readCode(query.code);
       if (code.kind === 'vehicle') throw badParameter('code', 'a plate or VIN can be looked up only at www.car.go.kr');
-      if (code.kind === 'nothing') throw badParameter('code', 'must be a barcode, a certificate number or a product name');
+      if (code.kind === 'nothing')
+        throw badParameter('code', 'must be a barcode, a certificate number or a product name');
       reply.header('cache-control', 'no-store');
       return check((await content()).store, code, services);
     },
   );
 
   api.route(
-    { path: '/recalls/changes', summary: 'New and amended recalls, for the index on a phone', query: RecallChangesRequestSchema, reply: RecallChangesSchema },
+    {
+      path: '/recalls/changes',
+      summary: 'New and amended recalls, for the index on a phone',
+      query: RecallChangesRequestSchema,
+      reply: RecallChangesSchema,
+    },
     async ({ query }) => recallChanges((await content()).store, query.since, query.only === 'index'),
   );
 
-  api.route({ path: '/product-facts', summary: 'Product facts by barcode', reply: ProductFactsFileSchema }, async () => facts);
+  api.route(
+    { path: '/product-facts', summary: 'Product facts by barcode', reply: ProductFactsFileSchema },
+    async () => facts,
+  );
 }

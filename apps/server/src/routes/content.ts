@@ -1,11 +1,11 @@
-import { snapshotOf } from '../services/snapshot.ts';
-import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
+import { Refusal } from '@consumer-safety/core/api/refusal';
+import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
 import { ContentItemSchema } from '@consumer-safety/core/content/item';
 import type { Api } from '@consumer-safety/service/api';
-import { HttpError } from '@consumer-safety/service/http-error';
 import type { Content } from '../services/content.ts';
+import { snapshotOf } from '../services/snapshot.ts';
 import { sourceStatuses } from '../services/source-statuses.ts';
 
 export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode): void {
@@ -27,17 +27,22 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
     },
     async ({ params }) => {
       const item = await (await content()).store.get(params.id ?? '');
-      if (!item) throw new HttpError(404, 'not_found', 'No record has this id.');
+      if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
       return item;
     },
   );
 
   api.route(
-    { path: '/snapshot', summary: 'The newest whole records of every kind, for reading offline', reply: SnapshotReplySchema },
+    {
+      path: '/snapshot',
+      summary: 'The newest whole records of every kind, for reading offline',
+      reply: SnapshotReplySchema,
+    },
     async () => snapshotOf((await content()).store),
   );
 
-  api.route({ path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
+  api.route(
+    { path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
     async () => ({
       sources: sourceStatuses(await (await content()).store.totals()),
     }),

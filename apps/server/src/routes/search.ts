@@ -2,7 +2,7 @@ import { SearchReplySchema, SearchRequestSchema } from '@consumer-safety/core/ap
 import { modelsForRow } from '@consumer-safety/core/content/list-row';
 import { InvalidCursor, search } from '@consumer-safety/core/search/search';
 import type { Api } from '@consumer-safety/service/api';
-import { badParameter } from '@consumer-safety/service/http-error';
+import { badParameter } from '@consumer-safety/service/bad-parameter';
 import type { Content } from '../services/content.ts';
 
 export function addSearchRoute(api: Api, content: () => Promise<Content>): void {

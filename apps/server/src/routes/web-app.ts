@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { HttpError } from '@consumer-safety/service/http-error';
+import { Refusal } from '@consumer-safety/core/api/refusal';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
@@ -43,7 +43,7 @@ export async function addWebApp(app: FastifyInstance, webDir: string): Promise<v
     const isFile = /^(?:_expo|assets|icons)\//.test(file) || /^[^/]+\.\w+$/.test(file);
     if (isFile) return send(reply, file);
     if (!existsSync(join(webDir, 'index.html'))) {
-      throw new HttpError(404, 'web_app_not_built', 'The web app is not built. Run: npm run build');
+      throw new Refusal(404, 'web_app_not_built', 'The web app is not built. Run: npm run build');
     }
     return send(reply, 'index.html');
   });

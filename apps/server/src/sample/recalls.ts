@@ -1,7 +1,7 @@
+import { PRACTICE_CODES } from '@consumer-safety/core/check/practice-codes';
 import type { Recall } from '@consumer-safety/core/content/item';
 import type { RecallCategory } from '@consumer-safety/core/content/vocabulary';
 import { padToGtin } from '@consumer-safety/core/values/barcode';
-import { PRACTICE_CODES } from '@consumer-safety/core/check/practice-codes';
 
 export type SampleRecall = [
   daysAgo: number | null,

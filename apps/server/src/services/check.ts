@@ -27,7 +27,9 @@ async function certificationOf(code: CodeReading, { registries, now }: CheckServ
   const asked = { registry: registry.name, practice: registry.practice, checkedAt: new Date(now()).toISOString() };
   try {
     const certificate = await registry.lookUp(code);
-    return certificate ? { ...certificate, status: statusOn(dayInSeoul(now()), certificate), ...asked } : { status: 'not_found', ...asked };
+    return certificate
+      ? { ...certificate, status: statusOn(dayInSeoul(now()), certificate), ...asked }
+      : { status: 'not_found', ...asked };
   } catch {
     return { status: 'unavailable', ...asked };
   }
@@ -44,7 +46,11 @@ async function hitsFor(store: ContentStore, codes: CodeReading[]): Promise<Check
     const { hits } = await search(store, { q: code.text, type: ['recall'], sort: 'relevance', limit: MAX_NAME_HITS });
     return (await recallsOf(store, hits)).map((recall) => ({ ...recall, reason: 'name' }));
   }
-  const candidates = await store.find(hasFacet('code', codes.flatMap(keysOfCode)), spanOf(undefined, undefined), MAX_CODE_HITS);
+  const candidates = await store.find(
+    hasFacet('code', codes.flatMap(keysOfCode)),
+    spanOf(undefined, undefined),
+    MAX_CODE_HITS,
+  );
   return matchCodes(codes, await recallsOf(store, candidates));
 }
 
@@ -55,8 +61,15 @@ export async function check(store: ContentStore, code: CodeReading, services: Ch
     store.totals(),
   ]);
   // A recall names its certificate, so a barcode that leads to one is checked under both.
-  const codes: CodeReading[] = code.kind === 'barcode' && 'number' in certification ? [code, { kind: 'certificate', number: certification.number }] : [code];
+  const codes: CodeReading[] =
+    code.kind === 'barcode' && 'number' in certification
+      ? [code, { kind: 'certificate', number: certification.number }]
+      : [code];
   const items = await hitsFor(store, codes);
   const sources = recallSources(totals);
-  return { recalls: { outcome: outcomeOf(items, sources.length > 0), items, sources }, certification, product: facts.find(Boolean) ?? null };
+  return {
+    recalls: { outcome: outcomeOf(items, sources.length > 0), items, sources },
+    certification,
+    product: facts.find(Boolean) ?? null,
+  };
 }

@@ -11,8 +11,14 @@ export async function readProductFacts(dataDir: string, mode: Mode): Promise<Pro
   const path = join(dataDir, 'productFacts.json');
   if (!existsSync(path)) return mode === 'demo' ? SAMPLE_PRODUCT_FACTS : {};
   try {
-    return v.parse(ProductFactsFileSchema, JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path))));
+    return v.parse(
+      ProductFactsFileSchema,
+      JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path))),
+    );
   } catch (cause) {
-    throw new Error(`Cannot read ${path}: ${v.isValiError(cause) ? v.summarize(cause.issues) : (cause as Error).message}`, { cause });
+    throw new Error(
+      `Cannot read ${path}: ${v.isValiError(cause) ? v.summarize(cause.issues) : (cause as Error).message}`,
+      { cause },
+    );
   }
 }

@@ -15,7 +15,11 @@ export async function recallChanges(store: ContentStore, since: number, onlyInde
     revision: changes.at(-1)?.revision ?? since,
     more: changes.length === RECORDS_PER_PAGE,
     sources,
-    recalls: toColumns(changes.flatMap(({ item }) => (item.type === 'recall' && (!onlyIndex || belongsInIndex(item)) ? toEntry(item) : []))),
+    recalls: toColumns(
+      changes.flatMap(({ item }) =>
+        item.type === 'recall' && (!onlyIndex || belongsInIndex(item)) ? toEntry(item) : [],
+      ),
+    ),
   };
 }
 

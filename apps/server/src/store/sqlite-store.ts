@@ -60,7 +60,11 @@ export class SqliteStore implements ContentStore {
 
   async changesSince(after: number, limit: number): Promise<{ revision: number; item: ContentItem }[]> {
     return this.#db
-      .rows<[number, string]>('SELECT revision, record FROM items WHERE revision > ? ORDER BY revision LIMIT ?', after, limit)
+      .rows<[number, string]>(
+        'SELECT revision, record FROM items WHERE revision > ? ORDER BY revision LIMIT ?',
+        after,
+        limit,
+      )
       .map(([revision, record]) => ({ revision, item: JSON.parse(record) }));
   }
 
@@ -73,7 +77,13 @@ export class SqliteStore implements ContentStore {
                 (SELECT updated_at FROM sources WHERE id = source_id)
          FROM items GROUP BY source_id`,
       );
-      const totals = rows.map(([sourceId, records, recalls, newestAt, updatedAt]) => ({ sourceId, records, recalls, newestAt, updatedAt }));
+      const totals = rows.map(([sourceId, records, recalls, newestAt, updatedAt]) => ({
+        sourceId,
+        records,
+        recalls,
+        newestAt,
+        updatedAt,
+      }));
       this.#totals = { version, totals };
     }
     return this.#totals.totals;

@@ -16,9 +16,9 @@ export const RecallChangesSchema = v.object({
   more: v.boolean(),
   sources: v.array(SourceStatusSchema),
   recalls: v.pipe(
- v.record(v.string(), v.array(v.unknown())),
- v.description('One array for each field of a recall, with null where a recall lacks it'),
-),
+    v.record(v.string(), v.array(v.unknown())),
+    v.description('One array for each field of a recall, with null where a recall lacks it'),
+  ),
 });
 
 export type RecallChanges = v.InferOutput<typeof RecallChangesSchema>;

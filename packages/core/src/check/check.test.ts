@@ -21,7 +21,13 @@ describe('reading a code', () => {
     expect(readCode('8801234567890')).toMatchObject({ kind: 'barcode', whole: false, maybePersonal: true });
   });
 
-  test.each(['cb999r001-0001', 'CB999R001 - 0001', 'ＣＢ９９９Ｒ００１–０００１', 'CB999R0010001', '인증번호: CB999R001-0001'])('%s is a KC number', (text) => {
+  test.each([
+    'cb999r001-0001',
+    'CB999R001 - 0001',
+    'ＣＢ９９９Ｒ００１–０００１',
+    'CB999R0010001',
+    '인증번호: CB999R001-0001',
+  ])('%s is a KC number', (text) => {
     expect(readCode(text)).toEqual({ kind: 'certificate', number: 'CB999R001-0001' });
   });
 

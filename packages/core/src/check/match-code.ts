@@ -18,7 +18,9 @@ const certificateKey = (number: string): string => certFamily(number).toLowerCas
 
 /** What an index files a recall under. */
 export function keysOfRecall({ barcodes = [], possibleBarcodes = [], certNumbers = [] }: Coded): string[] {
-  return [...new Set([...[...barcodes, ...possibleBarcodes].map(barcodeKey), ...certNumbers.map(certificateKey)])].filter(Boolean);
+  return [
+    ...new Set([...[...barcodes, ...possibleBarcodes].map(barcodeKey), ...certNumbers.map(certificateKey)]),
+  ].filter(Boolean);
 }
 
 /** What to ask an index for. */
@@ -31,7 +33,9 @@ export function reasonFor(code: CodeReading, recall: Coded): MatchReason | undef
   const keys = keysOfCode(code);
   if (!keysOfRecall(recall).some((key) => keys.includes(key))) return undefined;
   if (code.kind === 'certificate') {
-    return recall.certNumbers?.some((number) => certKey(number) === certKey(code.number)) ? 'code' : 'sibling-certificate';
+    return recall.certNumbers?.some((number) => certKey(number) === certKey(code.number))
+      ? 'code'
+      : 'sibling-certificate';
   }
   const same = code.kind === 'barcode' && code.gtins.find((gtin) => recall.barcodes?.includes(gtin));
   if (!same) return 'doubtful-code';

@@ -23,16 +23,31 @@ export type CodeReading =
   | { kind: 'vehicle' }
   | { kind: 'nothing' };
 
-const FIXED_LENGTHS: Record<string, number> = { '01': 14, '11': 6, '12': 6, '13': 6, '15': 6, '16': 6, '17': 6, '20': 2 };
+const FIXED_LENGTHS: Record<string, number> = {
+  '01': 14,
+  '11': 6,
+  '12': 6,
+  '13': 6,
+  '15': 6,
+  '16': 6,
+  '17': 6,
+  '20': 2,
+};
 const GROUP_SEPARATOR = '\u001d';
 
 /** The fields of a GS1 code by application identifier: from a Digital Link, its printed form or its raw data. */
 function gs1Fields(text: string): Map<string, string> {
   if (/^https?:\/\//i.test(text)) {
     const fields = text.slice(Math.max(text.search(/\/01\/\d{8,14}\b/), 0)).matchAll(/[/?&](\d\d)[/=]([^/?&#]+)/g);
-    return new Map([...fields].map(([, id = '', value = '']) => [id, value.replace(/%([2-7][0-9A-F])/gi, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16)))]));
+    return new Map(
+      [...fields].map(([, id = '', value = '']) => [
+        id,
+        value.replace(/%([2-7][0-9A-F])/gi, (_, hex) => String.fromCharCode(Number.parseInt(hex, 16))),
+      ]),
+    );
   }
-  if (text.includes('(01)')) return new Map([...text.matchAll(/\((\d{2,4})\)([^(]+)/g)].map(([, id = '', value = '']) => [id, value.trim()]));
+  if (text.includes('(01)'))
+    return new Map([...text.matchAll(/\((\d{2,4})\)([^(]+)/g)].map(([, id = '', value = '']) => [id, value.trim()]));
 
   const fields = new Map<string, string>();
   for (let rest of text.replace(/^\][A-Za-z]\d/, '').split(GROUP_SEPARATOR)) {
@@ -48,17 +63,30 @@ function gs1Fields(text: string): Map<string, string> {
 /** GS1 writes the end of a month as its day 00. */
 function gs1Day(text = ''): Day | undefined {
   const [year = 0, month = 0, date = 0] = text.match(/\d\d/g)?.map(Number) ?? [];
-  return (date === 0 ? [31, 30, 29, 28] : [date]).map((each) => dayFromParts(2000 + year, month, each)).find(Boolean) ?? undefined;
+  return (
+    (date === 0 ? [31, 30, 29, 28] : [date]).map((each) => dayFromParts(2000 + year, month, each)).find(Boolean) ??
+    undefined
+  );
 }
 
 function barcode(digits: string, maybePersonal: boolean): BarcodeReading {
   const gtins = readingsOf(digits);
-  return { kind: 'barcode', digits, gtins: gtins.length > 0 ? gtins : [padToGtin(digits)], whole: gtins.length > 0, maybePersonal };
+  return {
+    kind: 'barcode',
+    digits,
+    gtins: gtins.length > 0 ? gtins : [padToGtin(digits)],
+    whole: gtins.length > 0,
+    maybePersonal,
+  };
 }
 
 /** What a typed or scanned text is. Whatever is personal in it is left out of the reading. */
 export function readCode(input: string): CodeReading {
-  const text = input.normalize('NFKC').replace(/[‐-―−]/g, '-').replace(/[\u200b-\u200d]/g, '').trim();
+  const text = input
+    .normalize('NFKC')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[\u200b-\u200d]/g, '')
+    .trim();
 
   const gs1 = gs1Fields(text);
   const gtin = gs1.get('01') ?? '';
@@ -74,8 +102,14 @@ export function readCode(input: string): CodeReading {
   if (removed.includes('plate') || removed.includes('vin')) return { kind: 'vehicle' };
 
   // People type a KC number with spaces, or without its dash.
-  const dashed = impersonal.replace(/ /g, '').replace(/^([A-Z]{1,2}\d{3}[A-Z]\d{3,5}|[A-Z]{2}\d{5,6})(\d{4}[A-Z]{0,3})$/i, '$1-$2');
-  const [number] = [...findCertNumbers(impersonal), ...findCertNumbers(dashed), ...findCertNumbers(impersonal.toUpperCase())];
+  const dashed = impersonal
+    .replace(/ /g, '')
+    .replace(/^([A-Z]{1,2}\d{3}[A-Z]\d{3,5}|[A-Z]{2}\d{5,6})(\d{4}[A-Z]{0,3})$/i, '$1-$2');
+  const [number] = [
+    ...findCertNumbers(impersonal),
+    ...findCertNumbers(dashed),
+    ...findCertNumbers(impersonal.toUpperCase()),
+  ];
   if (number) return { kind: 'certificate', number };
   return /[\p{L}\d]/u.test(impersonal) ? { kind: 'name', text: impersonal } : { kind: 'nothing' };
 }

@@ -23,7 +23,7 @@ export const RecallEntrySchema = v.pick(RecallSchema, [
 
 export type RecallEntry = v.InferOutput<typeof RecallEntrySchema>;
 
-const TITLE_LENGTH = 56;
+const TITLE_LENGTH = 50;
 const MAKER_LENGTH = 32;
 const HAZARD_LENGTH = 40;
 const UNINDEXED_TITLE_LENGTH = 140;
@@ -36,7 +36,8 @@ export function belongsInIndex(recall: RecallEntry): boolean {
 
 /** A recall that the phone keeps has its lots whole, since a person compares theirs with them. */
 export function toEntry(recall: Recall): RecallEntry {
-  const { id, sourceId, category, scope, sourceBody, publishedAt, withdrawn, barcodes, possibleBarcodes, certNumbers } = recall;
+  const { id, sourceId, category, scope, sourceBody, publishedAt, withdrawn, barcodes, possibleBarcodes, certNumbers } =
+    recall;
   const kept = belongsInIndex(recall);
   return {
     id,

@@ -18,14 +18,18 @@ export function readCell(text: string | undefined): Cell {
   const plain = text?.trim() ?? '';
   const rating = RATINGS.findIndex((pattern) => pattern.test(plain));
   if (rating >= 0) return { kind: 'rating', value: rating / (RATINGS.length - 1) };
-  if (/^★+☆*$/.test(plain)) return { kind: 'rating', value: plain.replaceAll('☆', '').length / Math.max(plain.length, 5) };
+  if (/^★+☆*$/.test(plain))
+    return { kind: 'rating', value: plain.replaceAll('☆', '').length / Math.max(plain.length, 5) };
   // A range or a second number has no one length to draw.
   const number = /^₩?(\d{1,3}(?:,\d{3})+|\d+)(\.\d+)?\s*[^\d\s~–-]{0,8}$/.exec(plain);
-  return number ? { kind: 'measure', value: Number(`${number[1]?.replaceAll(',', '')}${number[2] ?? ''}`) } : { kind: 'text' };
+  return number
+    ? { kind: 'measure', value: Number(`${number[1]?.replaceAll(',', '')}${number[2] ?? ''}`) }
+    : { kind: 'text' };
 }
 
 /** Cells with no value come last in either direction. */
 export function compareCells(a: Cell, b: Cell, direction: 'ascending' | 'descending'): number {
-  if (a.value === undefined || b.value === undefined) return Number(a.value === undefined) - Number(b.value === undefined);
+  if (a.value === undefined || b.value === undefined)
+    return Number(a.value === undefined) - Number(b.value === undefined);
   return direction === 'ascending' ? a.value - b.value : b.value - a.value;
 }

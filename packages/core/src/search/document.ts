@@ -53,7 +53,8 @@ const joined = (texts: Texts): string => texts.flatMap((text) => (text ? tokenTe
 export function documentOf(item: ContentItem): Record<Field, string> {
   const { lead, names, details } = textsOf(item);
   const facets = [facet('type', item.type), facet('category', item.category)];
-  if (item.type === 'recall') facets.push(facet('scope', item.scope), ...keysOfRecall(item).map((key) => facet('code', key)));
+  if (item.type === 'recall')
+    facets.push(facet('scope', item.scope), ...keysOfRecall(item).map((key) => facet('code', key)));
   return {
     lead: tokenText(lead.slice(0, LEAD_LENGTH)),
     names: joined([lead.length > 0 && !names.includes(lead) ? lead : undefined, ...names]),

@@ -17,10 +17,14 @@ test.each([
   expect(removePersonal(`분유 ${personal} 리콜`)).toEqual({ text: '분유 리콜', removed: [kind] });
 });
 
-test.each(['CB999R001-0001', 'HU999506-24001A', '036000291452', '8809999000013', 'PB-1000X 2026-01-05', '35,000원 1372'])(
-  '%s stays',
-  (text) => expect(removePersonal(text)).toEqual({ text, removed: [] }),
-);
+test.each([
+  'CB999R001-0001',
+  'HU999506-24001A',
+  '036000291452',
+  '8809999000013',
+  'PB-1000X 2026-01-05',
+  '35,000원 1372',
+])('%s stays', (text) => expect(removePersonal(text)).toEqual({ text, removed: [] }));
 
 test('no mobile number survives, however it is spaced or glued to Korean', () => {
   const gap = fc.constantFrom('', ' ', '-', '.', ' - ');

@@ -16,8 +16,19 @@ const digitsOf = (text: string): string => text.replace(/\D/g, '');
 const PATTERNS: [PersonalKind, RegExp, ((found: string) => boolean)?][] = [
   ['email', /[^\s@]{1,64}@[\w-]+(?:\.[\w-]+)+/g],
   ['card', /(?<![\w-])(?:\d{4}[ -]?){3}\d{3,4}(?![\w-])|(?<![\w-])\d{4}[ -]\d{6}[ -]\d{4,5}(?![\w-])/g],
-  ['resident', /(?<![\dA-Za-z])\d{6}\s?[-–—]?\s?[1-8][\d*]{6}(?!\d)/g, (found) => fitsResidentNumber(digitsOf(found.replaceAll('*', '0')))],
-  ['phone', new RegExp(`(?<![\\dA-Za-z])(?:(?:\\+|00)82${GAP}0?|\\(?0)(?:1[016-9]|2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)|\\+\\d(?:${GAP}\\d){7,14}`, 'g'), (found) => !/^0[1-9]\d{10,}$/.test(found)],
+  [
+    'resident',
+    /(?<![\dA-Za-z])\d{6}\s?[-–—]?\s?[1-8][\d*]{6}(?!\d)/g,
+    (found) => fitsResidentNumber(digitsOf(found.replaceAll('*', '0'))),
+  ],
+  [
+    'phone',
+    new RegExp(
+      `(?<![\\dA-Za-z])(?:(?:\\+|00)82${GAP}0?|\\(?0)(?:1[016-9]|2|[3-6][1-5]|70|50\\d)${GAP}\\d{3,4}${GAP}\\d{4}(?!\\d)|\\+\\d(?:${GAP}\\d){7,14}`,
+      'g',
+    ),
+    (found) => !/^0[1-9]\d{10,}$/.test(found),
+  ],
   ['plate', new RegExp(`(?<![\\dA-Za-z])\\d{2,3} ?[${PLATE_LETTERS}] ?\\d{4}(?!\\d)`, 'g')],
   ['vin', /(?<![\dA-Za-z])[A-HJ-NPR-Z\d]{13}\d{4}(?![\dA-Za-z])/gi, (found) => /[A-Z].*[A-Z]/i.test(found)],
 ];

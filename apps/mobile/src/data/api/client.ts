@@ -1,4 +1,5 @@
 import { ErrorReplySchema } from '@consumer-safety/core/api/error';
+import { Refusal } from '@consumer-safety/core/api/refusal';
 import * as v from 'valibot';
 import { apiAddress } from '../../platform/api-address';
 
@@ -8,16 +9,25 @@ export const BULK_TIMEOUT_MS = 120_000;
 
 export type QueryParams = Record<string, string | number | readonly string[] | undefined>;
 
-/** The backend answered, with an error. Any other failure means that it could not be reached or understood. */
-export class ApiError extends Error {
-  readonly status: number;
-  readonly code: string;
+/** An answer that is neither the reply nor our own form of error, such as a proxy's page, is a failure and no refusal. */
+export function readAnswer<T>(
+  schema: v.GenericSchema<unknown, T>,
+  status: number,
+  text: string,
+  retryAfter: string | null,
+): T {
+  const body: unknown = JSON.parse(text);
+  if (status >= 200 && status < 300) return v.parse(schema, body);
+  const { error } = v.parse(ErrorReplySchema, body);
+  throw new Refusal(status, error.code, error.message, Number(retryAfter) || undefined);
+}
 
-  constructor(status: number, code: string, message: string) {
-    super(message);
-    this.status = status;
-    this.code = code;
-  }
+interface CallOptions {
+  params?: QueryParams;
+  timeoutMs?: number;
+  headers?: Record<string, string>;
+  /** Posted as JSON. */
+  body?: object;
 }
 
 export function apiUrl(path: string, params: QueryParams = {}): string {
@@ -30,19 +40,21 @@ export function apiUrl(path: string, params: QueryParams = {}): string {
 }
 
 /** The time limit covers the whole reply, since a server can hang after its headers. */
-export async function getJson<T>(
+export async function callApi<T>(
   path: string,
   schema: v.GenericSchema<unknown, T>,
-  { params, timeoutMs = TIMEOUT_MS }: { params?: QueryParams; timeoutMs?: number } = {},
+  { params, timeoutMs = TIMEOUT_MS, headers, body }: CallOptions = {},
 ): Promise<T> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutMs);
   try {
-    const reply = await fetch(apiUrl(path, params), { signal: abort.signal, credentials: 'omit' });
-    const body: unknown = await reply.json();
-    if (reply.ok) return v.parse(schema, body);
-    const { error } = v.parse(ErrorReplySchema, body);
-    throw new ApiError(reply.status, error.code, error.message);
+    const reply = await fetch(apiUrl(path, params), {
+      signal: abort.signal,
+      credentials: 'omit',
+      headers,
+      ...(body && { method: 'POST', body: JSON.stringify(body), headers: { 'content-type': 'application/json' } }),
+    });
+    return readAnswer(schema, reply.status, await reply.text(), reply.headers.get('retry-after'));
   } finally {
     clearTimeout(timer);
   }

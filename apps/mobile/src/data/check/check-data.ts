@@ -5,5 +5,8 @@ import { syncRecallIndex } from './recall-index.ts';
 export { installBundledIndex } from './recall-index.ts';
 
 export async function syncCheckData(storeId: string): Promise<void> {
-  await Promise.all([syncRecallIndex(storeId, { onInstalled: recheckProducts, onRecalls: alertFor }), syncProductFacts()]);
+  await Promise.all([
+    syncRecallIndex(storeId, { onInstalled: recheckProducts, onRecalls: alertFor }),
+    syncProductFacts(),
+  ]);
 }

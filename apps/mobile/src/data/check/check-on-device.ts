@@ -22,7 +22,9 @@ async function hitsFor(code: CodeReading): Promise<Hit<RecallEntry>[]> {
 export async function checkOnDevice(code: CodeReading): Promise<CheckReply> {
   const [index, facts] = await Promise.all([
     readIndex(() => hitsFor(code)),
-    Promise.all((code.kind === 'barcode' ? code.gtins : []).map((gtin) => savedProductFacts.find(gtin))).catch(() => []),
+    Promise.all((code.kind === 'barcode' ? code.gtins : []).map((gtin) => savedProductFacts.find(gtin))).catch(
+      () => [],
+    ),
   ]);
   const items = index?.found ?? [];
   return {

@@ -63,7 +63,8 @@ export async function amendIndex(changed: RecallEntry[]): Promise<void> {
     const old = await readPart(part);
     const ids = new Set(entries.map(({ id }) => id));
     const next = [...old.filter(({ id }) => !ids.has(id)), ...entries.filter(belongsInIndex)];
-    if (next.length !== old.length || entries.some(belongsInIndex)) await textFiles.update(partFile(part), () => JSON.stringify(next));
+    if (next.length !== old.length || entries.some(belongsInIndex))
+      await textFiles.update(partFile(part), () => JSON.stringify(next));
   }
 }
 

@@ -1,6 +1,10 @@
-import { localProductFacts, ProductFactsFileSchema, type ProductFactsProvider } from '@consumer-safety/core/check/product-facts';
+import {
+  localProductFacts,
+  ProductFactsFileSchema,
+  type ProductFactsProvider,
+} from '@consumer-safety/core/check/product-facts';
 import * as v from 'valibot';
-import { BULK_TIMEOUT_MS, getJson } from '../api/client.ts';
+import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
 import { defineStored } from '../storage/stored.ts';
 
 const refreshed = defineStored({
@@ -11,14 +15,16 @@ const refreshed = defineStored({
 });
 
 export async function syncProductFacts(): Promise<void> {
-  const file = await getJson('/product-facts', ProductFactsFileSchema, { timeoutMs: BULK_TIMEOUT_MS });
+  const file = await callApi('/product-facts', ProductFactsFileSchema, { timeoutMs: BULK_TIMEOUT_MS });
   await refreshed.update(() => file);
 }
 
 /** The file as last refreshed, or else as bundled. */
 export const savedProductFacts: ProductFactsProvider = {
   async find(gtin) {
-    const file = (await refreshed.read()) ?? v.parse(v.nullable(ProductFactsFileSchema), (await import('../bundled/productFacts.json')).default);
+    const file =
+      (await refreshed.read()) ??
+      v.parse(v.nullable(ProductFactsFileSchema), (await import('../bundled/productFacts.json')).default);
     return localProductFacts(file ?? {}).find(gtin);
   },
 };

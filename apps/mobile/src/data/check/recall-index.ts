@@ -3,7 +3,7 @@ import { type SourceStatus, SourceStatusSchema } from '@consumer-safety/core/api
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import * as v from 'valibot';
 import { withLock } from '../../platform/lock';
-import { BULK_TIMEOUT_MS, getJson } from '../api/client.ts';
+import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
 import { isOfCurrentStore } from '../content/backend.ts';
 import { defineStored } from '../storage/stored.ts';
 import { amendIndex, DamagedIndex, writeIndex } from './index-files.ts';
@@ -53,20 +53,29 @@ async function install(pages: RecallChanges[]): Promise<void> {
   }
   await writeIndex(entries);
   // After a repair, the changes that the products have not yet been compared with must still come.
-  await state.update(() => ({ storeId, sources, complete: true, revision: old.storeId === storeId ? Math.min(old.revision, revision) : revision }));
+  await state.update(() => ({
+    storeId,
+    sources,
+    complete: true,
+    revision: old.storeId === storeId ? Math.min(old.revision, revision) : revision,
+  }));
 }
 
 export function installBundledIndex(): Promise<void> {
   return withLock(LOCK, async () => {
     if ((await state.read()).complete) return;
-    const texts = v.parse(v.nullable(v.array(v.string())), (await import('../bundled/recall-index.json')).default) ?? [];
+    const texts =
+      v.parse(v.nullable(v.array(v.string())), (await import('../bundled/recall-index.json')).default) ?? [];
     const pages = texts.map((text) => v.parse(RecallChangesSchema, JSON.parse(text)));
     if (pages[0] && (await isOfCurrentStore(pages[0].storeId))) await install(pages);
   });
 }
 
 async function fetchChanges(storeId: string, since: number, only?: 'index'): Promise<RecallChanges> {
-  const page = await getJson('/recalls/changes', RecallChangesSchema, { params: { since, only }, timeoutMs: BULK_TIMEOUT_MS });
+  const page = await callApi('/recalls/changes', RecallChangesSchema, {
+    params: { since, only },
+    timeoutMs: BULK_TIMEOUT_MS,
+  });
   if (page.storeId !== storeId) throw new Error('The backend changed its store during the sync.');
   return page;
 }
@@ -83,7 +92,8 @@ export function syncRecallIndex(storeId: string, { onInstalled, onRecalls }: Lis
     const before = await state.read();
     if (!before.complete || before.storeId !== storeId) {
       const pages = [await fetchChanges(storeId, 0, 'index')];
-      for (let last = pages[0]; last?.more; last = pages.at(-1)) pages.push(await fetchChanges(storeId, last.revision, 'index'));
+      for (let last = pages[0]; last?.more; last = pages.at(-1))
+        pages.push(await fetchChanges(storeId, last.revision, 'index'));
       await install(pages);
       await onInstalled();
     }
@@ -93,7 +103,11 @@ export function syncRecallIndex(storeId: string, { onInstalled, onRecalls }: Lis
       await noticingDamage(() => amendIndex(recalls));
       await onRecalls(recalls);
       more = page.more;
-      await state.update((old) => ({ ...old, revision: page.revision, sources: page.more ? old.sources : page.sources }));
+      await state.update((old) => ({
+        ...old,
+        revision: page.revision,
+        sources: page.more ? old.sources : page.sources,
+      }));
     }
   });
 }

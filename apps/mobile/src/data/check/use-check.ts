@@ -1,7 +1,7 @@
 import { type CheckReply, CheckReplySchema } from '@consumer-safety/core/api/check';
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
 import { useQuery } from '@tanstack/react-query';
-import { getJson } from '../api/client.ts';
+import { callApi } from '../api/client.ts';
 import { checkOnDevice } from './check-on-device.ts';
 
 export type Checkable = Exclude<CodeReading, { kind: 'vehicle' | 'nothing' }>;
@@ -23,7 +23,7 @@ export function useCheck(code: Checkable, maySend: boolean): CheckState {
   const text = textOf(code);
   const remote = useQuery({
     queryKey: ['content', 'check', text],
-    queryFn: () => getJson('/check', CheckReplySchema, { params: { code: text } }),
+    queryFn: () => callApi('/check', CheckReplySchema, { params: { code: text } }),
     enabled: maySend,
     gcTime: 0,
   });

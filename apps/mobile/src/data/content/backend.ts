@@ -1,6 +1,6 @@
 import { type HealthReply, HealthReplySchema } from '@consumer-safety/core/api/health';
 import * as v from 'valibot';
-import { getJson } from '../api/client.ts';
+import { callApi } from '../api/client.ts';
 import { defineStored, useStored } from '../storage/stored.ts';
 
 /** The backend as it last described itself, remembered so that the app knows its mode offline too. */
@@ -16,7 +16,7 @@ export function useBackend(): HealthReply | undefined {
 }
 
 export async function askBackend(): Promise<HealthReply> {
-  const health = await getJson('/health', HealthReplySchema);
+  const health = await callApi('/health', HealthReplySchema);
   await knownBackend.update(() => health);
   return health;
 }

@@ -27,6 +27,9 @@ export const contentCache = defineStored<Cache>({
 export function withItems(cache: Cache, storeId: string, items: ContentItem[], now: number): Cache {
   const own = cache.storeId === storeId ? cache : { storeId, syncedAt: null, entries: [] };
   const ids = new Set(items.map(({ id }) => id));
-  const entries = [...own.entries.filter(({ item }) => !ids.has(item.id)), ...items.map((item) => ({ item, savedAt: now }))];
+  const entries = [
+    ...own.entries.filter(({ item }) => !ids.has(item.id)),
+    ...items.map((item) => ({ item, savedAt: now })),
+  ];
   return { ...own, entries: entries.slice(-MAX_CACHED_ITEMS) };
 }

@@ -41,7 +41,10 @@ export async function savedContent(): Promise<SavedContent> {
   const current = await isOfCurrentStore(cache.storeId);
   const from = [cache, kept, current];
   if (!latest?.from.every((part, index) => part === from[index])) {
-    const content = assemble(current ? cache : { storeId: '', syncedAt: null, entries: [] }, kept.map(({ item, fetchedAt }) => ({ item, savedAt: fetchedAt })));
+    const content = assemble(
+      current ? cache : { storeId: '', syncedAt: null, entries: [] },
+      kept.map(({ item, fetchedAt }) => ({ item, savedAt: fetchedAt })),
+    );
     latest = { from, content };
     content.catch(() => {
       latest = undefined;

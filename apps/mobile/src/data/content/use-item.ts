@@ -1,6 +1,7 @@
+import { Refusal } from '@consumer-safety/core/api/refusal';
 import { type ContentItem, ContentItemSchema } from '@consumer-safety/core/content/item';
 import { useQuery } from '@tanstack/react-query';
-import { ApiError, getJson } from '../api/client.ts';
+import { callApi } from '../api/client.ts';
 import { refreshBookmark } from '../bookmarks.ts';
 import { askBackend, knownBackend } from './backend.ts';
 import { contentCache, withItems } from './cache.ts';
@@ -9,7 +10,11 @@ import { useSlow } from './use-slow.ts';
 
 export type ItemState =
   | { status: 'loading' | 'failed' | 'missing'; retry(): unknown }
-  | { status: 'ready'; item: ContentItem; /** Set when this is a saved copy, in place of an answer. */ savedAt?: number };
+  | {
+      status: 'ready';
+      item: ContentItem /** Set when this is a saved copy, in place of an answer. */;
+      savedAt?: number;
+    };
 
 async function keep(item: ContentItem): Promise<void> {
   const { storeId } = (await knownBackend.read()) ?? (await askBackend());
@@ -18,7 +23,7 @@ async function keep(item: ContentItem): Promise<void> {
 }
 
 async function fetchItem(id: string): Promise<ContentItem> {
-  const item = await getJson(`/items/${encodeURIComponent(id)}`, ContentItemSchema);
+  const item = await callApi(`/items/${encodeURIComponent(id)}`, ContentItemSchema);
   // A full disk must not stop anyone reading a recall.
   keep(item).catch(() => undefined);
   return item;
@@ -34,9 +39,15 @@ export function useItem(id: string): ItemState {
     gcTime: 0,
   });
 
-  if (remote.data) return { status: 'ready', item: remote.data, savedAt: remote.isError ? remote.dataUpdatedAt : undefined };
-  if (saved.data) return { status: 'ready', item: saved.data.item, savedAt: remote.errorUpdateCount > 0 ? saved.data.savedAt : undefined };
+  if (remote.data)
+    return { status: 'ready', item: remote.data, savedAt: remote.isError ? remote.dataUpdatedAt : undefined };
+  if (saved.data)
+    return {
+      status: 'ready',
+      item: saved.data.item,
+      savedAt: remote.errorUpdateCount > 0 ? saved.data.savedAt : undefined,
+    };
   if (!remote.isError || saved.isPending) return { status: 'loading', retry: remote.refetch };
-  const missing = remote.error instanceof ApiError && remote.error.status === 404;
+  const missing = remote.error instanceof Refusal && remote.error.status === 404;
   return { status: missing ? 'missing' : 'failed', retry: remote.refetch };
 }

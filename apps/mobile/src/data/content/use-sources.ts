@@ -1,7 +1,7 @@
 import { type SourceStatus, SourcesReplySchema } from '@consumer-safety/core/api/sources';
 import { useQuery } from '@tanstack/react-query';
 import * as v from 'valibot';
-import { getJson } from '../api/client.ts';
+import { callApi } from '../api/client.ts';
 import { defineStored, useStored } from '../storage/stored.ts';
 import { askBackend, useBackend } from './backend.ts';
 
@@ -13,7 +13,7 @@ export const savedSources = defineStored({
 });
 
 export async function syncSources(storeId: string): Promise<void> {
-  const { sources } = await getJson('/sources', SourcesReplySchema);
+  const { sources } = await callApi('/sources', SourcesReplySchema);
   await savedSources.update(() => ({ sources, storeId, savedAt: Date.now() }));
 }
 

@@ -14,7 +14,7 @@ interface Format<T> {
 
 export interface Stored<T> {
   read(): Promise<T>;
-  /** Resolves once the change is on disk, and rejects, changing nothing, if it cannot be written. */
+  /** Resolves once the change is on disk, and rejects, changing nothing, if it cannot be written. Null deletes the file. */
   update(change: (value: T) => T): Promise<T>;
   clear(): Promise<void>;
   /** The value last read or written; undefined before that. */
@@ -71,17 +71,17 @@ export function defineStored<T>(format: Format<T>): Stored<T> {
   const load = async (): Promise<T> => decode(format, await textFiles.read(format.name));
 
   textFiles.onOutsideChange((name) => {
-    if (name === format.name && latest !== undefined) void inTurn(load);
+    if (name === format.name && latest !== undefined) inTurn(load).catch(() => undefined);
   });
 
   return {
-    read: () => queue.then(() => latest ?? inTurn(async () => latest ?? load())),
+    read: () => queue.then(() => (latest === undefined ? inTurn(load) : latest)),
     update: (change) =>
       inTurn(async () => {
         let value = format.empty;
         await textFiles.update(format.name, (text) => {
           value = v.parse(format.schema, change(decode(format, text)));
-          return JSON.stringify({ version: format.version, data: value });
+          return value === null ? undefined : JSON.stringify({ version: format.version, data: value });
         });
         return value;
       }),

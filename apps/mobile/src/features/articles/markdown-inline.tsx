@@ -12,7 +12,11 @@ function Link({ href, children }: { href: string; children: ReactNode }): ReactN
   // On the web a real anchor is what a keyboard can reach and open.
   const anchor = { href, hrefAttrs: { target: href.startsWith('tel:') ? undefined : '_blank', rel: 'noreferrer' } };
   return (
-    <Span role="link" style={{ color: colors.accent, fontWeight: '600', textDecorationLine: 'underline' }} {...(process.env.EXPO_OS === 'web' ? anchor : { onPress: open })}>
+    <Span
+      role="link"
+      style={{ color: colors.accent, fontWeight: '600', textDecorationLine: 'underline' }}
+      {...(process.env.EXPO_OS === 'web' ? anchor : { onPress: open })}
+    >
       {children}
     </Span>
   );
@@ -25,7 +29,11 @@ function span(token: MarkedToken): ReactNode {
     case 'em':
       return <Span style={{ fontStyle: 'italic' }}>{inline(token.tokens)}</Span>;
     case 'link':
-      return /^(?:https:\/\/|tel:[\d+-]+$)/i.test(token.href) ? <Link href={token.href}>{inline(token.tokens)}</Link> : inline(token.tokens);
+      return /^(?:https:\/\/|tel:[\d+-]+$)/i.test(token.href) ? (
+        <Link href={token.href}>{inline(token.tokens)}</Link>
+      ) : (
+        inline(token.tokens)
+      );
     case 'br':
       return '\n';
     case 'text':

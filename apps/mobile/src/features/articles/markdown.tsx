@@ -34,7 +34,12 @@ function Table({ token }: { token: Tokens.Table }): ReactNode {
       {Children.toArray(
         cells.map(({ header, tokens }) => (
           // biome-ignore lint/correctness/useJsxKeyInIterable: toArray keys them by place, and cells never move.
-          <Text role={header ? 'columnheader' : 'cell'} variant="detail" color={header ? 'muted' : 'ink'} style={{ flex: 1 }}>
+          <Text
+            role={header ? 'columnheader' : 'cell'}
+            variant="detail"
+            color={header ? 'muted' : 'ink'}
+            style={{ flex: 1 }}
+          >
             {inline(tokens)}
           </Text>
         )),

@@ -18,7 +18,13 @@ export function BookmarkButton({ item }: { item: ContentItem }): ReactNode {
   }
 
   return saved ? (
-    <IconButton glyph={BookmarkGlyph} filled color="accent" label={t('unbookmark')} onPress={() => removeWithUndo(saved)} />
+    <IconButton
+      glyph={BookmarkGlyph}
+      filled
+      color="accent"
+      label={t('unbookmark')}
+      onPress={() => removeWithUndo(saved)}
+    />
   ) : (
     <IconButton glyph={BookmarkGlyph} label={t('bookmark')} onPress={save} />
   );

@@ -23,7 +23,10 @@ import { removeWithUndo } from './remove-with-undo.ts';
 
 const strings = defineStrings('bookmarks', {
   emptyTitle: ['아직 북마크가 없어요', 'No bookmarks yet'],
-  emptyHint: ['리콜이나 안전 정보를 저장해 두면 인터넷 없이도 읽을 수 있어요.', 'Save a recall or a safety note to read it later, even offline.'],
+  emptyHint: [
+    '리콜이나 안전 정보를 저장해 두면 인터넷 없이도 읽을 수 있어요.',
+    'Save a recall or a safety note to read it later, even offline.',
+  ],
   browse: ['안전 정보 둘러보기', 'Browse safety notes'],
   remove: ['삭제: {{title}}', 'Delete: {{title}}'],
 });
@@ -87,5 +90,11 @@ export function BookmarksScreen(): ReactNode {
 const sheet = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 10, backgroundColor: colors.ground },
   item: { flex: 1, marginRight: -16 },
-  behind: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 28, backgroundColor: colors.danger },
+  behind: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 28,
+    backgroundColor: colors.danger,
+  },
 }));

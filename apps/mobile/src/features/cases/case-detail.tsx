@@ -13,7 +13,10 @@ const strings = defineStrings('cases', {
   counselling: ['상담 결과', 'Outcome of counselling'],
   redress: ['피해구제 결과', 'Outcome of redress'],
   mediation: ['분쟁조정 결과', 'Outcome of mediation'],
-  noOutcome: ['기관이 결과를 따로 공개하지 않은 사례예요.', 'The body did not publish a separate outcome for this case.'],
+  noOutcome: [
+    '기관이 결과를 따로 공개하지 않은 사례예요.',
+    'The body did not publish a separate outcome for this case.',
+  ],
   reasons: ['판단 이유', 'Reasons'],
   caveat: [
     '결과는 그 사건의 사실관계와 당시의 법에 따른 것이에요. 내 경우와는 다를 수 있어요.',

@@ -13,14 +13,20 @@ import type { ColorName } from '../../ui/theme.ts';
 import { dotted } from '../content/describe.ts';
 import { strings } from './strings.ts';
 
-const INKS: Partial<Record<Certification['status'], ColorName>> = { revoked: 'danger', suspended: 'danger', expired: 'caution', unknown: 'caution' };
+const INKS: Partial<Record<Certification['status'], ColorName>> = {
+  revoked: 'danger',
+  suspended: 'danger',
+  expired: 'caution',
+  unknown: 'caution',
+};
 
 export function CertificationAnswer({ certification }: { certification: Certification }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const { status, registry, checkedAt, practice } = certification;
   const record = 'number' in certification ? certification : undefined;
-  const noted = status === 'certified' || status === 'not_found' || status === 'needs_number' || status === 'unavailable';
+  const noted =
+    status === 'certified' || status === 'not_found' || status === 'needs_number' || status === 'unavailable';
   return (
     <Section title={t('certification')}>
       {practice && <Notice tone="caution" text={t('practiceRegistry')} />}
@@ -43,7 +49,16 @@ export function CertificationAnswer({ certification }: { certification: Certific
           [t('source'), dotted(registry, checkedAt && formatInstant(checkedAt, language))],
         ]}
       />
-      {status === 'unavailable' && <Button small kind="quiet" role="link" glyph={ExternalLink} label={t('openRegistry')} onPress={() => openLink('https://www.safetykorea.kr')} />}
+      {status === 'unavailable' && (
+        <Button
+          small
+          kind="quiet"
+          role="link"
+          glyph={ExternalLink}
+          label={t('openRegistry')}
+          onPress={() => openLink('https://www.safetykorea.kr')}
+        />
+      )}
     </Section>
   );
 }

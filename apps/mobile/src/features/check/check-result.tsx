@@ -26,7 +26,11 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
   if (!reply) return waiting;
 
   const { product, certification, recalls } = reply;
-  const name = product ? [product.brand, product.name].filter(Boolean).join(' ') : 'number' in certification ? certification.productName : undefined;
+  const name = product
+    ? [product.brand, product.name].filter(Boolean).join(' ')
+    : 'number' in certification
+      ? certification.productName
+      : undefined;
   const owned = code.kind === 'name' ? { name: code.text } : { name, code: textOf(code) };
   return (
     <>
@@ -55,7 +59,12 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
           />
         </Section>
       )}
-      <Button kind="quiet" glyph={BellPlus} label={t('save')} onPress={() => navigator.navigate('Products', { unlisted: owned })} />
+      <Button
+        kind="quiet"
+        glyph={BellPlus}
+        label={t('save')}
+        onPress={() => navigator.navigate('Products', { unlisted: owned })}
+      />
     </>
   );
 }

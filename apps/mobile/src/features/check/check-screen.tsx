@@ -24,7 +24,9 @@ import { strings } from './strings.ts';
 
 const PRACTICE = [
   ['tryRecalled', PRACTICE_CODES.recalledToyCertificate],
-  ...(['certified', 'expired', 'revoked', 'suspended', 'unknown'] as const).map((status) => [status, PRACTICE_CODES[status]] as const),
+  ...(['certified', 'expired', 'revoked', 'suspended', 'unknown'] as const).map(
+    (status) => [status, PRACTICE_CODES[status]] as const,
+  ),
 ] as const;
 
 export function CheckScreen({ route }: ScreenProps<'Check'>): ReactNode {
@@ -67,7 +69,10 @@ export function CheckScreen({ route }: ScreenProps<'Check'>): ReactNode {
   }
 
   return (
-    <Screen title={t('title')} actions={asked && <IconButton glyph={ScanBarcode} color="accent" label={t('scan')} onPress={scanAgain} />}>
+    <Screen
+      title={t('title')}
+      actions={asked && <IconButton glyph={ScanBarcode} color="accent" label={t('scan')} onPress={scanAgain} />}
+    >
       <Page>
         {!asked && inFront && <Scanner onCode={(text) => ask(text, true)} />}
         <Column gap={8}>
@@ -83,16 +88,30 @@ export function CheckScreen({ route }: ScreenProps<'Check'>): ReactNode {
             onChangeText={setTyped}
             onSubmitEditing={() => ask(typed)}
           />
-          <Button small={Boolean(asked)} kind={asked ? 'quiet' : 'main'} label={t('submit')} onPress={() => ask(typed)} />
-          {!asked && scanChosenPicture && <Button small kind="plain" glyph={Image} label={t('fromPicture')} onPress={scanPicture} />}
+          <Button
+            small={Boolean(asked)}
+            kind={asked ? 'quiet' : 'main'}
+            label={t('submit')}
+            onPress={() => ask(typed)}
+          />
+          {!asked && scanChosenPicture && (
+            <Button small kind="plain" glyph={Image} label={t('fromPicture')} onPress={scanPicture} />
+          )}
         </Column>
         {code?.kind === 'vehicle' && (
           <EmptyState glyph={Car} title={t('vehicleTitle')} hint={t('vehicleHint')}>
             <CarCentreButton />
-            <Button small kind="plain" label={t('searchModel')} onPress={() => navigator.push('Search', { type: 'recall' })} />
+            <Button
+              small
+              kind="plain"
+              label={t('searchModel')}
+              onPress={() => navigator.push('Search', { type: 'recall' })}
+            />
           </EmptyState>
         )}
-        {asked && code && code.kind !== 'vehicle' && code.kind !== 'nothing' && <CheckResult key={`${asked.turn} ${asked.text}`} code={code} scanned={asked.scanned} />}
+        {asked && code && code.kind !== 'vehicle' && code.kind !== 'nothing' && (
+          <CheckResult key={`${asked.turn} ${asked.text}`} code={code} scanned={asked.scanned} />
+        )}
         {demo && !asked && (
           <Section title={t('practiceCodes')}>
             <Row wrap style={{ rowGap: 2 }}>

@@ -36,7 +36,15 @@ function answerOf({ outcome, items }: CheckReply['recalls']): keyof typeof LOOKS
   return standing.some(({ reason }) => reason === 'code') ? 'match' : 'possible';
 }
 
-export function RecallAnswer({ code, reply, onRetry }: { code: Checkable; reply: CheckReply; onRetry(): unknown }): ReactNode {
+export function RecallAnswer({
+  code,
+  reply,
+  onRetry,
+}: {
+  code: Checkable;
+  reply: CheckReply;
+  onRetry(): unknown;
+}): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const navigator = useNavigator();
@@ -57,7 +65,9 @@ export function RecallAnswer({ code, reply, onRetry }: { code: Checkable; reply:
         <Text>{t(answer === 'none' && code.kind === 'name' ? 'noneByNameHint' : `${answer}Hint`)}</Text>
         {answer === 'none' && <Coverage sources={sources} />}
         {answer === 'unchecked' && <Button small label={common.t('retry')} onPress={onRetry} />}
-        {answer !== 'match' && answer !== 'unchecked' && <Button small label={t('searchName')} onPress={() => navigator.push('Search', { q: name, type: 'recall' })} />}
+        {answer !== 'match' && answer !== 'unchecked' && (
+          <Button small label={t('searchName')} onPress={() => navigator.push('Search', { q: name, type: 'recall' })} />
+        )}
       </Block>
       {(lot ?? expiry) && (
         <Facts
@@ -70,7 +80,9 @@ export function RecallAnswer({ code, reply, onRetry }: { code: Checkable; reply:
       {items.slice(0, showsAll ? undefined : FIRST_HITS).map((hit) => (
         <RecallHit key={hit.id} hit={hit} lot={lot} />
       ))}
-      {!showsAll && items.length > FIRST_HITS && <Button kind="quiet" label={t('showAll', { number: items.length })} onPress={() => setShowsAll(true)} />}
+      {!showsAll && items.length > FIRST_HITS && (
+        <Button kind="quiet" label={t('showAll', { number: items.length })} onPress={() => setShowsAll(true)} />
+      )}
     </>
   );
 }

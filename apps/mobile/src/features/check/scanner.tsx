@@ -44,11 +44,21 @@ export function Scanner({ onCode }: { onCode(code: string): void }): ReactNode {
       <View style={[styles.view, problem && styles.hidden]}>
         {Camera && <Camera torch={torch} onRead={onRead} onReady={setAbilities} onProblem={setProblem} />}
         <View style={styles.frame} />
-        {hasTorch && <IconButton glyph={Flashlight} filled={torch} label={t(torch ? 'torchOff' : 'torchOn')} style={styles.torch} onPress={() => setTorch(!torch)} />}
+        {hasTorch && (
+          <IconButton
+            glyph={Flashlight}
+            filled={torch}
+            label={t(torch ? 'torchOff' : 'torchOn')}
+            style={styles.torch}
+            onPress={() => setTorch(!torch)}
+          />
+        )}
       </View>
       {problem ? (
         <Notice glyph={CameraOff} text={t(IS_SECURE_CONTEXT ? problem : 'needsHttps')}>
-          {problem === 'denied' && openSystemSettings && <Button small kind="tinted" label={t('openSettings')} onPress={openSystemSettings} />}
+          {problem === 'denied' && openSystemSettings && (
+            <Button small kind="tinted" label={t('openSettings')} onPress={openSystemSettings} />
+          )}
         </Notice>
       ) : (
         <Text variant="detail" color="muted" centered>
@@ -60,7 +70,14 @@ export function Scanner({ onCode }: { onCode(code: string): void }): ReactNode {
 }
 
 const sheet = themedStyles((colors) => ({
-  view: { height: 200, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.block, backgroundColor: colors.scrim },
+  view: {
+    height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.block,
+    backgroundColor: colors.scrim,
+  },
   hidden: { display: 'none' },
   frame: { width: '72%', height: '52%', borderWidth: 3, borderRadius: RADIUS.control, borderColor: colors.accentSoft },
   torch: { position: 'absolute', right: 8, bottom: 8, backgroundColor: colors.ground },

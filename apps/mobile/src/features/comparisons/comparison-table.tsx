@@ -20,7 +20,17 @@ interface Criterion {
   textOf(product: Product): string | undefined;
 }
 
-function Score({ name, text, largest, sorted }: { name: string; text?: string; largest: number; sorted: boolean }): ReactNode {
+function Score({
+  name,
+  text,
+  largest,
+  sorted,
+}: {
+  name: string;
+  text?: string;
+  largest: number;
+  sorted: boolean;
+}): ReactNode {
   const styles = useStyles(sheet);
   const cell = readCell(text);
   const shown = text || strings.t('noValue');
@@ -32,7 +42,13 @@ function Score({ name, text, largest, sorted }: { name: string; text?: string; l
       <Row style={styles.score}>
         {cell.kind === 'measure' && (
           <View style={styles.track}>
-            <View style={[styles.bar, sorted && styles.sortedBar, { width: `${largest > 0 ? (cell.value / largest) * 100 : 0}%` }]} />
+            <View
+              style={[
+                styles.bar,
+                sorted && styles.sortedBar,
+                { width: `${largest > 0 ? (cell.value / largest) * 100 : 0}%` },
+              ]}
+            />
           </View>
         )}
         {cell.kind === 'rating' ? (
@@ -57,17 +73,36 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
 
   const criteria: Criterion[] = comparison.criteria.map((name) => ({ name, textOf: ({ scores }) => scores[name] }));
   if (comparison.rows.some(({ price }) => price !== undefined)) {
-    criteria.push({ name: t('price'), textOf: ({ price }) => (price === undefined ? undefined : formatWon(price, language)) });
+    criteria.push({
+      name: t('price'),
+      textOf: ({ price }) => (price === undefined ? undefined : formatWon(price, language)),
+    });
   }
   const cellOf = (criterion: Criterion | undefined, product: Product): ReturnType<typeof readCell> =>
     readCell(criterion?.textOf(product));
-  const largest = criteria.map((criterion) => Math.max(0, ...comparison.rows.map((row) => cellOf(criterion, row).value ?? 0)));
-  const products = [...comparison.rows].sort((a, b) => compareCells(cellOf(criteria[sortIndex], a), cellOf(criteria[sortIndex], b), direction));
+  const largest = criteria.map((criterion) =>
+    Math.max(0, ...comparison.rows.map((row) => cellOf(criterion, row).value ?? 0)),
+  );
+  const products = [...comparison.rows].sort((a, b) =>
+    compareCells(cellOf(criteria[sortIndex], a), cellOf(criteria[sortIndex], b), direction),
+  );
 
   return (
     <Section title={t('sortBy')}>
-      <Choices label={t('sortBy')} choices={criteria.map(({ name }, value) => ({ value, label: name }))} value={sortIndex} onChange={setSortIndex} />
-      <Button small kind="plain" glyph={ArrowDownUp} label={t(direction)} style={styles.direction} onPress={() => setDirection(direction === 'ascending' ? 'descending' : 'ascending')} />
+      <Choices
+        label={t('sortBy')}
+        choices={criteria.map(({ name }, value) => ({ value, label: name }))}
+        value={sortIndex}
+        onChange={setSortIndex}
+      />
+      <Button
+        small
+        kind="plain"
+        glyph={ArrowDownUp}
+        label={t(direction)}
+        style={styles.direction}
+        onPress={() => setDirection(direction === 'ascending' ? 'descending' : 'ascending')}
+      />
       <View role="table" aria-label={comparison.title}>
         {products.map((product) => (
           <Column key={product.product} role="row" gap={8} style={styles.product}>
@@ -75,7 +110,13 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
               {product.product}
             </Text>
             {criteria.map(({ name, textOf }, index) => (
-              <Score key={name} name={name} text={textOf(product)} largest={largest[index] ?? 0} sorted={index === sortIndex} />
+              <Score
+                key={name}
+                name={name}
+                text={textOf(product)}
+                largest={largest[index] ?? 0}
+                sorted={index === sortIndex}
+              />
             ))}
           </Column>
         ))}

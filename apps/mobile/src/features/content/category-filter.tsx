@@ -13,6 +13,9 @@ interface CategoryFilterProps {
 
 export function CategoryFilter({ categories, value, onChange }: CategoryFilterProps): ReactNode {
   const term = vocabulary.useT();
-  const choices = [{ value: undefined, label: common.t('all') }, ...categories.map((each) => ({ value: each, label: term(each) }))];
+  const choices = [
+    { value: undefined, label: common.t('all') },
+    ...categories.map((each) => ({ value: each, label: term(each) })),
+  ];
   return <Choices scrolls label={strings.t('category')} choices={choices} value={value} onChange={onChange} />;
 }

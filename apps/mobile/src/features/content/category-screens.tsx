@@ -1,4 +1,9 @@
-import { CATEGORIES, type Category, type ContentType, RECALL_CATEGORIES } from '@consumer-safety/core/content/vocabulary';
+import {
+  CATEGORIES,
+  type Category,
+  type ContentType,
+  RECALL_CATEGORIES,
+} from '@consumer-safety/core/content/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { useItemList } from '../../data/content/use-item-list.ts';
 import { vocabulary } from '../../i18n/vocabulary.ts';
@@ -7,7 +12,15 @@ import { CategoryFilter } from './category-filter.tsx';
 import { ItemListView } from './item-list.tsx';
 import { strings } from './strings.ts';
 
-function CategoryScreen({ title, type, categories }: { title: string; type: ContentType; categories: readonly Category[] }): ReactNode {
+function CategoryScreen({
+  title,
+  type,
+  categories,
+}: {
+  title: string;
+  type: ContentType;
+  categories: readonly Category[];
+}): ReactNode {
   const [category, setCategory] = useState<Category>();
   const list = useItemList({ type: [type], category: category && [category] });
   return (
@@ -23,7 +36,13 @@ export function SafetyScreen(): ReactNode {
 }
 
 export function PreventionScreen(): ReactNode {
-  return <CategoryScreen title={vocabulary.useT()('prevention')} type="prevention" categories={['finance', 'online', 'goods']} />;
+  return (
+    <CategoryScreen
+      title={vocabulary.useT()('prevention')}
+      type="prevention"
+      categories={['finance', 'online', 'goods']}
+    />
+  );
 }
 
 export function CasesScreen(): ReactNode {

@@ -17,10 +17,12 @@ export function OfflineNotice({ updatedAt }: { updatedAt: number | null }): Reac
   const language = useLanguage();
   const inFront = useIsFocused();
   useEffect(() => {
-    if (inFront) toastFailure(() => queryClient.refetchQueries({ queryKey: ['content'], type: 'active' }), t('unreachable'));
+    if (inFront)
+      toastFailure(() => queryClient.refetchQueries({ queryKey: ['content'], type: 'active' }), t('unreachable'));
   }, [inFront, t]);
 
-  const since = updatedAt === null ? t('offlineNever') : t('offlineSince', { time: formatInstant(updatedAt, language) });
+  const since =
+    updatedAt === null ? t('offlineNever') : t('offlineSince', { time: formatInstant(updatedAt, language) });
   const outOfDate = updatedAt !== null && Date.now() - updatedAt > OUT_OF_DATE_MS;
   return <Notice tone="caution" glyph={WifiOff} text={outOfDate ? `${since}\n${t('outOfDate')}` : since} />;
 }

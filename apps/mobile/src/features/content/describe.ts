@@ -5,7 +5,10 @@ import type { Language } from '@consumer-safety/core/values/language';
 import { formatDay } from '../../i18n/format.ts';
 import { strings } from './strings.ts';
 
-export function dateOf({ publishedAt, checkedAt }: Pick<ListRow, 'publishedAt' | 'checkedAt'>, language: Language): string {
+export function dateOf(
+  { publishedAt, checkedAt }: Pick<ListRow, 'publishedAt' | 'checkedAt'>,
+  language: Language,
+): string {
   if (publishedAt) return formatDay(publishedAt, language);
   return checkedAt ? strings.t('checkedOn', { day: formatDay(checkedAt, language) }) : strings.t('noDate');
 }

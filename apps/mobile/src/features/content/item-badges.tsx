@@ -19,7 +19,11 @@ export function ItemBadges({ item }: { item: Badged }): ReactNode {
     <Row wrap gap={6}>
       <Badge label={term(kind)} tone={tone} />
       <Text variant="caption" color="muted">
-        {dotted(item.scope && term(item.scope), term(item.category), item.sourceId === SAMPLE_SOURCE_ID && strings.t('practiceBadge'))}
+        {dotted(
+          item.scope && term(item.scope),
+          term(item.category),
+          item.sourceId === SAMPLE_SOURCE_ID && strings.t('practiceBadge'),
+        )}
       </Text>
     </Row>
   );

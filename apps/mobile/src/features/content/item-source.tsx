@@ -21,7 +21,15 @@ export function ItemSource({ item }: { item: ContentItem }): ReactNode {
           [t('date'), dateOf(item, language)],
         ]}
       />
-      {sourceUrl && <Button kind="quiet" role="link" glyph={ExternalLink} label={t('original')} onPress={() => openLink(sourceUrl)} />}
+      {sourceUrl && (
+        <Button
+          kind="quiet"
+          role="link"
+          glyph={ExternalLink}
+          label={t('original')}
+          onPress={() => openLink(sourceUrl)}
+        />
+      )}
     </Column>
   );
 }

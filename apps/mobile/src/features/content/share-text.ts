@@ -3,8 +3,8 @@ import { toListRow } from '@consumer-safety/core/content/list-row';
 import { shorten } from '@consumer-safety/core/content/shorten';
 import { SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
 import type { Language } from '@consumer-safety/core/values/language';
-import { vocabulary } from '../../i18n/vocabulary.ts';
 import { apiUrl } from '../../data/api/client.ts';
+import { vocabulary } from '../../i18n/vocabulary.ts';
 import { bodyOf, dateOf, dotted, headlineOf } from './describe.ts';
 import { strings } from './strings.ts';
 

@@ -1,7 +1,10 @@
 import { defineStrings } from '../../i18n/strings.ts';
 
 export const strings = defineStrings('content', {
-  practice: ['연습용 예시예요. 실제 리콜이나 사례가 아니에요.', 'Practice content. These are not real recalls or cases.'],
+  practice: [
+    '연습용 예시예요. 실제 리콜이나 사례가 아니에요.',
+    'Practice content. These are not real recalls or cases.',
+  ],
   practiceBadge: ['예시', 'Sample'],
   offlineSince: ['오프라인 – 마지막 업데이트 {{time}}', 'Offline – last updated {{time}}'],
   offlineNever: ['오프라인 – 아직 받아 둔 정보가 없어요', 'Offline – nothing has been downloaded yet'],
@@ -11,14 +14,23 @@ export const strings = defineStrings('content', {
   checkedOn: ['{{day}} 확인', 'Checked {{day}}'],
   ownGuide: ['소비자 안전 앱', 'Consumer Safety app'],
   emptyTitle: ['조건에 맞는 항목이 없어요', 'Nothing matches these filters'],
-  emptyHint: ['이 앱에 연결된 출처에는 없어요. 조건을 넓혀 보세요.', "There is nothing in this app's sources. Try wider filters."],
+  emptyHint: [
+    '이 앱에 연결된 출처에는 없어요. 조건을 넓혀 보세요.',
+    "There is nothing in this app's sources. Try wider filters.",
+  ],
   emptyOfflineTitle: ['저장된 항목이 없어요', 'No saved items here'],
-  emptyOfflineHint: ['저장된 항목만 찾아봤어요. 연결되면 다시 확인해 주세요.', 'Only saved items were searched. Check again when you are online.'],
+  emptyOfflineHint: [
+    '저장된 항목만 찾아봤어요. 연결되면 다시 확인해 주세요.',
+    'Only saved items were searched. Check again when you are online.',
+  ],
   endOfSaved: ['저장된 항목은 여기까지예요.', 'That is all that is saved on this device.'],
   moreFailed: ['더 불러오지 못했어요. 다시 시도', 'Could not load more. Try again'],
   category: ['분야', 'Category'],
   missingTitle: ['이 항목을 찾을 수 없어요', 'This item cannot be found'],
-  missingHint: ['주소가 바뀌었을 수 있어요. 제품 이름으로 검색해 보세요.', 'Its address may have changed. Try searching by name.'],
+  missingHint: [
+    '주소가 바뀌었을 수 있어요. 제품 이름으로 검색해 보세요.',
+    'Its address may have changed. Try searching by name.',
+  ],
   search: ['검색하기', 'Search'],
   source: ['출처', 'Source'],
   date: ['날짜', 'Date'],

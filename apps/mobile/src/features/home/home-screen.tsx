@@ -47,7 +47,12 @@ function Header({ tailored }: { tailored: boolean }): ReactNode {
         <Text variant="title" level={2} style={styles.grow}>
           {t(tailored ? 'forYou' : 'latest')}
         </Text>
-        <IconButton glyph={SlidersHorizontal} color="muted" label={t('editInterests')} onPress={() => navigator.navigate('Tabs', { screen: 'Settings' })} />
+        <IconButton
+          glyph={SlidersHorizontal}
+          color="muted"
+          label={t('editInterests')}
+          onPress={() => navigator.navigate('Tabs', { screen: 'Settings' })}
+        />
       </Row>
     </>
   );
@@ -59,7 +64,13 @@ export function HomeScreen(): ReactNode {
   const { interests } = usePreferences();
   const feed = useItemList({ type: ['recall', 'safety', 'prevention'], category: interests });
   return (
-    <Screen tab title={common.t('appName')} actions={<Button small kind="plain" glyph={MessageCircle} label={t('chat')} onPress={() => navigator.navigate('Chat')} />}>
+    <Screen
+      tab
+      title={common.t('appName')}
+      actions={
+        <Button small kind="plain" glyph={MessageCircle} label={t('chat')} onPress={() => navigator.navigate('Chat')} />
+      }
+    >
       <ItemListView list={feed} header={<Header tailored={interests.length > 0} />} />
     </Screen>
   );
@@ -68,7 +79,21 @@ export function HomeScreen(): ReactNode {
 const sheet = themedStyles((colors) => ({
   top: { paddingTop: 4 },
   grow: { flex: 1 },
-  search: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14, borderRadius: RADIUS.block, backgroundColor: colors.fill },
-  scan: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 18, borderRadius: RADIUS.block, backgroundColor: colors.accent },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    borderRadius: RADIUS.block,
+    backgroundColor: colors.fill,
+  },
+  scan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 18,
+    borderRadius: RADIUS.block,
+    backgroundColor: colors.accent,
+  },
   feedTitle: { paddingLeft: MARGIN, paddingRight: 10, paddingTop: 14 },
 }));

@@ -37,7 +37,11 @@ export function Tiles(): ReactNode {
   return (
     <View style={styles.grid}>
       {TILES.map(({ label, glyph, screen }) => (
-        <Touchable key={label} style={[styles.tile, { width: fourAcross ? '25%' : '50%' }]} onPress={() => navigator.navigate(screen)}>
+        <Touchable
+          key={label}
+          style={[styles.tile, { width: fourAcross ? '25%' : '50%' }]}
+          onPress={() => navigator.navigate(screen)}
+        >
           <IconPlate glyph={glyph} size={48} tone={label === 'recalls' ? 'danger' : 'accent'} />
           <Text variant="caption" centered style={styles.label}>
             {t(label)}

@@ -9,7 +9,13 @@ export function toggled(interests: Interest[], interest: Interest): Interest[] {
   return INTERESTS.filter((each) => interests.includes(each) !== (each === interest));
 }
 
-export function InterestChips({ value, onToggle }: { value: Interest[]; onToggle(interest: Interest): unknown }): ReactNode {
+export function InterestChips({
+  value,
+  onToggle,
+}: {
+  value: Interest[];
+  onToggle(interest: Interest): unknown;
+}): ReactNode {
   const term = vocabulary.useT();
   return (
     <Row wrap style={{ rowGap: 4 }}>

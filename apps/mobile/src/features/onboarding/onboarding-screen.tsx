@@ -13,7 +13,10 @@ import { InterestChips, toggled } from './interest-chips.tsx';
 
 const strings = defineStrings('onboarding', {
   question: ['어떤 소식을\n먼저 보여 드릴까요?', 'What should we\nshow you first?'],
-  hint: ['고른 분야의 리콜과 안전 정보를 홈에 모아 드려요. 설정에서 언제든 바꿀 수 있어요.', 'Home gathers the recalls and safety notes for what you choose. You can change this in Settings.'],
+  hint: [
+    '고른 분야의 리콜과 안전 정보를 홈에 모아 드려요. 설정에서 언제든 바꿀 수 있어요.',
+    'Home gathers the recalls and safety notes for what you choose. You can change this in Settings.',
+  ],
   privacy: ['가입도 로그인도 필요 없어요.', 'No account, no sign-in.'],
   continue: ['계속', 'Continue'],
   skip: ['건너뛰기', 'Skip'],
@@ -29,7 +32,15 @@ export function OnboardingScreen(): ReactNode {
     <Screen
       tab
       title={common.t('appName')}
-      actions={<Button small kind="plain" glyph={Languages} label={t('otherLanguage')} onPress={() => savePreferences({ language: language === 'ko' ? 'en' : 'ko' })} />}
+      actions={
+        <Button
+          small
+          kind="plain"
+          glyph={Languages}
+          label={t('otherLanguage')}
+          onPress={() => savePreferences({ language: language === 'ko' ? 'en' : 'ko' })}
+        />
+      }
       footer={
         <Column gap={4} style={{ paddingBottom: bottom }}>
           <Button label={t('continue')} onPress={() => savePreferences({ interests, onboarded: true })} />

@@ -8,5 +8,14 @@ const strings = defineStrings('carCentre', { open: ['자동차리콜센터 열�
 
 /** The only place to look a car up by its plate or VIN. The person types it there: it is never put in the address. */
 export function CarCentreButton(): ReactNode {
-  return <Button small kind="tinted" role="link" glyph={ExternalLink} label={strings.useT()('open')} onPress={() => openLink('https://www.car.go.kr/home/main.do')} />;
+  return (
+    <Button
+      small
+      kind="tinted"
+      role="link"
+      glyph={ExternalLink}
+      label={strings.useT()('open')}
+      onPress={() => openLink('https://www.car.go.kr/home/main.do')}
+    />
+  );
 }

@@ -27,7 +27,15 @@ function dayIn(text: string): Day | undefined | null {
   return reading.kind === 'read' ? reading.value : null;
 }
 
-export function PeriodSheet({ period, onChange, onClose }: { period: Period; onChange(period: Period): void; onClose(): void }): ReactNode {
+export function PeriodSheet({
+  period,
+  onChange,
+  onClose,
+}: {
+  period: Period;
+  onChange(period: Period): void;
+  onClose(): void;
+}): ReactNode {
   const t = strings.useT();
   const [typed, setTyped] = useState({ from: period.from ?? '', to: period.to ?? '' });
   const [tried, setTried] = useState(false);
@@ -49,10 +57,19 @@ export function PeriodSheet({ period, onChange, onClose }: { period: Period; onC
       <Choices
         label={t('period')}
         value={period.to ?? period.from}
-        choices={[{ value: undefined, label: t('anyTime') }, ...PRESETS.map(([name, days]) => ({ value: addDays(today(), -days), label: t(name) }))]}
+        choices={[
+          { value: undefined, label: t('anyTime') },
+          ...PRESETS.map(([name, days]) => ({ value: addDays(today(), -days), label: t(name) })),
+        ]}
         onChange={(first) => choose({ from: first })}
       />
-      <TextField label={t('from')} value={typed.from} placeholder={t('dayExample')} error={tried && from === null ? t('badDay') : undefined} onChangeText={(text) => setTyped({ ...typed, from: text })} />
+      <TextField
+        label={t('from')}
+        value={typed.from}
+        placeholder={t('dayExample')}
+        error={tried && from === null ? t('badDay') : undefined}
+        onChangeText={(text) => setTyped({ ...typed, from: text })}
+      />
       <TextField
         label={t('to')}
         value={typed.to}

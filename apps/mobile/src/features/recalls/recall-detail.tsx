@@ -49,7 +49,12 @@ export function RecallDetail({ recall }: { recall: Recall }): ReactNode {
       </Block>
       <Section title={t('whatToDo')}>
         {recall.remedy && <Credited by={t('remedy')} text={recall.remedy} />}
-        {!recall.withdrawn && <Credited by={t('general')} text={[t(recall.category), recall.scope === 'overseas' ? t('abroad') : []].flat().join(' ')} />}
+        {!recall.withdrawn && (
+          <Credited
+            by={t('general')}
+            text={[t(recall.category), recall.scope === 'overseas' ? t('abroad') : []].flat().join(' ')}
+          />
+        )}
         {recall.category === 'vehicles' && <CarCentreButton />}
       </Section>
       <Section title={t('covered')}>

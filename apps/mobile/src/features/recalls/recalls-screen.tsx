@@ -32,10 +32,22 @@ export function RecallsScreen(): ReactNode {
   const limited = Boolean(period.from ?? period.to);
 
   return (
-    <Screen title={t('title')} actions={<IconButton glyph={Search} label={t('search')} onPress={() => navigator.navigate('Search', { type: 'recall' })} />}>
+    <Screen
+      title={t('title')}
+      actions={
+        <IconButton
+          glyph={Search}
+          label={t('search')}
+          onPress={() => navigator.navigate('Search', { type: 'recall' })}
+        />
+      }
+    >
       <Segments
         label={t('scope')}
-        choices={[{ value: undefined, label: common.t('all') }, ...SCOPES.map((value) => ({ value, label: vocabulary.t(value) }))]}
+        choices={[
+          { value: undefined, label: common.t('all') },
+          ...SCOPES.map((value) => ({ value, label: vocabulary.t(value) })),
+        ]}
         value={scope}
         onChange={setScope}
       />
@@ -45,7 +57,13 @@ export function RecallsScreen(): ReactNode {
         list={list}
         header={
           <Row inset>
-            <Chip role="button" glyph={CalendarDays} selected={limited} label={limited ? dates.join(' ~ ') : t('anyTime')} onPress={() => setChoosingPeriod(true)} />
+            <Chip
+              role="button"
+              glyph={CalendarDays}
+              selected={limited}
+              label={limited ? dates.join(' ~ ') : t('anyTime')}
+              onPress={() => setChoosingPeriod(true)}
+            />
           </Row>
         }
       />

@@ -47,26 +47,68 @@ export function SettingsScreen(): ReactNode {
           <Text variant="detail" color="muted">
             {t('interestsHint')}
           </Text>
-          <InterestChips value={interests} onToggle={(interest) => preferences.update((old) => ({ ...old, interests: toggled(old.interests, interest) }))} />
+          <InterestChips
+            value={interests}
+            onToggle={(interest) =>
+              preferences.update((old) => ({ ...old, interests: toggled(old.interests, interest) }))
+            }
+          />
         </Section>
         <Section title={t('language')}>
-          <Choices label={t('language')} choices={languages} value={language} onChange={(value) => savePreferences({ language: value })} />
+          <Choices
+            label={t('language')}
+            choices={languages}
+            value={language}
+            onChange={(value) => savePreferences({ language: value })}
+          />
         </Section>
         <Section title={t('textSize')}>
-          <Choices label={t('textSize')} choices={TEXT_SIZES} value={textScale} onChange={(value) => savePreferences({ textScale: value })} />
+          <Choices
+            label={t('textSize')}
+            choices={TEXT_SIZES}
+            value={textScale}
+            onChange={(value) => savePreferences({ textScale: value })}
+          />
         </Section>
         <Section title={t('about')}>
-          <MenuRow glyph={Landmark} label={t('sources')} detail={t('sourcesDetail')} onPress={() => navigator.navigate('Sources')} />
-          <MenuRow glyph={Lock} label={t('privacy')} detail={t('privacyDetail')} onPress={() => navigator.navigate('Privacy')} />
+          <MenuRow
+            glyph={Landmark}
+            label={t('sources')}
+            detail={t('sourcesDetail')}
+            onPress={() => navigator.navigate('Sources')}
+          />
+          <MenuRow
+            glyph={Lock}
+            label={t('privacy')}
+            detail={t('privacyDetail')}
+            onPress={() => navigator.navigate('Privacy')}
+          />
         </Section>
         <Section title={t('data')}>
-          <MenuRow glyph={Smartphone} label={t('move')} detail={t('moveDetail')} onPress={() => navigator.navigate('Move')} />
-          <MenuRow glyph={Eraser} label={t('clearCache')} detail={t('clearCacheDetail')} onPress={() => clearCache().then(() => toast(t('cacheCleared')))} />
+          <MenuRow
+            glyph={Smartphone}
+            label={t('move')}
+            detail={t('moveDetail')}
+            onPress={() => navigator.navigate('Move')}
+          />
+          <MenuRow
+            glyph={Eraser}
+            label={t('clearCache')}
+            detail={t('clearCacheDetail')}
+            onPress={() => clearCache().then(() => toast(t('cacheCleared')))}
+          />
           <MenuRow glyph={Trash2} tone="danger" label={t('deleteRequests')} onPress={() => setConfirming(true)} />
         </Section>
       </Page>
       {confirming && (
-        <ConfirmSheet destructive title={t('deleteRequests')} message={t('deleteWarning')} confirmLabel={t('delete')} onConfirm={deleteRequests} onClose={() => setConfirming(false)} />
+        <ConfirmSheet
+          destructive
+          title={t('deleteRequests')}
+          message={t('deleteWarning')}
+          confirmLabel={t('delete')}
+          onConfirm={deleteRequests}
+          onClose={() => setConfirming(false)}
+        />
       )}
     </Screen>
   );

@@ -38,7 +38,8 @@ function Source({ source }: { source: SourceStatus }): ReactNode {
 export function SourcesScreen(): ReactNode {
   const t = strings.useT();
   const { sources, savedAt, failed, retry } = useSources();
-  if (!sources) return <Screen title={t('sources')}>{failed ? <ErrorState onRetry={retry} /> : <LoadingState />}</Screen>;
+  if (!sources)
+    return <Screen title={t('sources')}>{failed ? <ErrorState onRetry={retry} /> : <LoadingState />}</Screen>;
   return (
     <Screen title={t('sources')}>
       <Page>

@@ -24,9 +24,15 @@ export const strings = defineStrings('settings', {
   ],
   delete: ['삭제', 'Delete'],
   requestsDeleted: ['신청 내역을 지웠어요', 'Drafts and requests deleted'],
-  needsHttps: ['이 주소는 https가 아니어서 카메라와 오프라인 기능을 쓸 수 없어요.', 'This address is not https, so the camera and offline use are unavailable.'],
+  needsHttps: [
+    '이 주소는 https가 아니어서 카메라와 오프라인 기능을 쓸 수 없어요.',
+    'This address is not https, so the camera and offline use are unavailable.',
+  ],
 
-  sourcesIntro: ['아래에 자료가 있는 출처만 검색해요. 여기에 없는 기관의 공고는 이 앱에 나오지 않아요.', 'Only the sources with records below are searched. Notices from any other body do not appear in this app.'],
+  sourcesIntro: [
+    '아래에 자료가 있는 출처만 검색해요. 여기에 없는 기관의 공고는 이 앱에 나오지 않아요.',
+    'Only the sources with records below are searched. Notices from any other body do not appear in this app.',
+  ],
   loaded: ['파일로 받음', 'Loaded from files'],
   notConnected: ['연결 안 됨', 'Not connected'],
   records: ['자료 수', 'Records'],

@@ -1,12 +1,21 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera as VisionCamera, useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
+import { useCameraDevice, useCameraPermission, Camera as VisionCamera } from 'react-native-vision-camera';
 import { type TargetBarcodeFormat, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { onForegroundChange } from '../foreground.ts';
 import type { CameraProps } from './scanner.types.ts';
 
 // Few formats mean fewer wrong reads: https://github.com/margelo/react-native-vision-camera/issues/3544
-const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'itf', 'code-128', 'data-matrix', 'qr-code'];
+const FORMATS: TargetBarcodeFormat[] = [
+  'ean-13',
+  'ean-8',
+  'upc-a',
+  'upc-e',
+  'itf',
+  'code-128',
+  'data-matrix',
+  'qr-code',
+];
 
 export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): ReactNode {
   // The hook reads the permission again whenever the app returns to the front.

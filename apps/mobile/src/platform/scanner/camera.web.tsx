@@ -27,7 +27,9 @@ export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): Reac
     let camera: MediaStreamTrack | undefined;
 
     async function scan(view: HTMLVideoElement): Promise<void> {
-      const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: { ideal: 1280 } } });
+      const stream = await navigator.mediaDevices.getUserMedia({
+        video: { facingMode: 'environment', width: { ideal: 1280 } },
+      });
       [camera] = stream.getVideoTracks();
       if (stopped) return camera?.stop();
       view.srcObject = stream;
@@ -54,5 +56,12 @@ export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): Reac
     track?.applyConstraints({ advanced: [{ torch } as MediaTrackConstraintSet] }).catch(() => undefined);
   }, [track, torch]);
 
-  return <video ref={video} muted playsInline style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }} />;
+  return (
+    <video
+      ref={video}
+      muted
+      playsInline
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+    />
+  );
 }

@@ -4,7 +4,9 @@ import wasm from 'zxing-wasm/reader/zxing_reader.wasm';
 // By default the library fetches its WebAssembly from a third party.
 prepareZXingModule({ overrides: { locateFile: () => wasm } });
 
-const detector = new BarcodeDetector({ formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'itf', 'code_128', 'data_matrix', 'qr_code'] });
+const detector = new BarcodeDetector({
+  formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'itf', 'code_128', 'data_matrix', 'qr_code'],
+});
 
 const LONGEST_SIDE = 1600;
 
@@ -28,7 +30,8 @@ function sharpened(image: ImageData, reach: number, amount: number): ImageData {
   const result = new ImageData(width, image.height);
   for (let pixel = 0; pixel < data.length / 4; pixel++) {
     const x = pixel % width;
-    const at = (offset: number): number => data[(pixel - x + Math.min(width - 1, Math.max(0, x + offset))) * 4 + 1] ?? 0;
+    const at = (offset: number): number =>
+      data[(pixel - x + Math.min(width - 1, Math.max(0, x + offset))) * 4 + 1] ?? 0;
     const value = at(0) + amount * (at(0) - (at(-reach) + at(reach)) / 2);
     result.data.fill(value, pixel * 4, pixel * 4 + 3);
     result.data[pixel * 4 + 3] = 255;
@@ -36,7 +39,12 @@ function sharpened(image: ImageData, reach: number, amount: number): ImageData {
   return result;
 }
 
-async function read(source: CanvasImageSource, width: number, height: number, { scale, sharpen }: Treatment): Promise<string[]> {
+async function read(
+  source: CanvasImageSource,
+  width: number,
+  height: number,
+  { scale, sharpen }: Treatment,
+): Promise<string[]> {
   const factor = Math.min(scale, LONGEST_SIDE / Math.max(width, height));
   const canvas = new OffscreenCanvas(Math.round(width * factor), Math.round(height * factor));
   const context = canvas.getContext('2d', { willReadFrequently: true }) as OffscreenCanvasRenderingContext2D;

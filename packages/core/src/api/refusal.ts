@@ -1,5 +1,5 @@
-/** A refusal that the client is told about, as `{error: {code, message}}`. */
-export class HttpError extends Error {
+/** An error that a service answers with, as `{error: {code, message}}`. Any other failure leaves it unknown what happened. */
+export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
   readonly retryAfterSeconds?: number;
@@ -10,8 +10,4 @@ export class HttpError extends Error {
     this.code = code;
     this.retryAfterSeconds = retryAfterSeconds;
   }
-}
-
-export function badParameter(name: string, problem: string): HttpError {
-  return new HttpError(400, 'bad_parameter', `${name}: ${problem}`);
 }

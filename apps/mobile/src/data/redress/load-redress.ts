@@ -1,0 +1,3 @@
+export function loadRedress(): Promise<typeof import('./redress.ts')> {
+  return import('./redress.ts');
+}

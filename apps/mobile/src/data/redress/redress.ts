@@ -1,0 +1,66 @@
+import { proofName, tokenName } from '@consumer-safety/core/redress/ports';
+import { Queue } from '@consumer-safety/core/redress/queue';
+import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
+import { Tracking } from '@consumer-safety/core/redress/tracking';
+import { defineStrings } from '../../i18n/strings.ts';
+import { keptFiles } from '../../platform/kept-files';
+import { notifications } from '../../platform/notifications';
+import { syncConnections } from './directory.ts';
+import { ports } from './ports.ts';
+
+// A lock screen shows these to anyone, so they name no product or seller.
+const strings = defineStrings('caseNews', {
+  title: ['신청에 새 소식이 있어요', 'There is news of your request'],
+  body: ['앱에서 진행 상황을 확인해 주세요.', 'Open the app to see what changed.'],
+});
+
+const AFTER_FAILED_WRITE_MS = 30_000;
+
+export const queue = new Queue(ports);
+export const tracking = new Tracking(ports);
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Sends what is queued, and keeps a timer for the next try: a background task cannot run as often as the first tries need. */
+export async function send(which: 'due' | 'all'): Promise<void> {
+  const waitMs = await queue.sendDue(which).catch(() => AFTER_FAILED_WRITE_MS);
+  clearTimeout(timer);
+  if (waitMs !== undefined) timer = setTimeout(() => void send('due'), waitMs);
+}
+
+/** Asks about each open case that is due, and rejects if any could not be asked about. */
+export function refreshDue(onNews: (request: StoredRequest) => unknown = () => {}): Promise<void> {
+  return ports.exclusively('refresh', async () => {
+    const results = await Promise.allSettled(
+      (await tracking.due()).map(async (request) => {
+        const news = await tracking.refresh(request);
+        if (news) await onNews(news);
+      }),
+    );
+    for (const result of results) if (result.status === 'rejected') throw result.reason;
+  });
+}
+
+export async function sendAndRefresh(): Promise<void> {
+  const notify = ({ localId }: StoredRequest): Promise<void> =>
+    notifications.show({
+      id: `request-${localId}`,
+      title: strings.t('title'),
+      body: strings.t('body'),
+      path: `requests/${localId}`,
+    });
+  await Promise.all([refreshDue(notify).finally(syncConnections), send('all')]);
+}
+
+export async function deleteRequest(request: StoredRequest): Promise<void> {
+  await ports.requests.update(request.localId, () => undefined);
+  await Promise.all([
+    ports.secrets.delete(proofName(request)),
+    ports.secrets.delete(tokenName(request)),
+    ...request.attachments.map(({ file }) => keptFiles.remove(file)),
+  ]);
+}
+
+export async function deleteAllRequests(): Promise<void> {
+  for (const request of await ports.requests.all()) await deleteRequest(request);
+}

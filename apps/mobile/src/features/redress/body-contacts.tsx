@@ -1,0 +1,46 @@
+import { type Body, GENERAL_BODY_ID, INTERPRETER_PHONE } from '@consumer-safety/core/redress/bodies';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Languages from 'lucide-react-native/icons/languages';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../i18n/strings.ts';
+import { openLink } from '../../platform/open-link.ts';
+import { Column } from '../../ui/layout.tsx';
+import { MenuRow } from '../../ui/menu-row.tsx';
+import { strings } from './strings.ts';
+
+/** The official ways to reach a body. */
+export function BodyContacts({ body }: { body: Body }): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  const { phone } = body;
+  return (
+    <Column>
+      {phone && (
+        <MenuRow
+          glyph={Phone}
+          tone="accent"
+          label={t('call', { phone })}
+          detail={body.hours?.[language]}
+          onPress={() => openLink(`tel:${phone}`)}
+        />
+      )}
+      {language === 'en' && (
+        <MenuRow
+          glyph={Languages}
+          tone="accent"
+          label={t('interpreter', { phone: INTERPRETER_PHONE })}
+          detail={body.id === GENERAL_BODY_ID ? undefined : t('interpreterOf')}
+          onPress={() => openLink(`tel:${INTERPRETER_PHONE}`)}
+        />
+      )}
+      <MenuRow
+        glyph={ExternalLink}
+        tone="accent"
+        label={t('openSite')}
+        detail={body.site.replace('https://', '')}
+        onPress={() => openLink(body.site)}
+      />
+    </Column>
+  );
+}

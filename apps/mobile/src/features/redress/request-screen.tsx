@@ -1,0 +1,101 @@
+import { hasEnded } from '@consumer-safety/core/redress/case-status';
+import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
+import FileText from 'lucide-react-native/icons/file-text';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { tracking } from '../../data/redress/redress.ts';
+import { useRequests } from '../../data/redress/request-store.ts';
+import { formatInstant } from '../../i18n/format.ts';
+import { useLanguage } from '../../i18n/strings.ts';
+import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Facts } from '../../ui/facts.tsx';
+import { Block, Column, Section } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Page, Screen } from '../../ui/screen.tsx';
+import { EmptyState, LoadingState } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { toastFailure } from '../../ui/toast.tsx';
+import { CaseReceipt } from './case-receipt.tsx';
+import { DeleteRequest } from './delete-request.tsx';
+import { QueuedPanel } from './queued-panel.tsx';
+import { factsOf } from './request-facts.ts';
+import { StatusBadge, titleOf } from './status-badge.tsx';
+import { strings } from './strings.ts';
+import { Timeline } from './timeline.tsx';
+
+function RequestDetail({ request, justSent }: { request: StoredRequest; justSent: boolean }): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  const navigator = useNavigator();
+  const { status, caseNumber, problem, result, history, refreshedAt } = request;
+  const facts = factsOf(request.draft, language);
+
+  // Opening one case is the person asking about it, so it does not wait for the list's quarter of an hour.
+  function refresh(): void {
+    tracking.refresh(request).catch(() => toastFailure(refresh, t('refreshFailed')));
+  }
+  const onOpen = useEffectEvent(() => void (justSent || hasEnded(status) || refresh()));
+  useEffect(() => onOpen(), []);
+
+  return (
+    <Page>
+      {request.practice && status !== 'draft' && <Notice tone="caution" text={t('practice')} />}
+      <Column gap={8}>
+        <StatusBadge request={request} />
+        <Text variant="display" level={2}>
+          {justSent && caseNumber ? t('filed') : titleOf(request)}
+        </Text>
+      </Column>
+      {problem && <Notice tone="danger" text={t(problem.code, { message: problem.message ?? '' })} />}
+      {status === 'draft' && (
+        <Button label={t('continueDraft')} onPress={() => navigator.replace('RequestForm', { id: request.localId })} />
+      )}
+      {status === 'queued' && <QueuedPanel request={request} />}
+      {result ? (
+        <Block tone="accent">
+          <Section title={t('result')}>
+            <Text selectable>{result}</Text>
+          </Section>
+        </Block>
+      ) : null}
+      {caseNumber && <CaseReceipt request={request} caseNumber={caseNumber} />}
+      {history.length > 0 && (
+        <Section title={t('timeline')}>
+          <Timeline history={history} />
+          {refreshedAt !== undefined && (
+            <Text variant="caption" color="muted">
+              {t('checkedAt', { time: formatInstant(refreshedAt, language) })}
+            </Text>
+          )}
+        </Section>
+      )}
+      {facts.length > 0 && (
+        <Section title={t('whatYouSent')}>
+          <Facts facts={facts} />
+        </Section>
+      )}
+      {status !== 'queued' && <DeleteRequest request={request} />}
+    </Page>
+  );
+}
+
+/** A request in any state. Straight after the form, it is also the confirmation. */
+export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
+  const t = strings.useT();
+  const navigator = useNavigator();
+  const requests = useRequests();
+  const request = requests?.find(({ localId }) => localId === route.params.id);
+  return (
+    <Screen title={t('request')}>
+      {!requests && <LoadingState />}
+      {request && (
+        <RequestDetail key={request.localId} request={request} justSent={route.params.unlisted?.justSent ?? false} />
+      )}
+      {requests && !request && (
+        <EmptyState glyph={FileText} title={t('gone')} hint={t('goneHint')}>
+          <Button small kind="tinted" label={t('addCase')} onPress={() => navigator.replace('AddCase')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

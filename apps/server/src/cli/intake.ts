@@ -1,0 +1,138 @@
+import { existsSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { extensionOf } from '@consumer-safety/core/redress/attachment';
+import { BODIES, GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
+import { readCaseNumber } from '@consumer-safety/core/redress/case-number';
+import { CASE_STATUSES, STAGES } from '@consumer-safety/core/redress/case-status';
+import { isDay } from '@consumer-safety/core/values/day';
+import { type Case, CaseStore } from '@consumer-safety/intake/case-store';
+import { statusOf, type Update, updateCase } from '@consumer-safety/intake/casework';
+import { caseStorePath, openIntake } from '@consumer-safety/intake/open-intake';
+import { Command, Option } from 'commander';
+import { listen } from './listen.ts';
+import { dataOption, hostOption, jsonOption, portOption } from './options.ts';
+import { print, printJson, printTable } from './output.ts';
+
+interface Reporting {
+  data: string;
+  json?: boolean;
+}
+
+const BODY_IDS = BODIES.map(({ id }) => id);
+
+/** The folder's real intake and the demo's, whichever exist. */
+function storesIn(dataDir: string): { store: CaseStore; practice: boolean }[] {
+  const kinds = [false, true].filter((practice) => existsSync(caseStorePath(dataDir, practice)));
+  if (kinds.length === 0) throw new Error(`There is no intake in ${dataDir}. Check --data.`);
+  return kinds.map((practice) => ({ store: new CaseStore(caseStorePath(dataDir, practice)), practice }));
+}
+
+function findCase(dataDir: string, typed: string): { store: CaseStore; practice: boolean; filed: Case } {
+  for (const each of storesIn(dataDir)) {
+    const filed = each.store.find(readCaseNumber(typed).caseNumber);
+    if (filed) return { ...each, filed };
+  }
+  throw new Error(`There is no case ${typed} in ${dataDir}.`);
+}
+
+function list({ data, json }: Reporting): void {
+  const cases = storesIn(data).flatMap(({ store, practice }) =>
+    store.caseNumbers().map((caseNumber) => {
+      const filed = store.find(caseNumber) as Case;
+      return {
+        caseNumber,
+        status: statusOf(filed),
+        filedAt: filed.history[0]?.at ?? '',
+        kind: filed.form.kind,
+        practice,
+        product: filed.form.product,
+      };
+    }),
+  );
+  if (json) printJson({ cases });
+  else
+    printTable(
+      ['case', 'status', 'filed', 'kind', 'practice', 'product'],
+      cases.map((row) => Object.values(row).map((cell) => String(cell).replace(/\s/g, ' '))),
+    );
+}
+
+async function show(
+  typed: string,
+  { data, json, attachments: folder }: Reporting & { attachments?: string },
+): Promise<void> {
+  const { store, practice, filed } = findCase(data, typed);
+  const { caseNumber, bodyId, form, history, result } = filed;
+  const files = store
+    .filesOf(caseNumber)
+    .map((file, index) => ({ ...file, name: `${caseNumber}-${index + 1}.${extensionOf(file.type)}` }));
+  if (folder) {
+    await mkdir(folder, { recursive: true });
+    for (const { name, bytes } of files) await writeFile(join(folder, name), bytes, { mode: 0o600 });
+  }
+  const attachments = files.map(({ name, type, bytes }) => ({ name, type, sizeBytes: bytes.length }));
+  const report = { caseNumber, bodyId, practice, status: statusOf(filed), ...form, result, history, attachments };
+  if (json) return printJson(report);
+  for (const [name, value] of Object.entries(report)) {
+    if (value !== undefined)
+      print(`${name}: ${typeof value === 'object' ? JSON.stringify(value) : String(value).replaceAll('\n', '\n  ')}`);
+  }
+}
+
+function update(typed: string, { data, json, due, ...change }: Reporting & Update & { due?: string }): void {
+  if (due && !isDay(due)) throw new Error('--due must be a day written YYYY-MM-DD.');
+  if (Object.keys(change).length === 0) throw new Error('Say what changes: --status, --stage or --note.');
+  const { store, filed } = findCase(data, typed);
+  updateCase(store, filed.caseNumber, { ...change, dueDate: due }, Date.now());
+  const report = { caseNumber: filed.caseNumber, status: statusOf(store.find(filed.caseNumber) as Case) };
+  if (json) printJson(report);
+  else print(`${report.caseNumber} is ${report.status}.`);
+}
+
+async function conform(url: string, { body }: { body: string }): Promise<void> {
+  const { conformanceChecks } = await import('@consumer-safety/intake/conformance');
+  for (const [name, check] of Object.entries(conformanceChecks(url, body))) {
+    await check().then(
+      () => print(`ok      ${name}`),
+      (error: Error) => {
+        print(`FAILED  ${name}\n${error.message}`);
+        process.exitCode = 1;
+      },
+    );
+  }
+}
+
+export function intakeCommand(): Command {
+  const intake = new Command('intake').description("run a redress body's intake, and work on its cases");
+  const bodyOption = (): Option =>
+    new Option('--body <id>', 'the body that it answers for').choices(BODY_IDS).default(GENERAL_BODY_ID);
+  const sub = (usage: string, description: string): Command =>
+    intake.command(usage).description(description).addOption(dataOption());
+
+  sub('serve', 'take requests')
+    .addOption(bodyOption())
+    .addOption(portOption(8081))
+    .addOption(hostOption())
+    .action(async (options: { data: string; body: string; host: string; port: number }) => {
+      const app = await openIntake(options.data, [options.body], false, process.env);
+      print(`The intake for ${options.body} is at ${await listen(app, options)}`);
+    });
+  sub('list', 'list the cases').addOption(jsonOption()).action(list);
+  sub('show <case>', 'show one case')
+    .option('--attachments <dir>', 'write its files into this folder')
+    .addOption(jsonOption())
+    .action(show);
+  sub('update <case>', 'move a case forward')
+    .addOption(new Option('--status <status>').choices(CASE_STATUSES))
+    .addOption(new Option('--stage <stage>').choices(STAGES))
+    .option('--due <day>', 'when an answer or the documents are due')
+    .option('--note <text>', 'shown on the timeline')
+    .option('--result <text>', 'shown once the case has ended')
+    .addOption(jsonOption())
+    .action(update);
+  sub('conform <url>', 'test an implementation of the exchange; this files test cases there')
+    .addOption(bodyOption())
+    .action(conform);
+  return intake;
+}
