@@ -35,6 +35,9 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
 
+  // Made ahead, so that the first misspelt search does not wait for it. If the store closes first, no one needs it.
+  store.vocabulary().catch(() => undefined);
+
   const app = await createHttpService(env);
   app.addHook('onClose', () => store.close());
   // No call relies on a cookie, so any page may read the API, such as the app under its development server.

@@ -51,5 +51,11 @@ export const STACK_SCREENS: Record<Exclude<keyof Routes, 'Tabs'>, Screen> = {
   RequestForm: { path: 'redress/form', load: async () => (await loadRedressScreens()).FormScreen },
   AddCase: { path: 'redress/track', load: async () => (await loadRedressScreens()).AddCaseScreen },
   Request: { path: 'requests/:id', load: async () => (await loadRedressScreens()).RequestScreen },
+  Chat: { path: 'chat', load: async () => (await import('../features/assistant/chat-screen.tsx')).ChatScreen },
+  Products: {
+    path: 'products',
+    load: async () => (await import('../features/products/products-screen.tsx')).ProductsScreen,
+  },
+  Move: { path: 'move', load: async () => (await import('../features/settings/move-screen.tsx')).MoveScreen },
   Check: { path: 'check', load: async () => (await import('../features/check/check-screen.tsx')).CheckScreen },
 };

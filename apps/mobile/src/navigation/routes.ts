@@ -1,5 +1,5 @@
 import type { ContentType } from '@consumer-safety/core/content/vocabulary';
-import type { Draft } from '@consumer-safety/core/redress/stored-request';
+import type { Attachment, Draft } from '@consumer-safety/core/redress/stored-request';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
@@ -32,7 +32,9 @@ export type Routes = {
   Chat: undefined;
   Redress: undefined;
   /** With no id, a new draft. */
-  RequestForm: { id?: string; unlisted?: { draft: Partial<Draft>; bodyId?: string } } | undefined;
+  RequestForm:
+    | { id?: string; unlisted?: { draft: Partial<Draft>; bodyId?: string; evidence?: Attachment } }
+    | undefined;
   Request: { id: string; unlisted?: { justSent: true } };
   AddCase: undefined;
 };

@@ -52,7 +52,7 @@ export function ConfirmSheet({
   confirmLabel,
   destructive,
   onConfirm,
-  ...sheet
+  ...frame
 }: ConfirmSheetProps): ReactNode {
   return (
     <Sheet {...frame}>

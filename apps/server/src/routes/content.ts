@@ -1,8 +1,9 @@
 import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
+import { ItemReplySchema } from '@consumer-safety/core/api/items';
 import { Refusal } from '@consumer-safety/core/api/refusal';
 import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
-import { ContentItemSchema } from '@consumer-safety/core/content/item';
+import { labelItem } from '@consumer-safety/core/lexicon/label';
 import type { Api } from '@consumer-safety/service/api';
 import type { Content } from '../services/content.ts';
 import { snapshotOf } from '../services/snapshot.ts';
@@ -22,13 +23,13 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
     {
       path: '/items/:id',
       summary: 'One whole record',
-      reply: ContentItemSchema,
+      reply: ItemReplySchema,
       errors: { 404: 'No record has this id.' },
     },
     async ({ params }) => {
       const item = await (await content()).store.get(params.id ?? '');
       if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
-      return item;
+      return { ...item, ...labelItem(item) };
     },
   );
 

@@ -1,6 +1,7 @@
 import { SearchReplySchema, SearchRequestSchema } from '@consumer-safety/core/api/search';
 import { modelsForRow } from '@consumer-safety/core/content/list-row';
 import { InvalidCursor, search } from '@consumer-safety/core/search/search';
+import { wantedModel } from '@consumer-safety/core/search/wanted-model';
 import type { Api } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
 import type { Content } from '../services/content.ts';
@@ -10,9 +11,10 @@ export function addSearchRoute(api: Api, content: () => Promise<Content>): void 
     { path: '/search', summary: 'Search, or with no q the feed', query: SearchRequestSchema, reply: SearchReplySchema },
     async ({ query }) => {
       if (query.from && query.to && query.from > query.to) throw badParameter('from', 'must not be later than to');
-      const { hits, isWanted, ...rest } = await search((await content()).store, query).catch((error: unknown) => {
+      const { hits, ...rest } = await search((await content()).store, query).catch((error: unknown) => {
         throw error instanceof InvalidCursor ? badParameter('cursor', error.message) : error;
       });
+      const isWanted = wantedModel(rest.reading);
       // Rows are stored serialised, and only one whose models need another order is parsed.
       const rows = hits.map(({ row, models }) =>
         models && isWanted?.(models)

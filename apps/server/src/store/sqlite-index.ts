@@ -1,19 +1,26 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import { toListRow } from '@consumer-safety/core/content/list-row';
 import { documentOf } from '@consumer-safety/core/search/document';
 import { FIELDS, type Match } from '@consumer-safety/core/search/match';
 import type { Span } from '@consumer-safety/core/search/position';
+import { Vocabulary } from '@consumer-safety/core/search/vocabulary';
 import type { Sqlite } from '@consumer-safety/service/sqlite';
 import type { StoredHit } from './content-store.ts';
 
 const BATCH_SIZE = 2000;
+const VOCABULARY_SLICE = 200;
 
 /** Tokens are letters and digits only, so nothing that a person types can reach FTS5's own syntax. */
 function toFts(match: Match): string {
   if ('all' in match) return `(${match.all.map(toFts).join(' AND ')})`;
   if ('any' in match) return `(${match.any.map(toFts).join(' OR ')})`;
   if ('except' in match) return `(${toFts(match.match)} NOT ${toFts(match.except)})`;
-  return `{${match.fields.join(' ')}}:"${match.phrase.tokens.join(' ')}"${match.phrase.open ? '*' : ''}`;
+  const phrases = match.phrases.map(({ tokens, open }) => `"${tokens.join(' ')}"${open ? '*' : ''}`);
+  // A facet's token occurs in no other field, and naming a field makes FTS5 read every position.
+  return match.fields.includes('facets')
+    ? `(${phrases.join(' OR ')})`
+    : `{${match.fields.join(' ')}}:(${phrases.join(' OR ') || '""'})`;
 }
 
 /** The listing and its tokens. Call `flush` before the transaction ends. */
@@ -39,18 +46,24 @@ export class SqliteIndex {
 
   /** FTS5 writes out a segment whenever a row id is lower than the last, so rows go in sorted, and by themselves. */
   flush(): void {
-    const batch = [...this.#pending].sort(([a], [b]) => a - b);
+    const batch = [...this.#pending]
+      .sort(([a], [b]) => a - b)
+      .map(([position, item]) => ({ position, item, ...documentOf(item) }));
     this.discard();
-    for (const [position, item] of batch) {
+    for (const { position, item, labels } of batch) {
       const models = item.type === 'recall' && /, |\n/.test(item.modelOrLot ?? '') ? item.modelOrLot : undefined;
-      this.#db.run('INSERT INTO listing VALUES (?, ?, ?)', position, JSON.stringify(toListRow(item)), models ?? null);
+      this.#db.run(
+        'INSERT INTO listing VALUES (?, ?, ?)',
+        position,
+        JSON.stringify(toListRow({ ...item, ...labels })),
+        models ?? null,
+      );
     }
-    for (const [position, item] of batch) {
-      const document = documentOf(item);
+    for (const { position, fields } of batch) {
       this.#db.run(
         `INSERT INTO tokens (rowid, ${FIELDS.join(', ')}) VALUES (CAST(? AS INTEGER), ?, ?, ?, ?)`,
         position,
-        ...FIELDS.map((field) => document[field]),
+        ...FIELDS.map((field) => fields[field]),
       );
     }
   }
@@ -66,6 +79,23 @@ export class SqliteIndex {
   /** Merges the segments that many writes leave behind, each of which every search would have to open. */
   compact(): void {
     this.#db.exec("INSERT INTO tokens (tokens) VALUES ('optimize')");
+  }
+
+  /** Read a slice at a time, so that searches go on meanwhile. */
+  async vocabulary(): Promise<Vocabulary> {
+    const vocabulary = new Vocabulary();
+    for (let after = -1; ; await setImmediate()) {
+      const rows = this.#db.rows<[number, string]>(
+        `SELECT position, concat(row ->> 'title', ' ', row ->> 'maker') FROM listing WHERE position > ? ORDER BY position LIMIT ?`,
+        after,
+        VOCABULARY_SLICE,
+      );
+      for (const [position, names] of rows) {
+        vocabulary.add(names);
+        after = position;
+      }
+      if (rows.length < VOCABULARY_SLICE) return vocabulary;
+    }
   }
 
   find(match: Match, { lowest, below }: Span, limit: number): StoredHit[] {

@@ -1,19 +1,22 @@
 import { createHash } from 'node:crypto';
 import type { ContentItem } from '@consumer-safety/core/content/item';
-import { INDEX_VERSION, repeatKey } from '@consumer-safety/core/search/document';
+import { indexVersion, repeatKey } from '@consumer-safety/core/search/document';
 import type { Match } from '@consumer-safety/core/search/match';
 import { positionOf, type Span } from '@consumer-safety/core/search/position';
+import type { Vocabulary } from '@consumer-safety/core/search/vocabulary';
 import { Sqlite } from '@consumer-safety/service/sqlite';
 import type { ContentStore, SourceTotals, StoredHit, WriteOutcome, Writer } from './content-store.ts';
 import { MIGRATIONS } from './migrations.ts';
 import { SqliteIndex } from './sqlite-index.ts';
 
 const PAGE = 500;
+const VOCABULARY_GROWTH = 1.001;
 
 export class SqliteStore implements ContentStore {
   readonly storeId: string;
   readonly #db: Sqlite;
   readonly #index: SqliteIndex;
+  #vocabulary?: { revision: number; made: Promise<Vocabulary> };
   #totals?: { version?: number; totals: SourceTotals[] };
 
   constructor(path: string) {
@@ -21,7 +24,7 @@ export class SqliteStore implements ContentStore {
     this.#db.exec('PRAGMA cache_size = -32000');
     this.#index = new SqliteIndex(this.#db);
     this.storeId = this.#meta('store_id') ?? '';
-    if (this.#meta('index_version') !== INDEX_VERSION) this.#db.transaction(() => this.#reindex());
+    if (this.#meta('index_version') !== indexVersion()) this.#db.transaction(() => this.#reindex());
   }
 
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
@@ -50,6 +53,19 @@ export class SqliteStore implements ContentStore {
 
   async find(match: Match, span: Span, limit: number): Promise<StoredHit[]> {
     return this.#index.find(match, span, limit);
+  }
+
+  /** Made again once enough has changed. Meanwhile the old one serves: it only ever suggests corrections. */
+  vocabulary(): Promise<Vocabulary> {
+    const revision = this.#db.row<[number | null]>('SELECT max(revision) FROM items')?.[0] ?? 0;
+    const known = this.#vocabulary;
+    if (known && revision <= known.revision * VOCABULARY_GROWTH) return known.made;
+    const made = this.#index.vocabulary();
+    this.#vocabulary = { revision, made: known?.made ?? made };
+    return made.then((fresh) => {
+      this.#vocabulary = { revision, made };
+      return fresh;
+    });
   }
 
   forEach(visit: (item: ContentItem) => unknown): Promise<void> {
@@ -159,6 +175,6 @@ export class SqliteStore implements ContentStore {
     }
     this.#index.flush();
     this.#index.compact();
-    this.#db.run("REPLACE INTO meta VALUES ('index_version', ?)", INDEX_VERSION);
+    this.#db.run("REPLACE INTO meta VALUES ('index_version', ?)", indexVersion());
   }
 }

@@ -21,12 +21,23 @@ export const SearchRequestSchema = v.object({
   cursor: v.optional(v.string()),
 });
 
+/** How the typed text was read. */
+export const QueryReadingSchema = v.object({
+  searched: v.string(),
+  /** Whether the text as typed found nothing, so that `searched` is a correction of it. */
+  corrected: v.boolean(),
+  /** Lower-case words to mark in the rows, translations included. */
+  highlights: v.array(v.string()),
+});
+
 export const SearchReplySchema = v.object({
   items: v.array(ListRowSchema),
   nextCursor: v.nullable(v.string()),
+  reading: v.optional(QueryReadingSchema),
 });
 
 export type SearchRequest = v.InferOutput<typeof SearchRequestSchema>;
+export type QueryReading = v.InferOutput<typeof QueryReadingSchema>;
 export type SearchReply = v.InferOutput<typeof SearchReplySchema>;
 
 /** Answers searches: the backend, or the records saved on the phone. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../values/language.ts';
 import { caseExcerpt } from './case-text.ts';
 import { ArticleSchema, ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
+import { type Labels, LabelsSchema } from './labels.ts';
 import { shorten } from './shorten.ts';
 import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
@@ -26,6 +27,7 @@ export const ListRowSchema = v.object({
   ...v.partial(v.pick(ComparisonSchema, ['productType'])).entries,
   ...v.partial(v.pick(HarmCaseSchema, ['summary', 'outcomeType'])).entries,
   ...v.pick(ArticleSchema, ['checkedAt']).entries,
+  ...LabelsSchema.entries,
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: v.string() }))),
 });
 
@@ -41,7 +43,7 @@ export function modelsForRow(modelOrLot: string, isWanted?: (model: string) => b
   return shorten(first > 0 ? [...models.splice(first, 1), ...models].join(', ') : modelOrLot, PROSE_LENGTH);
 }
 
-export function toListRow(item: ContentItem, isWanted?: (model: string) => boolean): ListRow {
+export function toListRow(item: ContentItem & Labels, isWanted?: (model: string) => boolean): ListRow {
   const { id, sourceId, type, category, sourceBody, publishedAt, language } = item;
   const title = shorten(item.title, NAME_LENGTH);
   const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, language };
@@ -58,6 +60,8 @@ export function toListRow(item: ContentItem, isWanted?: (model: string) => boole
         severity: item.severity,
         noticeKind: item.noticeKind,
         withdrawn: item.withdrawn,
+        productLabel: item.productLabel,
+        hazardLabel: item.hazardLabel,
       };
     case 'comparison':
       return { ...row, productType: item.productType };

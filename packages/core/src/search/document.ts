@@ -1,13 +1,23 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { keysOfRecall } from '../check/match-code.ts';
 import { caseExcerpt, isTitledByNumber } from '../content/case-text.ts';
 import type { ContentItem } from '../content/item.ts';
+import type { Labels } from '../content/labels.ts';
+import { labelConcepts, labelsOf } from '../lexicon/label.ts';
+import { CONCEPTS, lineageOf } from '../lexicon/lexicon.ts';
 import { printedBarcode } from '../values/barcode.ts';
 import { certKey } from '../values/cert-number.ts';
 import { type Field, facet } from './match.ts';
 import { fold, tokenText } from './tokens.ts';
 
-/** Raise it with any change to tokens, documents or list rows: a store that was indexed otherwise reindexes itself. */
-export const INDEX_VERSION = '1';
+/** Raise it with any change to tokens, documents, labelling or list rows: a store that was indexed otherwise reindexes itself. */
+const FORMAT = 1;
+
+/** A changed lexicon changes it too. */
+export function indexVersion(): string {
+  return `${FORMAT} ${bytesToHex(sha256(utf8ToBytes(JSON.stringify(CONCEPTS))))}`;
+}
 
 // A long product name goes on to list ingredients and packaging.
 const LEAD_LENGTH = 70;
@@ -49,18 +59,23 @@ function textsOf(item: ContentItem): { lead: string; names: Texts; details: Text
 // No query yields this token, so no phrase can run from one text into the next.
 const joined = (texts: Texts): string => texts.flatMap((text) => (text ? tokenText(text) : [])).join(' 0x ');
 
-/** What an index holds of a record: each field's tokens. */
-export function documentOf(item: ContentItem): Record<Field, string> {
+/** What an index holds of a record: each field's tokens, and the labels for its list row. */
+export function documentOf(item: ContentItem): { fields: Record<Field, string>; labels: Labels } {
+  const { product, hazard } = labelConcepts(item);
   const { lead, names, details } = textsOf(item);
+  // Whatever matches the lead must match the names too, or best match would list a record twice.
+  const leadInNames = lead.length <= LEAD_LENGTH && names.includes(lead);
   const facets = [facet('type', item.type), facet('category', item.category)];
   if (item.type === 'recall')
     facets.push(facet('scope', item.scope), ...keysOfRecall(item).map((key) => facet('code', key)));
-  return {
+  facets.push(...[product, hazard].flatMap(lineageOf).map(({ id }) => facet('label', id)));
+  const fields = {
     lead: tokenText(lead.slice(0, LEAD_LENGTH)),
-    names: joined([lead.length > 0 && !names.includes(lead) ? lead : undefined, ...names]),
+    names: joined([leadInNames ? undefined : lead.slice(0, LEAD_LENGTH), ...names]),
     details: joined([...details, item.body, ...item.tags]),
     facets: facets.join(' '),
   };
+  return { fields, labels: labelsOf({ product, hazard }) };
 }
 
 /** What the copies of one harm case share. Boards repeat a case, with other spacing and punctuation. */

@@ -1,10 +1,14 @@
 import type { SearchProvider } from '../api/search.ts';
 import type { ContentItem } from '../content/item.ts';
 import { toListRow } from '../content/list-row.ts';
+import { labelItem } from '../lexicon/label.ts';
 import { documentOf } from './document.ts';
-import type { Field, Match } from './match.ts';
+import { matches } from './evaluate.ts';
+import type { Field } from './match.ts';
 import { positionOf } from './position.ts';
 import { type SearchIndex, search } from './search.ts';
+import { Vocabulary } from './vocabulary.ts';
+import { wantedModel } from './wanted-model.ts';
 
 interface Entry {
   position: number;
@@ -12,19 +16,12 @@ interface Entry {
   document?: Record<Field, string>;
 }
 
-function matches(document: Record<Field, string>, match: Match): boolean {
-  if ('all' in match) return match.all.every((part) => matches(document, part));
-  if ('any' in match) return match.any.some((part) => matches(document, part));
-  if ('except' in match) return matches(document, match.match) && !matches(document, match.except);
-  const needle = ` ${match.phrase.tokens.join(' ')}${match.phrase.open ? '' : ' '}`;
-  return match.fields.some((field) => ` ${document[field]} `.includes(needle));
-}
-
 /** Searches records held in memory by the same rules as the backend. Of one day's records, later ones list first. */
 export function localSearch(items: readonly ContentItem[]): SearchProvider {
   const entries: Entry[] = items
     .map((item, arrival) => ({ item, position: positionOf(item.publishedAt, arrival) }))
     .sort((a, b) => b.position - a.position);
+  let vocabulary: Vocabulary | undefined;
 
   const index: SearchIndex<Entry> = {
     async find(match, { lowest, below }, limit) {
@@ -33,17 +30,28 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
         if (hits.length === limit || entry.position < lowest) break;
         if (entry.position >= below) continue;
         // Analysed on first need: the feed's first page looks at only a few records.
-        entry.document ??= documentOf(entry.item);
-        if (matches(entry.document, match)) hits.push(entry);
+        const document = entry.document ?? documentOf(entry.item).fields;
+        entry.document = document;
+        if (matches((field) => document[field], match)) hits.push(entry);
       }
       return hits;
+    },
+    async vocabulary() {
+      if (!vocabulary) {
+        vocabulary = new Vocabulary();
+        for (const item of items) vocabulary.add(`${item.title} ${('maker' in item && item.maker) || ''}`);
+      }
+      return vocabulary;
     },
   };
 
   return {
     async search(request) {
-      const { hits, nextCursor, isWanted } = await search(index, request);
-      return { items: hits.map(({ item }) => toListRow(item, isWanted)), nextCursor };
+      const { hits, ...rest } = await search(index, request);
+      return {
+        items: hits.map(({ item }) => toListRow({ ...item, ...labelItem(item) }, wantedModel(rest.reading))),
+        ...rest,
+      };
     },
   };
 }

@@ -13,12 +13,16 @@ export interface Phrase {
 
 /** A condition on a record's tokens. Every index evaluates the same one, so that a query means the same everywhere. */
 export type Match =
-  { phrase: Phrase; fields: readonly Field[] } | { all: Match[] } | { any: Match[] } | { match: Match; except: Match };
+  | { /** Any of them. */ phrases: Phrase[]; fields: readonly Field[] }
+  | { all: Match[] }
+  | { any: Match[] }
+  | { match: Match; except: Match };
 
+/** A digit before letters is a token that no text yields. */
 export function facet(name: string, value: string): string {
-  return `${name}${value.replace(/[^a-z0-9]/g, '')}`;
+  return `0${name}${value.replace(/[^a-z0-9]/g, '')}`;
 }
 
 export function hasFacet(name: string, values: readonly string[]): Match {
-  return { any: values.map((value) => ({ phrase: { tokens: [facet(name, value)] }, fields: ['facets'] })) };
+  return { phrases: values.map((value) => ({ tokens: [facet(name, value)] })), fields: ['facets'] };
 }

@@ -1,4 +1,9 @@
 // Loaded only through load-language-tools.ts. The web build moves whatever two lazy screens import into the first
 // download, so these large modules have this one way in.
+export { findEmergency } from '@consumer-safety/core/assistant/emergencies';
+export { planAnswer } from '@consumer-safety/core/assistant/plan';
+export { nameMatcher, ownedMatcher } from '@consumer-safety/core/check/match-name';
 export { GUIDES } from '@consumer-safety/core/guides/guides';
+export { labelItem } from '@consumer-safety/core/lexicon/label';
 export { localSearch } from '@consumer-safety/core/search/local-search';
+export { suggest } from '@consumer-safety/core/search/suggest';

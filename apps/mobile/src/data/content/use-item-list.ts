@@ -1,4 +1,4 @@
-import type { SearchReply, SearchRequest } from '@consumer-safety/core/api/search';
+import type { QueryReading, SearchReply, SearchRequest } from '@consumer-safety/core/api/search';
 import type { ListRow } from '@consumer-safety/core/content/list-row';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -10,6 +10,7 @@ export interface ItemList {
   /** `failed` has no rows to show. It is never an empty result. */
   status: 'loading' | 'failed' | 'ready';
   rows: ListRow[];
+  reading?: QueryReading;
   /** Set when the backend did not answer, so that the rows are only those on this device, as of this time. */
   offline?: { updatedAt: number | null };
   more: 'none' | 'available' | 'loading' | 'failed';
@@ -67,6 +68,7 @@ export function useItemList(request: SearchRequest, enabled = true): ItemList {
   return {
     status: status(),
     rows,
+    reading: pages?.[0]?.reading,
     offline: offline(),
     more: more(),
     loadMore: () => void shown.fetchNextPage({ cancelRefetch: false }),

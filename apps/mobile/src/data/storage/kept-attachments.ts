@@ -38,3 +38,9 @@ export async function keepAttachment(picked: Picked): Promise<Attachment> {
   await keptFiles.write(file, bytes);
   return { file, label: picked.name ?? `photo.${extensionOf(mime)}`, mime, sizeBytes: bytes.length };
 }
+
+export async function copyAttachment(attachment: Attachment): Promise<Attachment> {
+  const file = `${newId()}.${extensionOf(attachment.mime)}`;
+  await keptFiles.write(file, await keptFiles.read(attachment.file));
+  return { ...attachment, file };
+}

@@ -52,7 +52,9 @@ export function ItemListView({ list, header, empty, renderRow }: ItemListViewPro
     <FlashList
       data={list.rows}
       keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => <>{renderRow?.(item, list.rows[index - 1]) ?? <ItemRow row={item} />}</>}
+      renderItem={({ item, index }) => (
+        <>{renderRow?.(item, list.rows[index - 1]) ?? <ItemRow row={item} highlights={list.reading?.highlights} />}</>
+      )}
       // New records belong in view at the top, not hidden above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -5,24 +5,26 @@ import { useLanguage } from '../../i18n/strings.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { IconPlate } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { Marked } from '../../ui/marked.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MARGIN } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { bodyOf, dateOf, dotted, headlineOf } from './describe.ts';
 import { CATEGORY_GLYPHS } from './glyphs.ts';
 import { ItemBadges } from './item-badges.tsx';
+import { RecallLabels } from './recall-labels.tsx';
 
 interface ItemRowProps {
   row: ListRow;
-  /** In search results, where the model may be what matched. */
-  withModel?: boolean;
+  /** In search results: the words to mark. The model then shows too, since it may be what matched. */
+  highlights?: string[];
 }
 
-export const ItemRow = memo(function ItemRow({ row, withModel }: ItemRowProps): ReactNode {
+export const ItemRow = memo(function ItemRow({ row, highlights }: ItemRowProps): ReactNode {
   const language = useLanguage();
   const navigator = useNavigator();
   const headline = headlineOf(row, language);
-  const model = withModel && row.modelOrLot && !headline.includes(row.modelOrLot) && row.modelOrLot;
+  const model = highlights && row.modelOrLot && !headline.includes(row.modelOrLot) && row.modelOrLot;
   const maker = dotted(row.maker, model);
   const about = row.hazard ?? (row.summary === headline ? row.title : row.summary);
   return (
@@ -30,17 +32,18 @@ export const ItemRow = memo(function ItemRow({ row, withModel }: ItemRowProps): 
       <IconPlate glyph={CATEGORY_GLYPHS[row.category]} />
       <Column gap={3} style={styles.texts}>
         <ItemBadges item={row} />
+        {row.language !== language && <RecallLabels labels={row} />}
         <Text strong numberOfLines={2}>
-          {headline}
+          <Marked text={headline} words={highlights} />
         </Text>
         {about ? (
           <Text variant="detail" numberOfLines={2}>
-            {about.replace(/\s+/g, ' ')}
+            <Marked text={about.replace(/\s+/g, ' ')} words={highlights} />
           </Text>
         ) : null}
         {maker ? (
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {maker}
+            <Marked text={maker} words={highlights} />
           </Text>
         ) : null}
         <Text variant="caption" color="muted">

@@ -3,6 +3,7 @@ import { SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
+import { useLanguageTools } from '../../data/content/load-language-tools.ts';
 import { useItem } from '../../data/content/use-item.ts';
 import { common } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/strings.ts';
@@ -24,6 +25,7 @@ import { OfflineNotice, PracticeNotice } from './content-notices.tsx';
 import { bodyOf, dateOf, dotted } from './describe.ts';
 import { ItemBadges } from './item-badges.tsx';
 import { ItemSource } from './item-source.tsx';
+import { RecallLabels } from './recall-labels.tsx';
 import { sharedText } from './share-text.ts';
 import { strings } from './strings.ts';
 
@@ -40,6 +42,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   const language = useLanguage();
   const navigator = useNavigator();
   const state = useItem(route.params.id);
+  const tools = useLanguageTools();
 
   if (state.status !== 'ready') {
     return (
@@ -56,6 +59,8 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   }
 
   const { item, savedAt } = state;
+  // Worked out here, so that a saved copy has them too.
+  const labels = item.language !== language && tools?.labelItem(item);
   const title = ('translations' in item && item.translations?.[language]?.title) || item.title;
   async function share(): Promise<void> {
     if ((await shareText(sharedText(item, language))) === 'copied') toast(common.t('copied'));
@@ -76,6 +81,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
         {item.sourceId === SAMPLE_SOURCE_ID && <PracticeNotice />}
         <Column gap={8}>
           <ItemBadges item={item} />
+          {labels && <RecallLabels labels={labels} />}
           <Text selectable variant={title.length > LONGEST_LARGE_TITLE ? 'title' : 'display'} level={2}>
             {title}
           </Text>

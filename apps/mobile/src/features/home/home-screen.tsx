@@ -15,6 +15,7 @@ import { Text } from '../../ui/text.tsx';
 import { MARGIN, RADIUS, themedStyles, useStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { ItemListView } from '../content/item-list.tsx';
+import { AlertCards } from '../products/alert-cards.tsx';
 import { strings } from './strings.ts';
 import { Tiles } from './tiles.tsx';
 
@@ -25,6 +26,7 @@ function Header({ tailored }: { tailored: boolean }): ReactNode {
   return (
     <>
       <Column inset gap={12} style={styles.top}>
+        <AlertCards />
         <Touchable style={styles.search} onPress={() => navigator.navigate('Search')}>
           <Icon glyph={Search} color="muted" />
           <Text color="muted">{t('search')}</Text>

@@ -2,6 +2,7 @@ import { GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
 import { newRequest, type StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { requestStore } from '../../../data/redress/request-store.ts';
+import { copyAttachment } from '../../../data/storage/kept-attachments.ts';
 import { type ScreenProps, useNavigator } from '../../../navigation/routes.ts';
 import { newId } from '../../../platform/random.ts';
 import { Screen } from '../../../ui/screen.tsx';
@@ -26,6 +27,9 @@ export function FormScreen({ route }: ScreenProps<'RequestForm'>): ReactNode {
         unlisted?.draft ?? {},
         Date.now(),
       );
+    // A copy, so that deleting the product or the request leaves the other's file.
+    const evidence = !stored && unlisted?.evidence && (await copyAttachment(unlisted.evidence).catch(() => undefined));
+    if (evidence) request.attachments.push(evidence);
     // With its id in the address, a reloaded page returns to the same draft.
     navigator.setParams({ id: request.localId });
     setOpened({ request, isNew: !stored });

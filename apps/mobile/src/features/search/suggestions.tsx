@@ -1,0 +1,41 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useLanguageTools } from '../../data/content/load-language-tools.ts';
+import { useLanguage } from '../../i18n/strings.ts';
+import { Chip } from '../../ui/chips.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { MenuRow } from '../../ui/menu-row.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { strings } from './strings.ts';
+
+/** From the lexicon on the device: nothing is sent while a person types. */
+export function Suggestions({ text, onChoose }: { text: string; onChoose(text: string): void }): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  const tools = useLanguageTools();
+  const typed = text.trim();
+  if (typed === '') {
+    return (
+      <EmptyState glyph={Search} title={t('introTitle')} hint={t('introHint')}>
+        <Row wrap style={{ justifyContent: 'center', rowGap: 2 }}>
+          {t('examples')
+            .split(',')
+            .map((example) => (
+              <Chip key={example} role="button" selected={false} label={example} onPress={() => onChoose(example)} />
+            ))}
+        </Row>
+      </EmptyState>
+    );
+  }
+  const suggestions = tools?.suggest(typed, language) ?? [];
+  return (
+    <Column inset>
+      {!suggestions.some(({ name }) => name === typed) && (
+        <MenuRow glyph={Search} tone="accent" label={typed} onPress={() => onChoose(typed)} />
+      )}
+      {suggestions.map(({ name, translation }) => (
+        <MenuRow key={name} glyph={Search} label={name} detail={translation} onPress={() => onChoose(name)} />
+      ))}
+    </Column>
+  );
+}

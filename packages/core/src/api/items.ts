@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+import { ArticleSchema, ComparisonSchema, HarmCaseSchema, RecallSchema } from '../content/item.ts';
+import { LabelsSchema } from '../content/labels.ts';
+
+const RecallReplySchema = v.object({ ...RecallSchema.entries, ...LabelsSchema.entries });
+
+/** The whole record, with the labels that the server derives from it. */
+export const ItemReplySchema = v.variant('type', [RecallReplySchema, ComparisonSchema, ArticleSchema, HarmCaseSchema]);
+
+export type RecallReply = v.InferOutput<typeof RecallReplySchema>;
+export type ItemReply = v.InferOutput<typeof ItemReplySchema>;

@@ -1,0 +1,88 @@
+export const TOPICS = `
+환불,환급,반환,돌려받,돌려주,돌려줘|refund,money back
+해지,해약,중도해지,중도 해지,그만두|terminate,termination,quit
+취소,해제|cancel,cancellation
+청약철회,철회,반품|withdrawal,return
+위약금,수수료,취소수수료,취소 수수료|penalty,cancellation fee,fee
+교환|exchange
+수리,무상수리,에이에스|repair
+배상,보상,변상,손해배상|compensation,damages
+분실,잃어버,없어졌,사라졌|lost,missing
+파손,훼손,깨졌,부서졌,망가졌,찢어졌|damaged,broken,damage
+하자,불량,결함,고장|defect,faulty
+변색,탈색,이염,얼룩|discoloured,discolored,stain
+수축,줄어들,줄었|shrunk,shrink
+지연,연착,늦게|delay,delayed
+폐업,먹튀,문 닫,부도|closed down,bankrupt
+연락두절,연락 두절,잠수|unreachable
+과다 청구,과다청구,바가지|overcharged,overcharge
+허위 광고,과장 광고,허위광고|false advertising
+유효기간,유효 기간,만료,소멸시효|expiry,expired,validity
+품질보증,보증기간|warranty
+헬스장,헬스,휘트니스,피트니스,체력단련,스포츠센터|gym,fitness center
+필라테스,요가|pilates,yoga
+개인 트레이닝,피티|personal training
+골프장,골프연습장|golf course
+수영장|swimming lessons
+세탁소,세탁,드라이클리닝|laundry,dry cleaning,dry cleaner
+의류,옷,세탁물|clothes,clothing
+이사,이삿짐,포장이사,이사화물|moving company,movers,house move
+택배,배송,운송물|parcel,delivery,courier
+항공권,비행기표,항공사,항공기,항공편|flight,airline,plane ticket
+수하물,위탁수하물|baggage
+여행사,패키지여행,여행|travel agency,package tour
+숙박,호텔,펜션,숙소|hotel,accommodation
+렌터카,렌트카|rental car,car rental
+중고차|used car
+정비소,정비|car repair,mechanic
+상품권,기프티콘,모바일상품권,쿠폰|gift card,voucher,coupon
+포인트,마일리지|loyalty points,mileage
+인터넷쇼핑몰,쇼핑몰,전자상거래,온라인 쇼핑|online shop,online shopping
+직구,해외직구,구매대행,배송대행|overseas purchase,buying agent
+홈쇼핑|home shopping
+중고거래,중고 거래|second-hand
+방문판매,방문 판매|door-to-door
+전화권유,텔레마케팅|telemarketing
+다단계|multi-level marketing
+정기결제,자동결제,구독|subscription
+렌탈,임대차|rental contract
+할부,항변권|instalment,installment
+신용카드|credit card
+부정사용,도용|unauthorised use,identity theft
+보험,보험금|insurance
+실손보험,실비보험|medical insurance
+자동차보험|car insurance
+대출|loan
+유사투자자문,주식리딩방,리딩방|investment advice
+상조|funeral plan
+예식장,웨딩홀,결혼식|wedding
+결혼중개,결혼정보|matchmaking
+산후조리원|postpartum care
+사진 촬영,스튜디오,성장앨범|photo studio
+학원,수강료|academy,hagwon,tuition
+인터넷 강의,인강,온라인 강의|online course
+학습지|workbook subscription
+유학,어학연수|study abroad
+공연,콘서트|concert
+게임,아이템|online game
+통신요금,이동통신,통신사|phone bill,mobile carrier
+초고속인터넷,인터넷 약정|broadband
+소액결제|micropayment
+로밍|roaming
+성형수술,성형|cosmetic surgery,plastic surgery
+치과|dentist,dental
+피부과,피부관리|skin clinic
+수술|surgery
+오진,진단 지연|misdiagnosis
+부작용|side effect
+미용실,파마|hair salon
+반려동물,강아지,애완견,반려견|puppy,pet
+동물병원|vet
+아파트,분양|apartment
+인테리어,리모델링|renovation
+누수|water leak
+고시원|gosiwon
+보증금,전세|deposit
+미성년자|minor
+식중독|food poisoning
+`;

@@ -1,0 +1,83 @@
+import { byInitials, nearestName, onOtherLayout } from './respell.ts';
+import { isHangul } from './tokens.ts';
+import { hasKind, splitAtNames, type Term, termOf, type Understanding, understand } from './understand.ts';
+import type { Vocabulary } from './vocabulary.ts';
+
+export interface Known {
+  vocabulary: Vocabulary;
+  /** Whether any record at all has the term. */
+  occurs(term: Term): Promise<boolean>;
+}
+
+const MAX_CORRECTED_TERMS = 8;
+
+const wordsIn = (term: Term | undefined): string[] => term?.spellings[0] ?? [];
+// A model number that is one character off is another model.
+const isWord = (term: Term): boolean => term.concepts.length === 0 && !/\d/.test(term.text);
+
+function splitInTwo(word: string, vocabulary: Vocabulary): Term[] | undefined {
+  const cuts = Array.from({ length: Math.max(word.length - 5, 0) }, (_, index) => [
+    word.slice(0, index + 3),
+    word.slice(index + 3),
+  ]);
+  const halves = cuts.find((parts) => parts.every((part) => vocabulary.has(part)));
+  return halves && [termOf(halves)];
+}
+
+/** For a word that no record has. */
+function respelled(term: Term, vocabulary: Vocabulary): Term[] | undefined {
+  const [word = ''] = wordsIn(term);
+  const listed = byInitials(term.text) ?? nearestName([term.text]) ?? nearestName([word]);
+  if (listed) return [listed];
+  const parts = isHangul(word) ? splitAtNames(word) : [];
+  if (parts.length > 1) return parts;
+  const other = vocabulary.soundAlike(word) ?? vocabulary.nearest(word);
+  return other ? [termOf([other])] : isHangul(word) ? undefined : splitInTwo(word, vocabulary);
+}
+
+async function withSlipsMended(terms: Term[], { vocabulary, occurs }: Known): Promise<Term[]> {
+  const mended: Term[] = [];
+  for (const [index, term] of terms.entries()) {
+    if (!isWord(term) || (await occurs(term))) {
+      mended.push(term);
+      continue;
+    }
+    // The slip may be in one word of a longer name: "infant formla".
+    const withPrevious = index > 0 && nearestName([...wordsIn(mended.at(-1)), ...wordsIn(term)]);
+    if (withPrevious) mended.pop();
+    mended.push(...(withPrevious ? [withPrevious] : (respelled(term, vocabulary) ?? [term])));
+  }
+  return understandAgain(mended);
+}
+
+/** A mended word may complete a name with its neighbour. */
+function understandAgain(terms: Term[]): Term[] {
+  return terms.some(({ spellings }) => spellings.length === 0)
+    ? terms
+    : understand(terms.map(({ text }) => text).join(' ')).terms;
+}
+
+/** Other readings of a text that found nothing, the likeliest first. */
+export async function* correctionsOf(
+  text: string,
+  { terms, sentence }: Understanding,
+  known: Known,
+): AsyncGenerator<Term[]> {
+  if (terms.length > MAX_CORRECTED_TERMS) return yield terms.filter((term) => term.concepts.length > 0);
+
+  const retyped = terms.every(isWord) && onOtherLayout(text);
+  if (retyped && !(await Promise.all(terms.map(known.occurs))).every(Boolean)) yield understand(retyped).terms;
+
+  const mended = await withSlipsMended(terms, known);
+  yield mended;
+  // A word that the records do have may still be spaced otherwise, or be written in the other script, in those asked for.
+  yield mended.flatMap((term) => (isWord(term) && isHangul(term.text) ? splitAtNames(term.text) : [term]));
+  yield mended.map((term) => {
+    const alike = isWord(term) && known.vocabulary.soundAlike(wordsIn(term)[0] ?? '');
+    return alike ? { ...termOf([alike]), spellings: [[alike], ...term.spellings] } : term;
+  });
+  if (mended.length === 2 && mended.every(isWord)) yield [termOf([mended.flatMap(wordsIn).join('')])];
+  // No list of framing words is complete, so a sentence falls back on the things in it that we know.
+  if (sentence) yield mended.filter((term) => !isWord(term));
+  if (sentence) yield mended.filter((term) => hasKind(term, 'product') || hasKind(term, 'brand'));
+}
