@@ -14,11 +14,11 @@ export function addSearchRoute(api: Api, content: () => Promise<Content>): void 
       const { hits, ...rest } = await search((await content()).store, query).catch((error: unknown) => {
         throw error instanceof InvalidCursor ? badParameter('cursor', error.message) : error;
       });
-      const isWanted = wantedModel(rest.reading);
+      const wanted = wantedModel(rest.reading);
       // Rows are stored serialised, and only one whose models need another order is parsed.
       const rows = hits.map(({ row, models }) =>
-        models && isWanted?.(models)
-          ? JSON.stringify({ ...JSON.parse(row), modelOrLot: modelsForRow(models, isWanted) })
+        models && wanted?.(models)
+          ? JSON.stringify({ ...JSON.parse(row), modelOrLot: modelsForRow(models, wanted) })
           : row,
       );
       return `{"items":[${rows.join(',')}],${JSON.stringify(rest).slice(1)}`;

@@ -1,3 +1,4 @@
+import { isTitledByNumber } from './case-text.ts';
 import type { HarmCase } from './item.ts';
 import type { Category } from './vocabulary.ts';
 
@@ -45,7 +46,8 @@ const LEAST_EVIDENCE = 2;
 export function categoryFromText({ title, summary = '', body }: HarmCase): Category {
   const story = `${summary.slice(0, 600)} ${body.slice(0, 300)}`;
   let best: Category = 'other';
-  let bestScore = LEAST_EVIDENCE - 1;
+  // A case that is titled by its number has nothing but its story to go by.
+  let bestScore = isTitledByNumber(title) ? 0 : LEAST_EVIDENCE - 1;
   for (const [category, signs] of SIGNS) {
     const inTitle = title.match(signs) ? TITLE_SCORE : 0;
     const score = inTitle || Math.min(story.match(signs)?.length ?? 0, TITLE_SCORE - 1);

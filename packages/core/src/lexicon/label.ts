@@ -9,9 +9,12 @@ const HAZARD_LENGTH = 320;
 // Up to this length a hazard is a term, not a sentence.
 const TERM_LENGTH = 48;
 
+const BEFORE_THE_NAME = /^(?:[^–]{0,60}?\b(?:recalls|brand)\b|.{0,20}undeclared .{0,50}? in )/i;
+// What follows "for" is what the product is used with.
 const PAST_THE_NAME =
-  /\b(?:due to|because|may |packaged|packed|ingredients?|net w|distributed|manufactured|sold |contains?\b|keep )|관련 리콜/i;
-const CLAUSE_BREAK = /[,;:([\]–]| - |\b(?:with|for|in|on|from|by|containing|recalled)\b|w\//i;
+  /\b(?:for (?!injection)|due to|because|may |packaged|packed|ingredients?|net w|distributed|manufactured|sold |contains?\b|keep )|관련 리콜/i;
+const CLAUSE_BREAK = /[,;:([\]–]| - |\b(?:with|in|on|from|by|containing|recalled)\b|w\//i;
+const INGREDIENT = /^product-(?:fruit|vegetable|nuts|egg|mustard|peanut-butter|coconut|honey|cinnamon)$/;
 const TOY = /\btoys?\b|완구|장난감/i;
 // A Korean medicine's name ends in its form, which is often one syllable.
 const KOREAN_FORMS: [RegExp, string][] = [
@@ -30,6 +33,17 @@ function headOf(mentions: Mention[]): Concept | undefined {
   );
 }
 
+/** Fruit, nuts and the like are the product only where nothing in the name is made of them, and they stand alone. */
+function foodOf(name: string, fits: (mention: Mention) => boolean): Concept | undefined {
+  const clauses = name.split(CLAUSE_BREAK).map((clause) => mentionsIn(clause, 'product', fits));
+  const isIngredient = ({ concept }: Mention): boolean => lineageOf(concept).some(({ id }) => INGREDIENT.test(id));
+  const first = clauses.find((mentions) => mentions.length > 0) ?? [];
+  const last = first.at(-1);
+  if (!last || !isIngredient(last)) return headOf(first);
+  const made = headOf(first.filter((mention) => !isIngredient(mention)));
+  return made ?? (new Set(first.map(({ concept }) => concept)).size === 1 ? last.concept : undefined);
+}
+
 function medicineOf(name: string, fits: (mention: Mention) => boolean): Concept | undefined {
   const mentions = mentionsIn(name, 'product', fits);
   // A drug's name starts with its ingredient, and "in sodium chloride" is only what carries it.
@@ -43,17 +57,15 @@ function medicineOf(name: string, fits: (mention: Mention) => boolean): Concept 
 }
 
 function productOf(recall: Recall): Concept | undefined {
-  const name =
-    recall.productName
-      .slice(0, NAME_LENGTH)
-      .replace(/^.{0,60}?\b(?:recalls|brand)\b/i, '')
-      .split(PAST_THE_NAME)[0] ?? '';
+  const name = recall.productName.slice(0, NAME_LENGTH).replace(BEFORE_THE_NAME, '').split(PAST_THE_NAME)[0] ?? '';
   const isToy = recall.category === 'goods' && (recall.tags.includes('Toys') || TOY.test(name));
   // A toy car is no car.
   const fits = ({ concept }: Mention): boolean =>
     concept.categories.includes(recall.category) &&
     (!isToy || lineageOf(concept).some(({ id }) => id === 'product-toy'));
   if (recall.category === 'medicines') return medicineOf(name, fits);
+
+  if (recall.category === 'food') return foodOf(name, fits);
 
   let general: Concept | undefined;
   for (const clause of name.split(CLAUSE_BREAK)) {
@@ -75,7 +87,12 @@ function hazardOf(recall: Recall): Concept | undefined {
   const [terms = '', ...prose] = hazard.split(': ');
   const texts = [terms, prose.join(' '), /\bdue to (.*)/i.exec(recall.title)?.[1] ?? ''];
   const mentions = texts.flatMap((text, index) =>
-    mentionsIn(text, 'hazard', ({ clue }) => !clue || (index === 0 && text.length <= TERM_LENGTH)),
+    mentionsIn(
+      text,
+      'hazard',
+      ({ clue, concept }) =>
+        concept.categories.includes(recall.category) && (!clue || (index === 0 && text.length <= TERM_LENGTH)),
+    ),
   );
   return (mentions.find(({ concept }) => !concept.general) ?? mentions[0])?.concept;
 }

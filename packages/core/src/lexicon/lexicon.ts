@@ -11,6 +11,7 @@ import { DOSAGE_FORMS } from './data/forms.ts';
 import { GENERAL_HAZARDS } from './data/general-hazards.ts';
 import { HAZARDS } from './data/hazards.ts';
 import { HOUSEHOLD } from './data/household.ts';
+import { MEDICINE_HAZARDS } from './data/medicine-hazards.ts';
 import { MEDICINES } from './data/medicines.ts';
 import { TOPICS } from './data/topics.ts';
 import { TOYS } from './data/toys.ts';
@@ -27,6 +28,7 @@ const SECTIONS: Section[] = [
   { kind: 'product', lines: DEVICES, categories: ['devices'] },
   { kind: 'product', lines: VEHICLES, categories: ['vehicles', 'goods'] },
   { kind: 'hazard', lines: HAZARDS, categories: RECALL_CATEGORIES },
+  { kind: 'hazard', lines: MEDICINE_HAZARDS, categories: ['medicines', 'cosmetics'] },
   { kind: 'hazard', lines: GENERAL_HAZARDS, categories: RECALL_CATEGORIES, general: true },
   { kind: 'brand', lines: BRANDS },
   { kind: 'topic', lines: TOPICS },

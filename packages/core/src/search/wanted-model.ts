@@ -2,14 +2,12 @@ import type { QueryReading } from '../api/search.ts';
 
 const compact = (text: string): string => text.toLowerCase().replace(/[\s()._/-]/g, '');
 
-/** Whether one of a recall's models is what was searched for. Undefined where nothing was. */
-export function wantedModel(reading: QueryReading | undefined): ((model: string) => boolean) | undefined {
-  const wanted = reading?.highlights.map(compact);
-  return (
-    wanted &&
-    ((model): boolean => {
-      const text = compact(model);
-      return wanted.some((word) => text.includes(word));
-    })
-  );
+/** How much of what was searched for one of a recall's models has. Undefined where nothing was searched for. */
+export function wantedModel(reading: QueryReading | undefined): ((model: string) => number) | undefined {
+  if (!reading) return undefined;
+  const wanted = reading.highlights.map(compact);
+  return (model) => {
+    const text = compact(model);
+    return wanted.reduce((sum, word) => sum + (text.includes(word) ? word.length : 0), 0);
+  };
 }

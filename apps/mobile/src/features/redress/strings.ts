@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/strings.ts';
 
 export const strings = defineStrings('redress', {
   title: ['피해구제', 'Redress'],
-  headline: ['산 물건이나 서비스에\n문제가 있나요?', 'A problem with something\nyou paid for?'],
+  headline: ['산 물건이나 서비스에\n문제가 있나요?', 'A problem with something you paid for?'],
   notWithdrawal: [
     '상담이나 피해구제를 신청해도 계약이 철회되지는 않아요. 철회 기간이 지나기 전에 판매자에게 먼저 글로 알리세요.',
     'Filing a request does not withdraw you from a contract. Tell the seller in writing first, before the withdrawal period ends.',

@@ -42,7 +42,10 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
 
   function submit(typed: string): void {
     const code = readCode(typed);
-    if (code.kind !== 'name' && code.kind !== 'nothing') return navigator.push('Check', { unlisted: { code: typed } });
+    if (code.kind !== 'name' && code.kind !== 'nothing') {
+      navigator.push('Check', { unlisted: { code: typed } });
+      return;
+    }
     const { text: query, removed } = removePersonal(typed);
     if (removed.length > 0) toast(t('removed'));
     Keyboard.dismiss();

@@ -43,7 +43,7 @@ function toRecall(row: Row): Recall {
     country: 'CA',
     hazard: row.text('Issue')?.replace(/^(?:Medical devices|Consumer products|Food|Other)$/, '') || undefined,
     // The file drops the breaks between the items of a list.
-    remedy: remedy?.replace(/([a-z]{2}[.:])(?=[A-Z][a-z]+ )/g, '$1\n'),
+    remedy: remedy?.replace(/(\b[a-z]{2,}[.:)]*)(?=[A-Z][a-z]+[ ,])/g, '$1\n'),
     ...new Barcodes().addProse(`${title}\n${row.spaced('Product') ?? ''}`).fields(),
     severity,
     noticeKind: noticeKindOf(branch, title, severity !== undefined),

@@ -7,7 +7,7 @@ export const COSMETICS = `
 염색약,염모제|hair dye,hair colour,hair color,hair colouring,hair colourant
 탈색약|hair bleach
 헤나|henna
-헤어스프레이|hairspray,hair lacquer
+헤어스프레이|hairspray,hair spray,hair lacquer
 헤어 왁스,헤어젤,헤어 무스|hair gel,hair wax,hair mousse,hair cream,styling gel,hair foam
 헤어 오일,헤어 에센스|hair oil,hair serum,hair lotion,hair tonic
 파마약|perm lotion,hair relaxer,hair straightening

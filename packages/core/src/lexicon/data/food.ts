@@ -1,5 +1,5 @@
 export const FOOD = `
-분유,조제분유,조제유,아기분유,조제식|infant formula,baby formula,infant milk,toddler formula,~formula
+분유,조제분유,조제유,아기분유,조제식|infant formula,baby formula,infant milk,toddler formula
 이유식|baby food,infant cereal,baby cereal
 우유|milk
 두유|soy milk,soy beverage,almond milk,oat milk,oat beverage
@@ -50,7 +50,7 @@ export const FOOD = `
 만두|dumpling,gyoza,wonton
 라면|ramen,instant noodles
 국수,당면|noodles,vermicelli
-파스타|pasta,spaghetti,macaroni,ravioli,lasagna,penne,tortellini,gnocchi,fettuccine
+파스타|pasta,spaghetti,macaroni,mac and cheese,mac & cheese,ravioli,lasagna,penne,tortellini,gnocchi,fettuccine
 떡,떡볶이|rice cake,mochi,tteokbokki
 쌀,즉석밥|rice
 밀가루,부침가루|flour
@@ -61,7 +61,7 @@ export const FOOD = `
 식빵,빵|bread,baguette,bun,loaf,pita,naan,~roll
 베이글|bagel
 또띠아,토르티야|tortilla
-케이크,케익|cake,cheesecake,cupcake,tiramisu
+케이크,케익|cake,cheesecake,cupcake,torte,tiramisu
 머핀|muffin
 도넛,도너츠|donut,doughnut
 파이,타르트|pie,tart
@@ -107,7 +107,7 @@ export const FOOD = `
 고추장|gochujang,chili paste
 된장,쌈장|soybean paste,miso
 케첩,케찹|ketchup
-마요네즈|mayonnaise
+마요네즈|mayonnaise,aioli
 머스터드,겨자|mustard
 드레싱|dressing,vinaigrette
 식초|vinegar
@@ -159,7 +159,7 @@ export const FOOD = `
 완두콩|peas<vegetable
 콩|beans,lentil,chickpea,edamame
 콩나물,숙주,새싹채소|sprouts,microgreens
-바질,허브|basil,cilantro,parsley,herb
+바질,허브|basil,cilantro,parsley,thyme,herb
 버섯|mushroom
 팽이버섯|enoki<mushroom
 목이버섯|wood ear,black fungus<mushroom

@@ -40,13 +40,8 @@ export const HAZARDS = `
 하이드로퀴논|hydroquinone
 보존제 기준 위반,방부제|methylisothiazolinone,methylchloroisothiazolinone
 니코틴 과다|nicotine
-니트로사민 불순물,니트로소|nitrosamine,nitroso,ndma,ndea
-불순물|impurity,degradation
 무균 보증 부족,무균시험|sterility,non-sterile
-함량 부적합,함량|subpotent,superpotent,sub-potent,potency
-용출 부적합,용출|dissolution
 제조 기준 위반,제조관리기준|cgmp,good manufacturing,gmp
-안정성 부적합,안정성시험|stability
 보관 온도 이탈|temperature abuse,temperature excursion
 비위생적 취급|insanitary,unsanitary,rodent
 교차 오염|cross contamination

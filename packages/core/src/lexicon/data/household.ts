@@ -145,10 +145,10 @@ export const HOUSEHOLD = `
 가위|scissors
 주방 랩,은박지|cling film,aluminium foil
 고무장갑|rubber gloves
-수세미|scouring pad,sponge
+수세미|scouring pad
 모기향|mosquito coil
 제습제|desiccant
-숯,번개탄|charcoal
+번개탄,숯|charcoal briquettes
 토치|gas torch,blowtorch
 구두약|shoe polish
 코팅제,광택제|car polish,sealant

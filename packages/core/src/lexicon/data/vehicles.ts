@@ -3,6 +3,7 @@ export const VEHICLES = `
 스포츠유틸리티차|suv
 승합차,미니밴|minivan,passenger van,~van
 화물차,트럭|truck,lorry,light commercial vehicle,chassis cab,pickup
+소형 트럭·밴|light truck & van
 버스|bus,~coach
 통학버스,스쿨버스|school bus<bus
 캠핑카|motorhome,camper van,camper
