@@ -1,26 +1,64 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'kr.consumersafety.app';
+const BLUE = '#1D5BD6';
+const CAMERA = 'The camera reads barcodes and takes photos of evidence.';
 
-if (process.env.EAS_BUILD_PROFILE === 'production' && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-  throw new Error('A production build needs EXPO_PUBLIC_API_URL set to the https address of the backend.');
+if (process.env.EAS_BUILD_PROFILE === 'production') {
+  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error('A production build needs EXPO_PUBLIC_API_URL set to the https address of the backend.');
+  }
+  if (!existsSync(join(__dirname, 'snapshot', 'recall-index.json'))) {
+    throw new Error('A production build needs real bundled data. Run: consumer-safety snapshot --data DIR');
+  }
 }
 
 const config: ExpoConfig = {
-  name: '소비자 안전',
+  name: 'Consumer Safety',
   slug: 'consumer-safety',
   version: '0.1.0',
   scheme: 'consumersafety',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: {
-    bundleIdentifier: APP_ID,
-    supportsTablet: true,
-    infoPlist: { NSCameraUsageDescription: '바코드를 읽고 증빙 사진을 찍을 때 카메라를 사용해요.' },
+  locales: { ko: './locales/ko.json' },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
-  android: { package: APP_ID, allowBackup: false, permissions: ['android.permission.CAMERA'] },
-  web: { output: 'single', lang: 'ko' },
+  web: { output: 'single' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
-  plugins: ['expo-background-task', ['expo-image-picker', { microphonePermission: false }]],
+  plugins: [
+    './plugins/local-notifications-only',
+    './plugins/exclude-from-backup',
+    'expo-background-task',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA,
+        photosPermission: 'Choose photos to attach to a request.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 140,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#14171C' },
+      },
+    ],
+  ],
 };
 
 export default config;

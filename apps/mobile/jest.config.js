@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'lucide-react-native',
   'marked',
+  'entities',
   '@noble',
 ];
 

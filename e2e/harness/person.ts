@@ -4,7 +4,8 @@ export const seen = (page, text) => page.getByText(text).filter({ visible: true 
 export const see = (page, text) => seen(page, text).first().waitFor();
 export const control = (page, role, name) => page.getByRole(role, { name, exact: typeof name === 'string' }).first();
 export const press = (page, name, role = 'button') => control(page, role, name).click();
-export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).first();
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).filter({ visible: true }).first();
 
 export async function enter(page, label, text) {
   await field(page, label).fill(text);

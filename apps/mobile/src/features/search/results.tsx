@@ -1,5 +1,5 @@
 import type { SearchRequest } from '@consumer-safety/core/api/search';
-import type { ContentType } from '@consumer-safety/core/content/vocabulary';
+import type { ContentType, Scope } from '@consumer-safety/core/content/vocabulary';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import { Fragment, type ReactNode } from 'react';
 import { type ItemList, useItemList } from '../../data/content/use-item-list.ts';
@@ -22,6 +22,8 @@ const GROUP_SIZE = 3;
 interface ResultsProps {
   q: string;
   sort: SearchRequest['sort'];
+  /** Narrows the recalls only: nothing else has a scope. */
+  scope?: Scope;
   /** What goes above the results and scrolls with them. */
   header: ReactNode;
 }
@@ -50,8 +52,8 @@ function Reading({ q, list: { reading, rows, offline } }: { q: string; list: Ite
   );
 }
 
-export function ResultsOfType({ q, sort, type, header }: ResultsProps & { type: ContentType }): ReactNode {
-  const list = useItemList({ q, sort, type: [type] });
+export function ResultsOfType({ q, sort, scope, type, header }: ResultsProps & { type: ContentType }): ReactNode {
+  const list = useItemList({ q, sort, scope: type === 'recall' ? scope : undefined, type: [type] });
   return (
     <ItemListView
       list={list}
@@ -70,6 +72,7 @@ export function ResultsOfType({ q, sort, type, header }: ResultsProps & { type: 
 export function GroupedResults({
   q,
   sort,
+  scope,
   header,
   onMore,
 }: ResultsProps & { onMore(type: ContentType): void }): ReactNode {
@@ -82,7 +85,7 @@ export function GroupedResults({
     limit: type === 'recall' ? GROUP_SIZE + 2 : GROUP_SIZE,
   });
   const groups: [ContentType, ItemList][] = [
-    ['recall', useItemList(request('recall'))],
+    ['recall', useItemList({ ...request('recall'), scope })],
     ['safety', useItemList(request('safety'))],
     ['prevention', useItemList(request('prevention'))],
     ['comparison', useItemList(request('comparison'))],

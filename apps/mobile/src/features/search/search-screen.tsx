@@ -1,7 +1,8 @@
 import { MAX_QUERY_LENGTH } from '@consumer-safety/core/api/search';
 import { readCode } from '@consumer-safety/core/check/read-code';
-import { CONTENT_TYPES } from '@consumer-safety/core/content/vocabulary';
+import { CONTENT_TYPES, SCOPES, type Scope } from '@consumer-safety/core/content/vocabulary';
 import { removePersonal } from '@consumer-safety/core/values/personal-numbers';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLanguageTools } from '../../data/content/load-language-tools.ts';
@@ -9,8 +10,9 @@ import { common } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { vocabulary } from '../../i18n/vocabulary.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
 import { Choices } from '../../ui/chips.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
 import { Segments } from '../../ui/segments.tsx';
 import { toast } from '../../ui/toast.tsx';
@@ -19,8 +21,6 @@ import { GroupedResults, ResultsOfType } from './results.tsx';
 import { SearchBox } from './search-box.tsx';
 import { strings } from './strings.ts';
 import { Suggestions } from './suggestions.tsx';
-
-const ORDERS = ['newest', 'relevance'] as const;
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const t = strings.useT();
@@ -31,7 +31,8 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const type = CONTENT_TYPES.find((each) => each === route.params?.type);
   const [text, setText] = useState(q);
   const [typing, setTyping] = useState(q === '');
-  const [sort, setSort] = useState<(typeof ORDERS)[number]>('newest');
+  const [sort, setSort] = useState<'newest' | 'relevance'>('newest');
+  const [scope, setScope] = useState<Scope>();
   const emergency = tools?.findEmergency(text);
 
   useEffect(() => {
@@ -62,12 +63,27 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const header = (
     <>
       {card}
-      <Segments
-        label={t('order')}
-        choices={ORDERS.map((value) => ({ value, label: t(value) }))}
-        value={sort}
-        onChange={setSort}
-      />
+      {(type ?? 'recall') === 'recall' && (
+        <Segments
+          label={t('scope')}
+          choices={[
+            { value: undefined, label: t('everywhere') },
+            ...SCOPES.map((value) => ({ value, label: vocabulary.t(value) })),
+          ]}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <Row style={{ justifyContent: 'flex-end', paddingRight: 6 }}>
+        <Button
+          small
+          kind="plain"
+          glyph={ArrowDownUp}
+          label={t(sort)}
+          accessibilityHint={t('order')}
+          onPress={() => setSort(sort === 'newest' ? 'relevance' : 'newest')}
+        />
+      </Row>
     </>
   );
 
@@ -80,10 +96,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         </Page>
       );
     }
-    const key = `${q} ${sort} ${type}`;
-    if (type) return <ResultsOfType key={key} q={q} sort={sort} type={type} header={header} />;
+    const key = `${q} ${sort} ${type} ${scope}`;
+    if (type) return <ResultsOfType scope={scope} key={key} q={q} sort={sort} type={type} header={header} />;
     return (
       <GroupedResults
+        scope={scope}
         key={key}
         q={q}
         sort={sort}
