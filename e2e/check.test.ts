@@ -131,6 +131,7 @@ describe.skipIf(NO_REAL_DATA)('on real data', () => {
       const { code, outcome, mentions } = JSON.parse(line);
       await enter(page, CODE, code);
       await see(page, outcome === 'match' ? 'has a recall' : 'No recall found');
+      if (await seen(page, /^Show all \d+$/).count()) await press(page, /^Show all \d+$/);
       if (mentions) await page.getByText(mentions).first().waitFor();
     }
     expect(await seen(page, /up to \d+ \w+ 20\d\d/).count()).toBe(1);
@@ -146,6 +147,7 @@ describe.skipIf(NO_REAL_DATA)('on real data', () => {
     const unread = [];
     for (const [name, , expected] of photos) {
       await page.goto('/app/check');
+      await see(page, /camera is not available|permission is off/);
       const choosing = page.waitForEvent('filechooser');
       await press(page, 'Read from a photo');
       await (await choosing).setFiles(shared(`data/barcode-photos/${name}`));

@@ -74,6 +74,12 @@ function open(link, replies = REPLIES) {
   render(<App />);
 }
 
+// The whole app runs here, and its storage answers between the test's steps, outside any act().
+const logError = console.error;
+jest
+  .spyOn(console, 'error')
+  .mockImplementation((message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest));
+
 afterEach(() => queryClient.clear());
 
 test('from onboarding to a recall, which is shared, bookmarked and deleted', async () => {

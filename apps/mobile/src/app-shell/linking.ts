@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import type { Routes } from '../navigation/routes.ts';
 import { notifications } from '../platform/notifications';
@@ -29,13 +29,15 @@ export const linking: LinkingOptions<Routes> = {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: { Home: '', ...pathsOf(TAB_SCREENS) } }, ...pathsOf(STACK_SCREENS) },
   },
-  // Addresses made by forms and URLSearchParams write a space as a plus.
-  getStateFromPath: (path, config) =>
-    getStateFromPath(
-      withoutUnlisted(path)
-        .replace(/^\/?app(?=[/?]|$)/, '')
-        .replace(/\?.*/, (query) => query.replaceAll('+', '%20')),
-      config,
-    ),
+  getStateFromPath(address, config) {
+    // Addresses made by forms and URLSearchParams write a space as a plus.
+    const path = withoutUnlisted(address)
+      .replace(/^\/?app(?=[/?]|$)/, '')
+      .replace(/\?.*/, (query) => query.replaceAll('+', '%20'));
+    const state = getStateFromPath(path, config);
+    // The library would put this path back in the address bar as it is, without /app.
+    Object.assign((state && findFocusedRoute(state)) ?? {}, { path: undefined });
+    return state;
+  },
   getPathFromState: (state, config) => `/app${withoutUnlisted(getPathFromState(state, config))}`,
 };

@@ -20,10 +20,11 @@ export function toastFailure(retry: () => unknown, text: string = common.t('acti
   toast(text, { label: common.t('retry'), run: retry });
 }
 
-function ToastBody({ text1, isVisible, props: { action } }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+function ToastBody({ text1, isVisible, props }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
   const styles = useStyles(sheet);
   // The library keeps a hidden toast mounted off screen, where a keyboard and a screen reader would still find it.
   if (!isVisible) return null;
+  const { action } = props;
   return (
     <View role="alert" style={styles.toast}>
       <Text variant="detail" color="ground" style={styles.text}>
@@ -51,7 +52,7 @@ const CONFIG = { plain: (params: ToastConfigParams<{ action?: ToastAction }>) =>
 
 export function ToastHost(): ReactNode {
   // High enough to clear the tab bar and a screen's main button.
-  return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} />;
+  return <Toast type="plain" config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} />;
 }
 
 const sheet = themedStyles((colors) => ({

@@ -15,10 +15,10 @@ interface Rule extends Emergency {
 
 // What has happened, or may have. 삼키면 and "if swallowed" ask about a danger, and are left to NOT_NOW.
 const SWALLOWED =
-  /삼[켰켯켜킨킴켓]|먹[었엇은어었]|머[겄것]|드[셨셧신]|마[셨셧신셔]|꿀꺽|넘[겼긴]|들이[켰켜]|핥|빨[았고아]|씹[었고어]|입에[넣물서]|[코귀](?:구멍|속)?에|목에|없어[졌진져]|사라[졌진]|안보[여이]|모자[라란]|swallow|\bate\b|\beaten\b|\beating\b|\bdrank\b|\bdrunk\b|ingest|gulp|lick|chew|\bbit\b|\bsip|in (?:his|her|their|the|my \w+) (?:mouth|nose|ear)|up (?:his|her|their) nose|missing|can ?t find|\btook\b|got into/;
-const BATTERY = /건전지|전지|[배밧빳]터리|[밧빠빳]데리|단추형|batter(?:y|ies)|(?:coin|button) cell|cr20\d\d/;
+  /삼[켰켯켜킨킴켓]|먹[었엇은어고음는네더]|깨물|머[겄것]|드[셨셧신]|마[셨셧신셔]|꿀꺽|넘[겼긴]|들이[켰켜]|핥|빨[았고아]|씹[었고어]|입에[넣물서]|[코귀](?:구멍|속)?에|목에|없어[졌진져]|사라[졌진]|안보[여이]|모자[라란]|swal+ow?|\bate\b|\beaten\b|\beating\b|\bdrank\b|\bdrunk\b|ingest|gulp|lick|chew|\bbit\b|\bsip|in (?:his|her|their|the|my \w+) (?:mouth|nose|ear)|up (?:his|her|their) nose|missing|can ?t find|\btook\b|got into/;
+const BATTERY = /건전지|전지|[배베밧빳][터테]리|[밧빠빳배]데리|단추형|batter(?:y|ies)|(?:coin|button) cell|cr20\d\d/;
 const DEVICE =
-  /건전지|전지|[배밧빳]터리|[밧빠빳]데리|충전|킥보드|노트북|폰|파워뱅크|batter(?:y|ies)|power ?bank|charg|scooter|e ?bike|laptop|phone/;
+  /건전지|전지|[배베밧빳][터테]리|[밧빠빳배]데리|충전|킥보드|노트북|폰|파워뱅크|batter(?:y|ies)|power ?bank|charg|scooter|e ?bike|laptop|phone/;
 
 const NO_VOMIT = { ko: '토하게 하지 마세요.', en: 'Do not make them vomit.' };
 
@@ -95,7 +95,7 @@ const RULES: Rule[] = [
     id: 'gas',
     call: '119',
     signs: [
-      /가스.{0,3}(?:냄새|[새샌샘]|누출)|smells? (?:of |like )?gas|gas (?:smell|leak|is leak)|(?:일산화탄소|\bco|monoxide).{0,16}(?:울[려리]|going off|beep)|(?=.*(?:보일러|난로|히터|연탄|번개탄|숯|boiler|heater|stove|charcoal))(?=.*(?:어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토할|dizzy|headache|nause|light ?headed|feel(?:ing)? sick))/,
+      /[가까개]스.{0,3}(?:냄새|[새샌샘]|누출)|smells? (?:of |like )?gas|gas (?:smell|leak|is leak)|(?:일산화탄소|\bco|monoxide).{0,16}(?:울[려리]|going off|beep)|(?=.*(?:보일러|난로|히터|연탄|번개탄|숯|boiler|heater|stove|charcoal))(?=.*(?:어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토할|dizzy|headache|nause|light ?headed|feel(?:ing)? sick))/,
     ],
     steps: {
       ko: [
@@ -142,7 +142,7 @@ const RULES: Rule[] = [
     id: 'life',
     call: '119',
     signs: [
-      /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차]|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|파래[졌져]|새파[래랗]|반응이?없|안깨|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|삼[켰켯켓]|삼킨[거것]|chok(?:ing|ed|es)(?! hazard| risk)|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|won ?t stop bleeding|swallowed/,
+      /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차]|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|파래[졌져]|새파[래랗]|반응이?없|안깨|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|(?<!카드를?|돈을?)삼[켰켯켓]|삼킨[거것]|chok(?:ing|ed|es)(?! hazard| risk)|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|won ?t stop bleeding|swal+owed/,
     ],
     steps: {
       ko: ['지금 119에 전화하고 스피커폰을 켜세요.', '상담원의 안내를 그대로 따르세요.', '곁을 떠나지 마세요.'],

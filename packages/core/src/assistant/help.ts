@@ -25,9 +25,9 @@ export const HELP: Help[] = [
   help(
     'medicine-recall',
     [
-      /약|medic|pills?|tablets|prescri|implant|pacemaker/,
+      /약(?!관)|심박|임플란트|medic|pills?|tablets|prescri|implant|pacemaker/,
       /회수|리콜|recall/,
-      /끊|중단|계속|먹어도|먹고있|복용|stop|keep taking|taking/,
+      /끊|중단|계속|먹어도|먹고있|복용|어떡|어떻게|stop|taking|\bmy\b|what do i/,
     ],
     '처방받은 약은 혼자 판단해 끊지 마세요. 오늘 의사나 약사에게 먼저 물어보세요. 회수는 보통 특정 제조번호만 대상이니, 약의 이름과 제조번호를 공고와 비교해 보세요.',
     'Do not stop a prescribed medicine on your own: ask a doctor or pharmacist today. A recall usually covers only some lots, so compare the product name and lot number with the notice.',

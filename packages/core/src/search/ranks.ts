@@ -34,7 +34,7 @@ function phrasesOf({ spellings, concepts }: Term): Phrase[] {
 }
 
 /** How well a record must match this term at each rank. Each level includes those before it. */
-function levelsOf(term: Term, besideProduct: boolean): [Match, Match, Match, Match] {
+function levelsOf(term: Term, besideProduct: boolean, ofRecalls: boolean): [Match, Match, Match, Match] {
   const phrases = phrasesOf(term);
   const within = (fields: Field[]): Match => ({ phrases, fields });
   const labelling = term.concepts.filter(({ kind }) => kind === 'product' || kind === 'hazard');
@@ -46,16 +46,22 @@ function levelsOf(term: Term, besideProduct: boolean): [Match, Match, Match, Mat
         )
       : undefined;
   const orLabel = (fields: Field[]): Match => (label ? { any: [label, within(fields)] } : within(fields));
-  if (label && hasKind(term, 'product'))
-    return [{ all: [label, within(LEAD)] }, orLabel(LEAD), orLabel(NAMES), orLabel(ANYWHERE)];
+  if (label && hasKind(term, 'product')) {
+    // A notice's prose mentions many other products in passing, so there only the very word that was typed counts.
+    const typed = term.spellings.flatMap(spellingsOf);
+    const mentioned: Match = ofRecalls
+      ? { any: [orLabel(NAMES), { phrases: typed, fields: ANYWHERE }] }
+      : orLabel(ANYWHERE);
+    return [{ all: [label, within(LEAD)] }, orLabel(LEAD), orLabel(NAMES), mentioned];
+  }
   const best = besideProduct ? orLabel(NAMES) : within(LEAD);
   return [best, best, orLabel(NAMES), orLabel(ANYWHERE)];
 }
 
 /** From the best kind of match to the loosest: the product is the thing itself, is named first, is named, is mentioned. */
-export function ranksOf(terms: Term[]): Match[] {
+export function ranksOf(terms: Term[], ofRecalls: boolean): Match[] {
   const hasProduct = terms.some((term) => hasKind(term, 'product'));
-  const levels = terms.map((term) => levelsOf(term, hasProduct));
+  const levels = terms.map((term) => levelsOf(term, hasProduct, ofRecalls));
   return (hasProduct ? ([0, 1, 2, 3] as const) : ([1, 2, 3] as const)).map((rank) => ({
     all: levels.map((each) => each[rank]),
   }));

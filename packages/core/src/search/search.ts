@@ -34,6 +34,8 @@ function readCursor(cursor: string): Cursor {
   return { attempt: Number(parts[1]), rank: Number(parts[2]), below: Number.parseInt(parts[3] ?? '', 36) };
 }
 
+const asksOnlyRecalls = ({ type }: SearchRequest): boolean => type?.join() === 'recall';
+
 function filtersOf({ type, category, scope }: SearchRequest): Match[] {
   return [
     ...(type?.length ? [hasFacet('type', type)] : []),
@@ -50,7 +52,8 @@ async function pageOf<Hit extends { position: number }>(
   start: Cursor,
 ): Promise<SearchResult<Hit>> {
   const filters = filtersOf(request);
-  const byText = terms.length > 0 ? ranksOf(terms) : [filters.pop() ?? hasFacet('type', CONTENT_TYPES)];
+  const byText =
+    terms.length > 0 ? ranksOf(terms, asksOnlyRecalls(request)) : [filters.pop() ?? hasFacet('type', CONTENT_TYPES)];
   const ranks = request.sort === 'relevance' ? byText : byText.slice(-1);
   const limit = request.limit ?? PAGE_SIZE;
   const span = spanOf(request.from, request.to);
@@ -112,7 +115,7 @@ export async function search<Hit extends { position: number }>(
   const tried = new Set<string>();
   let asTyped: QueryReading | undefined;
   let attempt = -1;
-  for await (const terms of attemptsAt(index, text, request.type?.join() === 'recall')) {
+  for await (const terms of attemptsAt(index, text, asksOnlyRecalls(request))) {
     const searched = terms.map((term) => term.text).join(' ');
     const reading = { searched, corrected: ++attempt > 0, highlights: highlightsOf(terms) };
     asTyped ??= reading;

@@ -2,7 +2,7 @@ import { toListRow } from '@consumer-safety/core/content/list-row';
 import { FlashList } from '@shopify/flash-list';
 import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
 import Trash2 from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -35,7 +35,11 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactNode {
   const styles = useStyles(sheet);
   const row = toListRow(bookmark.item);
   const title = headlineOf(row, useLanguage());
-  const [swiping, setSwiping] = useState(false);
+  // With a mouse, the end of a swipe also counts as a click on the row.
+  const swiping = useRef(false);
+  const setSwiping = (value: boolean): void => {
+    swiping.current = value;
+  };
   const remove = (): Promise<void> => removeWithUndo(bookmark).catch(() => toastFailure(remove));
   return (
     <Swipeable
@@ -49,10 +53,9 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactNode {
         </View>
       )}
     >
-      {/* With a mouse, the end of a swipe would otherwise count as a click on the row. */}
-      <View style={[styles.row, { pointerEvents: swiping ? 'box-only' : 'auto' }]}>
+      <View style={styles.row}>
         <View style={styles.item}>
-          <ItemRow row={row} />
+          <ItemRow row={row} mayOpen={() => !swiping.current} />
         </View>
         <IconButton glyph={Trash2} color="muted" label={strings.t('remove', { title })} onPress={remove} />
       </View>

@@ -18,9 +18,10 @@ interface ItemRowProps {
   row: ListRow;
   /** In search results: the words to mark. The model then shows too, since it may be what matched. */
   highlights?: string[];
+  mayOpen?(): boolean;
 }
 
-export const ItemRow = memo(function ItemRow({ row, highlights }: ItemRowProps): ReactNode {
+export const ItemRow = memo(function ItemRow({ row, highlights, mayOpen }: ItemRowProps): ReactNode {
   const language = useLanguage();
   const navigator = useNavigator();
   const headline = headlineOf(row, language);
@@ -28,7 +29,11 @@ export const ItemRow = memo(function ItemRow({ row, highlights }: ItemRowProps):
   const maker = dotted(row.maker, model);
   const about = row.hazard ?? (row.summary === headline ? row.title : row.summary);
   return (
-    <Touchable role="link" style={styles.row} onPress={() => navigator.push('Item', { id: row.id })}>
+    <Touchable
+      role="link"
+      style={styles.row}
+      onPress={() => mayOpen?.() !== false && navigator.push('Item', { id: row.id })}
+    >
       <IconPlate glyph={CATEGORY_GLYPHS[row.category]} />
       <Column gap={3} style={styles.texts}>
         <ItemBadges item={row} />

@@ -22,8 +22,6 @@ const GROUP_SIZE = 3;
 interface ResultsProps {
   q: string;
   sort: SearchRequest['sort'];
-  /** Narrows the recalls only: nothing else has a scope. */
-  scope?: Scope;
   /** What goes above the results and scrolls with them. */
   header: ReactNode;
 }
@@ -52,7 +50,13 @@ function Reading({ q, list: { reading, rows, offline } }: { q: string; list: Ite
   );
 }
 
-export function ResultsOfType({ q, sort, scope, type, header }: ResultsProps & { type: ContentType }): ReactNode {
+export function ResultsOfType({
+  q,
+  sort,
+  scope,
+  type,
+  header,
+}: ResultsProps & { type: ContentType; scope?: Scope }): ReactNode {
   const list = useItemList({ q, sort, scope: type === 'recall' ? scope : undefined, type: [type] });
   return (
     <ItemListView
@@ -68,48 +72,51 @@ export function ResultsOfType({ q, sort, scope, type, header }: ResultsProps & {
   );
 }
 
-/** Each type is fetched on its own, so that thousands of recalls cannot bury one harm case. */
+function useGroup(
+  request: SearchRequest,
+  type: ContentType,
+  scope?: Scope,
+): { type: ContentType; scope?: Scope; title: string; list: ItemList } {
+  const list = useItemList({ ...request, type: [type], scope, limit: GROUP_SIZE });
+  return { type, scope, list, title: scope ? strings.t(scope) : vocabulary.t(type) };
+}
+
+/** Each group is fetched on its own, so that thousands of recalls abroad bury neither a Korean one nor a harm case. */
 export function GroupedResults({
   q,
   sort,
-  scope,
   header,
   onMore,
-}: ResultsProps & { onMore(type: ContentType): void }): ReactNode {
+}: ResultsProps & { onMore(type: ContentType, scope?: Scope): void }): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
-  const request = (type: ContentType): SearchRequest => ({
-    q,
-    sort,
-    type: [type],
-    limit: type === 'recall' ? GROUP_SIZE + 2 : GROUP_SIZE,
-  });
-  const groups: [ContentType, ItemList][] = [
-    ['recall', useItemList({ ...request('recall'), scope })],
-    ['safety', useItemList(request('safety'))],
-    ['prevention', useItemList(request('prevention'))],
-    ['comparison', useItemList(request('comparison'))],
-    ['case', useItemList(request('case'))],
+  const groups = [
+    useGroup({ q, sort }, 'recall', 'domestic'),
+    useGroup({ q, sort }, 'recall', 'overseas'),
+    useGroup({ q, sort }, 'safety'),
+    useGroup({ q, sort }, 'prevention'),
+    useGroup({ q, sort }, 'comparison'),
+    useGroup({ q, sort }, 'case'),
   ];
-  const lists = groups.map(([, list]) => list);
+  const lists = groups.map(({ list }) => list);
   const offline = lists.find((list) => list.offline)?.offline;
-  const found = groups.filter(([, list]) => list.rows.length > 0);
+  const found = groups.filter(({ list }) => list.rows.length > 0);
 
   function body(): ReactNode {
     if (lists.some(({ status }) => status === 'loading')) return <LoadingState />;
     if (lists.some(({ status }) => status === 'failed'))
       return <ErrorState onRetry={() => Promise.all(lists.map((list) => list.refresh()))} />;
     if (found.length === 0) return <NoResults offline={Boolean(offline)} />;
-    return found.map(([type, list], index) => (
-      <Fragment key={type}>
-        <GroupTitle text={vocabulary.t(type)} />
-        {(index === 0 || list.reading?.searched !== found[0]?.[1].reading?.searched) && <Reading q={q} list={list} />}
+    return found.map(({ type, scope, title, list }, index) => (
+      <Fragment key={title}>
+        <GroupTitle text={title} />
+        {(index === 0 || list.reading?.searched !== found[0]?.list.reading?.searched) && <Reading q={q} list={list} />}
         {list.rows.map((row) => (
           <ItemRow key={row.id} row={row} highlights={list.reading?.highlights} />
         ))}
         {list.more !== 'none' && (
           <Column inset>
-            <Button small kind="quiet" label={t('more', { type: vocabulary.t(type) })} onPress={() => onMore(type)} />
+            <Button small kind="quiet" label={t('more', { type: title })} onPress={() => onMore(type, scope)} />
           </Column>
         )}
       </Fragment>

@@ -63,7 +63,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const header = (
     <>
       {card}
-      {(type ?? 'recall') === 'recall' && (
+      {type === 'recall' && (
         <Segments
           label={t('scope')}
           choices={[
@@ -100,12 +100,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
     if (type) return <ResultsOfType scope={scope} key={key} q={q} sort={sort} type={type} header={header} />;
     return (
       <GroupedResults
-        scope={scope}
         key={key}
         q={q}
         sort={sort}
         header={header}
-        onMore={(more) => navigator.setParams({ type: more })}
+        onMore={(more, within) => {
+          setScope(within);
+          navigator.setParams({ type: more });
+        }}
       />
     );
   }

@@ -7,6 +7,8 @@ export const strings = defineStrings('search', {
   type: ['종류', 'Type'],
   order: ['최신순과 정확도순을 바꿔요', 'Switches between newest and best match'],
   scope: ['리콜을 발표한 곳', 'Where the recall was issued'],
+  domestic: ['국내 리콜', 'Domestic recalls'],
+  overseas: ['해외 리콜', 'Overseas recalls'],
   everywhere: ['국내·해외', 'Everywhere'],
   newest: ['최신순', 'Newest'],
   relevance: ['정확도순', 'Best match'],
