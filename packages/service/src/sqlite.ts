@@ -16,7 +16,9 @@ export class Sqlite {
     if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true });
     this.#connection = new Database(path);
     try {
-      this.exec('PRAGMA busy_timeout = 120000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+      this.exec(
+        'PRAGMA busy_timeout = 120000; PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+      );
       if (this.#version() !== migrations.length) this.transaction(() => this.#migrate(migrations));
     } catch (cause) {
       throw new Error(`Cannot open ${path}: ${(cause as Error).message}`, { cause });

@@ -75,7 +75,7 @@ function open(link, replies = REPLIES) {
 }
 
 // The whole app runs here, and its storage answers between the test's steps, outside any act().
-const logError = console.error;
+const { error: logError } = globalThis.console;
 jest
   .spyOn(console, 'error')
   .mockImplementation((message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest));

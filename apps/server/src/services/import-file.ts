@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { validRecord } from '@consumer-safety/connectors/kit/record';
 import { type Bytes, type Source, UnreadableInput } from '@consumer-safety/connectors/kit/source';
 import type { ContentStore, Writer } from '../store/content-store.ts';
@@ -38,7 +38,7 @@ export function importFile(store: ContentStore, source: Source, bytes: Bytes, no
         refuse(result.position, result.refused);
       } else {
         const { item, position, rows } = result;
-        const digest = createHash('sha1').update(JSON.stringify(item)).digest('base64');
+        const digest = hash('sha1', JSON.stringify(item), 'base64');
         // Letting the later row win would silently lose a record, and change the store on every import.
         if ((digests.get(item.id) ?? digest) !== digest) {
           refuse(position, `an earlier row with other content has the same id, ${item.id}`);

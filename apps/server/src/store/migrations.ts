@@ -22,5 +22,7 @@ export const MIGRATIONS: readonly string[] = [
    CREATE TABLE listing (position INTEGER PRIMARY KEY, row TEXT NOT NULL, models TEXT);
    CREATE VIRTUAL TABLE tokens USING fts5 (
      lead, names, details, facets, tokenize = 'ascii', content = '', contentless_delete = 1
-   );`,
+   );
+   -- An import of many files would otherwise merge segments at every commit. It compacts them once, at its end.
+   INSERT INTO tokens (tokens, rank) VALUES ('automerge', 0), ('crisismerge', 64);`,
 ];

@@ -55,7 +55,7 @@ export class SqliteIndex {
       this.#db.run(
         'INSERT INTO listing VALUES (?, ?, ?)',
         position,
-        JSON.stringify(toListRow({ ...item, ...labels })),
+        JSON.stringify(toListRow(item, labels)),
         models ?? null,
       );
     }

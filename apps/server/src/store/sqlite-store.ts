@@ -17,11 +17,16 @@ export class SqliteStore implements ContentStore {
   readonly #db: Sqlite;
   readonly #index: SqliteIndex;
   #vocabulary?: { revision: number; made: Promise<Vocabulary> };
+  /** Of the last record put, within a write. */
+  #revision = 0;
   #totals?: { version?: number; totals: SourceTotals[] };
 
   constructor(path: string) {
     this.#db = new Sqlite(path, MIGRATIONS);
-    this.#db.exec('PRAGMA cache_size = -32000');
+    // A power cut can then lose the last files imported, but never part of one, and they can be imported again.
+    this.#db.exec(
+      'PRAGMA synchronous = NORMAL; PRAGMA cache_size = -64000; PRAGMA wal_autocheckpoint = 8000; PRAGMA temp_store = MEMORY',
+    );
     this.#index = new SqliteIndex(this.#db);
     this.storeId = this.#meta('store_id') ?? '';
     if (this.#meta('index_version') !== indexVersion()) this.#db.transaction(() => this.#reindex());
@@ -31,6 +36,7 @@ export class SqliteStore implements ContentStore {
     return this.#db.longTransaction(async () => {
       // What a failed write left waiting was rolled back with it.
       this.#index.discard();
+      this.#revision = this.#lastRevision();
       const result = await work({
         put: async (item) => this.#put(item),
         get: (id) => this.get(id),
@@ -57,7 +63,7 @@ export class SqliteStore implements ContentStore {
 
   /** Made again once enough has changed. Meanwhile the old one serves: it only ever suggests corrections. */
   vocabulary(): Promise<Vocabulary> {
-    const revision = this.#db.row<[number | null]>('SELECT max(revision) FROM items')?.[0] ?? 0;
+    const revision = this.#lastRevision();
     const known = this.#vocabulary;
     if (known && revision <= known.revision * VOCABULARY_GROWTH) return known.made;
     const made = this.#index.vocabulary();
@@ -109,6 +115,10 @@ export class SqliteStore implements ContentStore {
     this.#db.close();
   }
 
+  #lastRevision(): number {
+    return this.#db.row<[number | null]>('SELECT max(revision) FROM items')?.[0] ?? 0;
+  }
+
   #meta(key: string): string | undefined {
     return this.#db.row<[string]>('SELECT value FROM meta WHERE key = ?', key)?.[0];
   }
@@ -138,14 +148,16 @@ export class SqliteStore implements ContentStore {
 
     const text = repeatKey(item);
     const key = text === undefined ? null : createHash('sha256').update(text).digest('base64url');
+    if (old) this.#db.run('DELETE FROM items WHERE arrival = ?', old[0]);
     const arrival = this.#db.insert(
-      'REPLACE INTO items VALUES (?, ?, ?, ?, ?, ?, (SELECT coalesce(max(revision), 0) + 1 FROM items), ?)',
+      'INSERT INTO items VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
       old?.[0] ?? null,
       item.id,
       item.sourceId,
       item.type,
       item.publishedAt,
       key,
+      ++this.#revision,
       record,
     );
     if (old) this.#index.remove(positionOf(old[1], arrival));

@@ -45,14 +45,14 @@ export function modelsForRow(modelOrLot: string, wanted?: (model: string) => num
   return shorten(first > 0 ? [...models.splice(first, 1), ...models].join(', ') : modelOrLot, PROSE_LENGTH);
 }
 
-export function toListRow(item: ContentItem & Labels, wanted?: (model: string) => number): ListRow {
+export function toListRow(item: ContentItem, labels: Labels = {}, wanted?: (model: string) => number): ListRow {
   const { id, sourceId, type, category, sourceBody, publishedAt, language } = item;
   const title = shorten(item.title, NAME_LENGTH);
   const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, language };
   switch (item.type) {
     case 'recall':
-      return {
-        ...row,
+      // Assigned, because spreading here is a twentieth of an import's time.
+      return Object.assign(row, {
         scope: item.scope,
         country: item.country,
         productName: shorten(item.productName, NAME_LENGTH),
@@ -62,9 +62,9 @@ export function toListRow(item: ContentItem & Labels, wanted?: (model: string) =
         severity: item.severity,
         noticeKind: item.noticeKind,
         withdrawn: item.withdrawn,
-        productLabel: item.productLabel,
-        hazardLabel: item.hazardLabel,
-      };
+        productLabel: labels.productLabel,
+        hazardLabel: labels.hazardLabel,
+      });
     case 'comparison':
       return { ...row, productType: item.productType };
     case 'case':

@@ -16,7 +16,9 @@ interface Node {
 
 /** English by the word and Korean by the syllable, since Korean notices space their words any way or not at all. */
 function unitsOf(text: string): string[] {
-  return wordsOf(fold(text)).flatMap((word) => (isHangul(word) ? [...word] : stem(word)));
+  const units: string[] = [];
+  for (const word of wordsOf(fold(text))) units.push(...(isHangul(word) ? word : [stem(word)]));
+  return units;
 }
 
 function treeOf(kind: Concept['kind']): Node {
@@ -49,7 +51,9 @@ export function mentionsIn(text: string, kind: Concept['kind'], accept: (mention
     let longest: Mention | undefined;
     let node = root.next.get(units[start] as string);
     for (let end = start + 1; node; node = node.next.get(units[end++] ?? '')) {
-      longest = node.ends.map((found) => ({ ...found, start, end })).find(accept) ?? longest;
+      if (node.ends.length > 0)
+        longest =
+          node.ends.map((found) => ({ concept: found.concept, clue: found.clue, start, end })).find(accept) ?? longest;
     }
     if (longest && longest.end > (mentions.at(-1)?.end ?? 0)) mentions.push(longest);
   }

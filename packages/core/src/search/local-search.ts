@@ -49,7 +49,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
     async search(request) {
       const { hits, ...rest } = await search(index, request);
       return {
-        items: hits.map(({ item }) => toListRow({ ...item, ...labelItem(item) }, wantedModel(rest.reading))),
+        items: hits.map(({ item }) => toListRow(item, labelItem(item), wantedModel(rest.reading))),
         ...rest,
       };
     },

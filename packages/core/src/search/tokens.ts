@@ -46,7 +46,7 @@ export function tokensOfWord(word: string): string[] {
 
 /** A text's tokens with single spaces between them. */
 export function tokenText(text: string): string {
-  let tokens = '';
-  for (const word of wordsOf(fold(text))) tokens += ` ${isHangul(word) ? tokensOfWord(word).join(' ') : stem(word)}`;
-  return tokens.slice(1);
+  return wordsOf(fold(text))
+    .map((word) => (isHangul(word) ? tokensOfWord(word).join(' ') : stem(word)))
+    .join(' ');
 }

@@ -14,7 +14,7 @@ export function isDay(text: string): boolean {
   if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
   const start = startInUtc(text);
   // Date.parse rolls 30 February over into March.
-  return !Number.isNaN(start) && dayOfUtc(start) === text;
+  return new Date(start).getUTCDate() === Number(text.slice(8));
 }
 
 /** The day with these parts, or null where the calendar has none. */
