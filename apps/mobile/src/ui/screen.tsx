@@ -84,7 +84,7 @@ const sheet = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   bar: { minHeight: 56, paddingLeft: 6, paddingRight: 10, paddingVertical: 4 },
   tabBar: { paddingLeft: MARGIN },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: { paddingTop: 8, paddingBottom: 12 },
   page: { paddingTop: 8, paddingBottom: 32 },
   inset: { paddingHorizontal: MARGIN, gap: 24 },

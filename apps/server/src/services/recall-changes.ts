@@ -17,7 +17,9 @@ export async function recallChanges(store: ContentStore, since: number, onlyInde
     sources,
     recalls: toColumns(
       changes.flatMap(({ item }) =>
-        item.type === 'recall' && (!onlyIndex || belongsInIndex(item)) ? toEntry(item) : [],
+        item.type === 'recall' && (!onlyIndex || belongsInIndex(item))
+          ? toEntry(item, onlyIndex ? 'index' : 'news')
+          : [],
       ),
     ),
   };

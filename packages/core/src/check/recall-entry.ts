@@ -23,10 +23,10 @@ export const RecallEntrySchema = v.pick(RecallSchema, [
 
 export type RecallEntry = v.InferOutput<typeof RecallEntrySchema>;
 
-const TITLE_LENGTH = 50;
+// News is matched against what people own, so it keeps more of a name than the index, which has a size to keep to.
+const TITLE_LENGTH = { index: 50, news: 200 };
 const MAKER_LENGTH = 32;
 const HAZARD_LENGTH = 40;
-const UNINDEXED_TITLE_LENGTH = 140;
 const UNINDEXED_MODELS_LENGTH = 400;
 
 /** The phone keeps every recall that has a code, and every domestic one. */
@@ -35,7 +35,7 @@ export function belongsInIndex(recall: RecallEntry): boolean {
 }
 
 /** A recall that the phone keeps has its lots whole, since a person compares theirs with them. */
-export function toEntry(recall: Recall): RecallEntry {
+export function toEntry(recall: Recall, use: keyof typeof TITLE_LENGTH): RecallEntry {
   const { id, sourceId, category, scope, sourceBody, publishedAt, withdrawn, barcodes, possibleBarcodes, certNumbers } =
     recall;
   const kept = belongsInIndex(recall);
@@ -50,7 +50,7 @@ export function toEntry(recall: Recall): RecallEntry {
     withdrawn,
     hazard: recall.hazard && shorten(recall.hazard, HAZARD_LENGTH),
     maker: recall.maker && shorten(recall.maker, MAKER_LENGTH),
-    title: shorten(recall.title, kept ? TITLE_LENGTH : UNINDEXED_TITLE_LENGTH),
+    title: shorten(recall.title, TITLE_LENGTH[use]),
     modelOrLot: recall.modelOrLot && (kept ? recall.modelOrLot : shorten(recall.modelOrLot, UNINDEXED_MODELS_LENGTH)),
     barcodes,
     possibleBarcodes,

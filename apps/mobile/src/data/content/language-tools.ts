@@ -2,7 +2,8 @@
 // download, so these large modules have this one way in.
 export { findEmergency } from '@consumer-safety/core/assistant/emergencies';
 export { planAnswer } from '@consumer-safety/core/assistant/plan';
-export { nameMatcher, ownedMatcher } from '@consumer-safety/core/check/match-name';
+export { nameMatcher } from '@consumer-safety/core/check/match-name';
+export { ownedMatcher } from '@consumer-safety/core/check/match-owned';
 export { GUIDES } from '@consumer-safety/core/guides/guides';
 export { labelItem } from '@consumer-safety/core/lexicon/label';
 export { localSearch } from '@consumer-safety/core/search/local-search';

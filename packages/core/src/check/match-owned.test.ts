@@ -1,11 +1,15 @@
 import { expect, test } from 'vitest';
 import { confirmReads } from './confirm-reads.ts';
-import { ownedMatcher } from './match-name.ts';
+import { ownedMatcher } from './match-owned.ts';
 
 test.each([
   ['Voltmoth 보조배터리 10000mAh', { title: 'Voltmoth Power Banks recalled' }, true],
   ['voltmoth VM20K', { title: 'Battery', maker: 'Voltmoth', modelOrLot: 'VM-20K' }, true],
   ['현대 아반떼 2021년식', { title: 'Passenger car – Elantra', maker: 'Hyundai' }, true],
+  ['볼트모트 보조배터리', { title: 'Voltmot Power Banks recalled' }, true],
+  ['Voltmoth 번쩍이', { title: 'Voltmoth Sparkler' }, true],
+  ['볼트모', { title: 'Voltmo desk lamp' }, false],
+  ['Voltmoth Ember 20', { title: 'Voltmoth Ember 35' }, false],
   ['Voltmoth power bank', { title: 'Voltmoth desk lamp' }, false],
   ['현대 아반떼', { title: '쏘나타', maker: '현대자동차(주)' }, false],
 ])('%s', (name, recall, matched) => expect(ownedMatcher(name)(recall)).toBe(matched));
