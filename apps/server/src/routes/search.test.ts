@@ -78,6 +78,11 @@ test.each(['유모챠', 'ㅇㅁㅊ', 'dbahck', 'stroler', 'kestrovam', '케스�
   },
 );
 
+test('initials are read as initials, though their keys spell a word that a record has', async () => {
+  const records = [recall('pram', { productName: '유모차' }), recall('keys', { productName: 'Voltmoth DAC' })];
+  expect((await localSearch(records).search({ q: 'ㅇㅁㅊ' })).items.map(({ id }) => id)).toEqual(['pram']);
+});
+
 test('best match puts the product itself before a newer mention, and rows carry labels and the matching model', async () => {
   expect(await server.ids({ q: 'stroller', type: 'recall' })).toEqual(['mention', 'pram']);
   expect(await server.ids({ q: 'stroller', type: 'recall', sort: 'relevance' })).toEqual(['pram', 'mention']);

@@ -65,7 +65,8 @@ export async function* correctionsOf(
 ): AsyncGenerator<Term[]> {
   if (terms.length > MAX_CORRECTED_TERMS) return yield terms.filter((term) => term.concepts.length > 0);
 
-  const retyped = terms.every(isWord) && onOtherLayout(text);
+  // Any few consonants are also a few Latin keys, and some record has those as an abbreviation.
+  const retyped = terms.every((term) => isWord(term) && !byInitials(term.text)) && onOtherLayout(text);
   if (retyped && !(await Promise.all(terms.map(known.occurs))).every(Boolean)) yield understand(retyped).terms;
 
   const mended = await withSlipsMended(terms, known);
