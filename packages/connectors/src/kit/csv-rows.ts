@@ -7,7 +7,7 @@ const MAX_LINES_ABOVE_HEADER = 20;
 
 export type CsvRow = { position: string } & ({ fields: Record<string, string> } | { refused: string });
 
-const headerKey = (cell: string): string => cell.normalize('NFC').replace(/\s/g, '');
+const headerKey = (cell: string): string => cell.normalize('NFKC').replace(/\s/g, '');
 
 async function* cellsByLine(bytes: Bytes): AsyncGenerator<{ record: string[]; info: Info }> {
   const parser = parse({ info: true, relax_column_count: true, relax_quotes: true, max_record_size: MAX_ROW_LENGTH });
