@@ -3,7 +3,7 @@ import { describe, expect, inject, test } from 'vitest';
 import { importRecords, start, tempDir } from '../apps/server/src/testing/processes.ts';
 import { recall } from '../apps/server/src/testing/records.ts';
 import { control, enter, press, rows, see, seen, skipOnboarding } from './harness/person.ts';
-import { browserSuite } from './harness/suite.ts';
+import { browserSuite, recordRequests } from './harness/suite.ts';
 
 const suite = browserSuite();
 const TALL = { viewport: { width: 390, height: 5200 } };
@@ -105,6 +105,26 @@ test("in a publisher's article, HTML stays text, ranges are not struck out, and 
 });
 
 describe.skipIf(NO_REAL_DATA)('on the real records', () => {
+  test('a covered feed loads no further pages, and keeps its place', async () => {
+    const { url } = await start(['serve', '--data', inject('realStore')]);
+    const page = await suite.phone(url);
+    await skipOnboarding(page);
+    await rows(page);
+    const sent = recordRequests(page);
+    const rowInView = () => page.evaluate('document.elementFromPoint(200, 400).closest("[role=link]")?.textContent');
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 1200);
+    await page.waitForTimeout(1000);
+    const before = await rowInView();
+    expect(before).toBeTruthy();
+    await page.mouse.click(200, 400);
+    await press(page, 'Back');
+    await expect.poll(rowInView).toBe(before);
+    await page.goto('/app/privacy');
+    await page.waitForTimeout(3000);
+    expect(sent.filter((line) => line.includes('cursor='))).toEqual([]);
+  });
+
   test('a person finds Korean and foreign recalls', async () => {
     const { url } = await start(['serve', '--data', inject('realStore')]);
     const page = await suite.phone(url, TALL);
