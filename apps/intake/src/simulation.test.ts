@@ -135,6 +135,22 @@ test('a refusal returns to draft with its message, and a missing file stops the 
   expect(request()).toMatchObject({ status: 'draft', problem: { code: 'refused', message: 'refused' } });
 });
 
+test.each([
+  ['the same passcode', PROOF, { status: 'submitted' }],
+  ['another passcode', proofOf('other-4821'), { status: 'queued', problem: { code: 'already-filed' } }],
+])('a draft that another phone has filed, submitted with %s, makes no second case', async (_, proof, expected) => {
+  const { world, request } = worldWith();
+  const draft = request();
+  await submit(world, 'a');
+  await world.queue.sendDue('all');
+  world.disk.set('a', draft);
+  const { clientId, passcodeProof, ...form } = testRequest({ product: 'a', seller: 'Another shop' });
+  await world.queue.submit('a', { form, proof, bodyId: 'kca', practice: false });
+  await world.queue.sendDue('all');
+  expect(request()).toMatchObject(expected);
+  expect(casesOf(world, 'a')).toHaveLength(1);
+});
+
 test('a case is due for a refresh once in 15 minutes', async () => {
   const { world, request } = worldWith();
   await submit(world, 'a');

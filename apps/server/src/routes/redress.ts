@@ -31,9 +31,9 @@ export function addRedressRoutes(api: Api, addresses: Map<string, string>, pract
   }
 
   function caseUrl(typed = ''): string {
-    // A number with no known prefix is answered, and counted towards a lockout, like any unknown case.
-    const { caseNumber, bodyId = GENERAL_BODY_ID } = readCaseNumber(typed);
-    if (!/^[\p{L}\d][\p{L}\d _-]{0,99}$/u.test(caseNumber))
+    // With a mistyped prefix, no body may be shown the proof.
+    const { caseNumber, bodyId } = readCaseNumber(typed);
+    if (!bodyId || !/^[\p{L}\d][\p{L}\d _-]{0,99}$/u.test(caseNumber))
       throw new Refusal(401, 'unauthorized', 'The case number or the passcode is wrong.');
     return `${addressOf(bodyId)}/requests/${encodeURIComponent(caseNumber)}`;
   }

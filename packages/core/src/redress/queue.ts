@@ -140,7 +140,8 @@ export class Queue {
       answer.code === 'cancelled' ? {} : { problem: { code: 'refused' as const, message: answer.message } };
     const refused = await this.#amend(
       request,
-      ({ unanswered }) => ({ unanswered: unanswered - 1, cancelling: true }),
+      // A conflict shows that another phone filed it, so the intake must be asked for that case.
+      ({ unanswered }) => ({ unanswered: answer.code === 'conflict' ? unanswered : unanswered - 1, cancelling: true }),
       refusal,
     );
     if (refused) await this.#withdraw(refused);
@@ -150,7 +151,17 @@ export class Queue {
     const { backend, secrets, requests, newId, now } = this.#ports;
     if (request.sending.unanswered > 0) {
       if ((await backend.isPractice()) !== request.practice) return;
-      const reply = await backend.cancel(envelopeOf(request, (await secrets.get(proofName(request))) ?? NO_PROOF));
+      const reply = await backend
+        .cancel(envelopeOf(request, (await secrets.get(proofName(request))) ?? NO_PROOF))
+        .catch(async (error: unknown) => {
+          // It stays queued, since a draft would be filed a second time. The person must learn why.
+          if (isFinal(error))
+            await this.#amend(request, () => ({}), {
+              problem:
+                error.code === 'conflict' ? { code: 'already-filed' } : { code: 'refused', message: error.message },
+            });
+          throw error;
+        });
       if (!reply.cancelled) return this.#accept(request, reply);
     }
     await secrets.delete(proofName(request));

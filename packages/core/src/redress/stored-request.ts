@@ -59,7 +59,7 @@ export const StoredRequestSchema = v.object({
   sending: v.optional(SendingSchema),
   problem: v.optional(
     v.object({
-      code: v.picklist(['refused', 'missing-file', 'missing-passcode', 'other-backend', 'no-access']),
+      code: v.picklist(['refused', 'missing-file', 'missing-passcode', 'other-backend', 'no-access', 'already-filed']),
       message: v.optional(v.string()),
     }),
   ),

@@ -1,5 +1,5 @@
 import { proofName, tokenName } from '@consumer-safety/core/redress/ports';
-import { StoredRequestSchema } from '@consumer-safety/core/redress/stored-request';
+import { type StoredRequest, StoredRequestSchema } from '@consumer-safety/core/redress/stored-request';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { keptFiles } from '../../platform/kept-files';
@@ -23,8 +23,15 @@ type Contents = v.InferOutput<typeof ContentsSchema>;
 
 const NEWLINE = 0x0a;
 
+/** The other phone may send it at any time, so a cancel on either must ask the intake. */
+function shared(request: StoredRequest): StoredRequest {
+  return { ...request, sending: request.sending && { ...request.sending, unanswered: request.sending.unanswered + 1 } };
+}
+
 /** A queued request keeps its client id and proof, so that both phones sending it still make one case. */
 export async function exportEverything(passphrase: string): Promise<Uint8Array<ArrayBuffer>> {
+  for (const { localId } of await requestStore.all())
+    await requestStore.update(localId, (request) => request && shared(request));
   const [owned, saved, stored] = await Promise.all([products.read(), bookmarks.read(), requestStore.all()]);
   const requests = await Promise.all(
     stored.map(async (request) => ({
@@ -68,11 +75,7 @@ export async function importEverything(
     if (await requestStore.get(request.localId)) continue;
     if (token) await secrets.set(tokenName(request), token);
     if (proof) await secrets.set(proofName(request), proof);
-    // The old phone may send it at any time, so a cancel here must ask the intake.
-    await requestStore.update(request.localId, () => ({
-      ...request,
-      sending: request.sending && { ...request.sending, unanswered: request.sending.unanswered + 1 },
-    }));
+    await requestStore.update(request.localId, () => shared(request));
   }
   await addBookmarks(contents.bookmarks);
   await products.update((all) => [

@@ -61,6 +61,12 @@ export async function deleteRequest(request: StoredRequest): Promise<void> {
   ]);
 }
 
-export async function deleteAllRequests(): Promise<void> {
-  for (const request of await ports.requests.all()) await deleteRequest(request);
+/** Resolves to how many were kept: one that was on its way may be a case whose number the person has never seen. */
+export async function deleteAllRequests(): Promise<number> {
+  let kept = 0;
+  for (const request of await ports.requests.all()) {
+    if (request.status === 'queued' && (await queue.cancel(request.localId))?.status !== 'draft') kept++;
+    else await deleteRequest(request);
+  }
+  return kept;
 }

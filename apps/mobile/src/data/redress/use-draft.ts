@@ -13,6 +13,13 @@ export interface DraftEditor {
   save(): Promise<void>;
 }
 
+/** The entries that differ from those before. */
+function changedIn<T extends object>(after: T, before: T): Partial<T> {
+  return Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => value !== before[name as keyof T]),
+  ) as Partial<T>;
+}
+
 /** A draft being typed. Every change is written at once, and changes made during a write go into the next. */
 export function useDraft(request: StoredRequest): DraftEditor {
   const [value, setValue] = useState<Editable>({
@@ -21,18 +28,27 @@ export function useDraft(request: StoredRequest): DraftEditor {
     bodyId: request.bodyId,
   });
   const [saving, setSaving] = useState<DraftEditor['saving']>('untouched');
-  const state = useRef({ value, unsaved: false, writes: Promise.resolve() }).current;
+  const state = useRef({ value, written: value, unsaved: false, writes: Promise.resolve() }).current;
 
   const [save] = useState(() => (): Promise<void> => {
     const write = state.writes.then(async () => {
       if (!state.unsaved) return;
       state.unsaved = false;
       try {
-        // Another tab may have submitted it meanwhile, and what was consented to must not change.
-        await requestStore.update(request.localId, (stored = request) =>
-          stored.status === 'draft' ? { ...stored, ...state.value, updatedAt: Date.now() } : stored,
+        const { value: now, written } = state;
+        // Another tab may have edited other fields meanwhile, or submitted it, and what was consented to must not change.
+        const after = await requestStore.update(request.localId, (stored = { ...request, ...written }) =>
+          stored.status === 'draft'
+            ? {
+                ...stored,
+                ...changedIn(now, written),
+                draft: { ...stored.draft, ...changedIn(now.draft, written.draft) },
+                updatedAt: Date.now(),
+              }
+            : stored,
         );
-        setSaving('saved');
+        state.written = now;
+        setSaving(after?.status === 'draft' ? 'saved' : 'failed');
       } catch (error) {
         state.unsaved = true;
         setSaving('failed');

@@ -65,8 +65,12 @@ export const strings = defineStrings('redress', {
     'The attachment "{{message}}" is missing, so nothing was sent. Cancel, and attach it again.',
   ],
   'missing-passcode': [
-    '이 기기에 비밀번호 정보가 없어서 보내지 못했어요. 전송을 취소하고 다시 제출해 주세요.',
-    'This device no longer has the passcode, so nothing was sent. Cancel, and submit it again.',
+    '이 기기에 비밀번호 정보가 없어서 보낼 수 없어요. 전송을 취소하고 다시 제출해 주세요.',
+    'This device no longer has the passcode, so it cannot be sent. Cancel, and submit it again.',
+  ],
+  'already-filed': [
+    '기관에 이미 접수되어 있지만 이 기기에서는 열 수 없어요. 다시 신청하지 말고 기관에 접수번호를 문의해 주세요.',
+    'The body already has this request, but this device cannot open it. Do not file it again: ask the body for the case number.',
   ],
   'other-backend': [
     '연습용 서버와 실제 서버 사이에는 신청을 주고받지 않아요. 이 신청은 지금의 서버로 보내지 않아요.',

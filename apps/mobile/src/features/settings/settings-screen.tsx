@@ -35,8 +35,8 @@ export function SettingsScreen(): ReactNode {
   ] as const;
 
   async function deleteRequests(): Promise<void> {
-    await (await loadRedress()).deleteAllRequests();
-    toast(t('requestsDeleted'));
+    const kept = await (await loadRedress()).deleteAllRequests();
+    toast(t(kept > 0 ? 'requestsKept' : 'requestsDeleted'));
   }
 
   return (

@@ -17,6 +17,10 @@ export const strings = defineStrings('settings', {
   clearCache: ['캐시 지우기', 'Clear cache'],
   clearCacheDetail: ['북마크와 신청 내역은 그대로 남아요', 'Bookmarks and requests stay'],
   cacheCleared: ['캐시를 지웠어요', 'Cache cleared'],
+  requestsKept: [
+    '이미 기관에 도착했을 수 있는 신청은 남겨 두었어요. 내 신청에서 확인해 주세요.',
+    'Requests that may have reached a body were kept. See My requests.',
+  ],
   deleteRequests: ['작성 중인 글과 신청 내역 삭제', 'Delete drafts and local requests'],
   deleteWarning: [
     '이 기기에서만 지워져요. 이미 접수된 사건은 기관에서 계속 진행되고, 다시 조회하려면 접수번호와 비밀번호가 필요해요. 아직 보내지 않은 신청은 보내지 않아요.',
