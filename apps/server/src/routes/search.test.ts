@@ -78,6 +78,14 @@ test.each(['유모챠', 'ㅇㅁㅊ', 'dbahck', 'stroler', 'kestrovam', '케스�
   },
 );
 
+test.each([
+  ['해외 유모차', ['pram']],
+  ['유모차랑 젖병', ['bottle', 'pram']],
+])('%s needs no notice to say all of it', async (q, ids) => {
+  const records = [recall('pram', { productName: '유모차' }), recall('bottle', { productName: '젖병' })];
+  expect((await localSearch(records).search({ q })).items.map(({ id }) => id).sort()).toEqual(ids);
+});
+
 test('initials are read as initials, though their keys spell a word that a record has', async () => {
   const records = [recall('pram', { productName: '유모차' }), recall('keys', { productName: 'Voltmoth DAC' })];
   expect((await localSearch(records).search({ q: 'ㅇㅁㅊ' })).items.map(({ id }) => id)).toEqual(['pram']);

@@ -21,6 +21,8 @@ test.each([
 
 test.each([
   `UPC ${UPC}`,
+  `UPC_${UPC}`,
+  `UPC ${spacedUpc.replaceAll(' ', '- ')}`,
   `UPC# ${spacedUpc} Item 12`,
   `UPC Code: ${spacedUpc.replaceAll(' ', '-')}, 12 oz`,
   `cookies 10 oz. ${spacedUpc}`,

@@ -4,7 +4,7 @@ import { unlessEmpty } from './record.ts';
 
 const LONGEST_GLUED_RUN = 1400;
 const AFTER_LABEL =
-  /\b(?:UPC|EAN|GTIN|UDI|bar ?code)s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/-]|codes?|numbers?|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)/gi;
+  /\b(?:UPC|EAN|GTIN|UDI|bar ?code)s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/_-]|codes?|numbers?|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)/gi;
 // No lot or phone number is grouped the way a UPC-A is printed.
 const PRINTED_UPC = /(?<![\d-])\d[ -]\d{5}[ -]\d{5}[ -]\d(?![\d-])/g;
 const DRUG_CODE = /(?<![\d-])\d{4,5}-\d{3,4}-\d{1,2}(?![\d-])/g;
@@ -55,7 +55,11 @@ export class Barcodes {
   addProse(text = ''): this {
     for (const [printed] of text.matchAll(PRINTED_UPC)) this.#addRun(printed);
     for (const [, list = ''] of text.matchAll(AFTER_LABEL)) {
-      for (const run of list.replace(DRUG_CODE, ',').match(/\d+(?:[ -]\d+)*/g) ?? []) this.#addRun(run);
+      for (const run of list
+        .replace(/(?<=\d)- (?=\d)/g, '-')
+        .replace(DRUG_CODE, ',')
+        .match(/\d+(?:[ -]\d+)*/g) ?? [])
+        this.#addRun(run);
     }
     // A table flattened into prose has its label in the header, far from most of its codes.
     if (/\b(?:UPC|EAN|GTIN|UDI|bar ?code)/i.test(text))

@@ -75,3 +75,7 @@ test.each([
 ])('a %s certificate valid until %s is %s on 2030-01-02', (status, validUntil, expected) => {
   expect(statusOn('2030-01-02', { status, validUntil })).toBe(expected);
 });
+
+test.each(['UPC 036000291452', '바코드: 0 36000 29145 2'])('%s is read as its barcode', (typed) => {
+  expect(readCode(typed)).toMatchObject({ kind: 'barcode', digits: '036000291452' });
+});

@@ -86,6 +86,7 @@ export function readCode(input: string): CodeReading {
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/[\u200b-\u200d]/g, '')
+    .replace(/^\s*(?:UPC|EAN|GTIN|bar ?code|바코드)[\s:#]*(?=\d[\d\s-]{7,}$)/i, '')
     .trim();
 
   const gs1 = gs1Fields(text);

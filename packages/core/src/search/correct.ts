@@ -78,6 +78,16 @@ export async function* correctionsOf(
     return alike ? { ...termOf([alike]), spellings: [[alike], ...term.spellings] } : term;
   });
   if (mended.length === 2 && mended.every(isWord)) yield [termOf([mended.flatMap(wordsIn).join('')])];
+  // Two products that no notice names together were asked about side by side.
+  if (mended.length > 1 && mended.every((term) => hasKind(term, 'product'))) {
+    yield [
+      {
+        text: mended.map((term) => term.text).join(', '),
+        spellings: [],
+        concepts: mended.flatMap(({ concepts }) => concepts),
+      },
+    ];
+  }
   // No list of framing words is complete, so a sentence falls back on the things in it that we know.
   if (sentence) yield mended.filter((term) => !isWord(term));
   if (sentence) yield mended.filter((term) => hasKind(term, 'product') || hasKind(term, 'brand'));
