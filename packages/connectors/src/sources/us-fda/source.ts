@@ -55,7 +55,7 @@ function toRecall(row: Row): Recall {
     hazard: row.text('reason_for_recall'),
     // openfda lists the codes of the whole product family, not only of the recalled pack.
     ...new Barcodes()
-      .addProse(`${row.spaced('product_description')}. ${lots ?? ''}`)
+      .addProse(`${row.spaced('product_description')}. ${lots ?? ''}. ${row.text('reason_for_recall') ?? ''}`)
       .addPossible(drug?.texts('upc') ?? [])
       .fields(),
     severity: SEVERITIES[row.text('classification') ?? ''],
