@@ -31,7 +31,7 @@ export interface ServerOptions {
 export async function createServer({ dataDir, webDir, mode, env, now }: ServerOptions): Promise<FastifyInstance> {
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
-  const store = openStore(dataDir);
+  const store = await openStore(dataDir);
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
 

@@ -9,7 +9,7 @@ export function exportCommand(): Command {
     .description('write every record to standard output, in the content format')
     .addOption(dataOption())
     .action(async (options: { data: string }) => {
-      const store = openExistingStore(options.data);
+      const store = await openExistingStore(options.data);
       await store.forEach(async (item) => {
         // The guides come with the program, not with the data.
         if (item.sourceId === GUIDES_SOURCE_ID) return;

@@ -90,7 +90,7 @@ export function importCommand(): Command {
       if (!options.source && paths.length > 1)
         throw new Error('Give one folder, or name the source of the files with --source.');
       const plan = await (options.source ? planFiles(options.source, paths) : planFolder(paths[0] ?? ''));
-      const store = openStore(options.data);
+      const store = await openStore(options.data);
       const report = await importAll(store, plan).finally(() => store.close());
       if (options.json) printJson(report);
       else printReport(report);

@@ -15,7 +15,7 @@ export function snapshotCommand(defaultOut: string): Command {
     .addOption(dataOption())
     .addOption(jsonOption())
     .action(async (options: { out: string; data: string; json?: boolean }) => {
-      const store = openExistingStore(options.data);
+      const store = await openExistingStore(options.data);
       const pages = [];
       for await (const page of wholeIndex(store)) pages.push(page);
       const cache = { ...(await snapshotOf(store)), takenAt: Date.now() };

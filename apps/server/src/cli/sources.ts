@@ -10,7 +10,7 @@ export function sourcesCommand(): Command {
     .addOption(dataOption())
     .addOption(jsonOption())
     .action(async (options: { data: string; json?: boolean }) => {
-      const store = openStore(options.data);
+      const store = await openStore(options.data);
       const sources = sourceStatuses(await store.totals());
       await store.close();
       if (options.json) return printJson({ sources });

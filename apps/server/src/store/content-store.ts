@@ -4,7 +4,18 @@ import type { Day } from '@consumer-safety/core/values/day';
 
 export type WriteOutcome = 'added' | 'changed' | 'unchanged';
 
+/** Small JSON values that are kept beside the records, by kind and key: a source's progress, a registry's answer. */
+export interface Notes {
+  get<T>(kind: string, key: string): Promise<T | undefined>;
+  all<T>(kind: string): Promise<Map<string, T>>;
+  put(kind: string, key: string, value: unknown): Promise<void>;
+  remove(kind: string, key: string): Promise<void>;
+}
+
 export interface Writer {
+  /** They are committed with the records, or not at all. */
+  notes: Notes;
+  idsOf(sourceId: string): Promise<string[]>;
   /** Adds a record, or replaces the one with its id. */
   put(item: ContentItem): Promise<WriteOutcome>;
   get(id: string): Promise<ContentItem | undefined>;
@@ -29,7 +40,11 @@ export interface StoredHit {
 
 export interface ContentStore extends SearchIndex<StoredHit> {
   readonly storeId: string;
-  /** One transaction: if `work` throws or the process dies, nothing changes. */
+  readonly notes: Notes;
+  /** Takes or renews a lease, unless another holder's still runs at `now`. It holds across every server of the store. */
+  claim(name: string, holder: string, now: number, until: number): Promise<boolean>;
+  release(name: string, holder: string): Promise<void>;
+  /** One transaction: if `work` throws or the process dies, nothing changes. Writes take turns, so never wait on the network in one. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
   /** Makes searches faster after many writes. It changes no result. */
   compact(): Promise<void>;

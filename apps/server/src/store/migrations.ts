@@ -25,4 +25,6 @@ export const MIGRATIONS: readonly string[] = [
    );
    -- An import of many files would otherwise merge segments at every commit. It compacts them once, at its end.
    INSERT INTO tokens (tokens, rank) VALUES ('automerge', 0), ('crisismerge', 64);`,
+  `CREATE TABLE notes (kind TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (kind, key));
+   CREATE TABLE leases (name TEXT PRIMARY KEY, holder TEXT NOT NULL, ends_at BIGINT NOT NULL);`,
 ];

@@ -5,7 +5,7 @@ import type { Match } from '@consumer-safety/core/search/match';
 import { positionOf, type Span } from '@consumer-safety/core/search/position';
 import type { Vocabulary } from '@consumer-safety/core/search/vocabulary';
 import { Sqlite } from '@consumer-safety/service/sqlite';
-import type { ContentStore, SourceTotals, StoredHit, WriteOutcome, Writer } from './content-store.ts';
+import type { ContentStore, Notes, SourceTotals, StoredHit, WriteOutcome, Writer } from './content-store.ts';
 import { MIGRATIONS } from './migrations.ts';
 import { SqliteIndex } from './sqlite-index.ts';
 
@@ -32,12 +32,55 @@ export class SqliteStore implements ContentStore {
     if (this.#meta('index_version') !== indexVersion()) this.#db.transaction(() => this.#reindex());
   }
 
+  readonly notes: Notes = {
+    get: async (kind, key) => {
+      const row = this.#db.row<[string]>('SELECT value FROM notes WHERE kind = ? AND key = ?', kind, key);
+      return row && JSON.parse(row[0]);
+    },
+    all: async (kind) =>
+      new Map(
+        this.#db
+          .rows<[string, string]>('SELECT key, value FROM notes WHERE kind = ?', kind)
+          .map(([key, value]) => [key, JSON.parse(value)]),
+      ),
+    put: async (kind, key, value) =>
+      void this.#db.run('REPLACE INTO notes VALUES (?, ?, ?)', kind, key, JSON.stringify(value)),
+    remove: async (kind, key) => void this.#db.run('DELETE FROM notes WHERE kind = ? AND key = ?', kind, key),
+  };
+
+  async claim(name: string, holder: string, now: number, until: number): Promise<boolean> {
+    return (
+      this.#db.run(
+        `INSERT INTO leases VALUES (?, ?, ?) ON CONFLICT (name) DO UPDATE SET holder = excluded.holder, ends_at = excluded.ends_at
+       WHERE leases.holder = excluded.holder OR leases.ends_at <= ?`,
+        name,
+        holder,
+        until,
+        now,
+      ) > 0
+    );
+  }
+
+  async release(name: string, holder: string): Promise<void> {
+    this.#db.run('DELETE FROM leases WHERE name = ? AND holder = ?', name, holder);
+  }
+
+  #turn: Promise<unknown> = Promise.resolve();
+
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    const written = this.#turn.then(() => this.#write(work));
+    this.#turn = written.catch(() => undefined);
+    return written;
+  }
+
+  #write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
     return this.#db.longTransaction(async () => {
       // What a failed write left waiting was rolled back with it.
       this.#index.discard();
       this.#revision = this.#lastRevision();
       const result = await work({
+        notes: this.notes,
+        idsOf: async (sourceId) => this.#db.rows<[string]>('SELECT id FROM items WHERE source_id = ?', sourceId).flat(),
         put: async (item) => this.#put(item),
         get: (id) => this.get(id),
         markUpdated: async (sourceId, at) => void this.#db.run('REPLACE INTO sources VALUES (?, ?)', sourceId, at),

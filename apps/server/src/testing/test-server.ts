@@ -3,7 +3,7 @@ import { openStore } from '../store/open-store.ts';
 import { tempDir } from './processes.ts';
 
 export async function putRecords(dataDir, records) {
-  const store = openStore(dataDir);
+  const store = await openStore(dataDir);
   await store.write(async (writer) => {
     for (const record of records) await writer.put(record);
   });
