@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CaseEventSchema } from '../api/requests.ts';
+import { SituationSchema } from '../guidance/situation.ts';
 import { DaySchema } from '../values/day.ts';
 import { ATTACHMENT_TYPES } from './attachment.ts';
 import { CASE_STATUSES } from './case-status.ts';
@@ -24,6 +25,8 @@ export const DraftSchema = v.object({
   onBehalfOf: Typed,
   earlierCase: Typed,
   hasHealthDetails: v.optional(v.boolean(), false),
+  /** The answers to the guide's questions, where they started this draft. They stay on the phone. */
+  answers: v.optional(SituationSchema),
   /** The day on which each date was typed, since 어제 means another day tomorrow. */
   typedOn: v.optional(v.object({ purchaseDate: v.optional(DaySchema), deliveryDate: v.optional(DaySchema) }), {}),
 });
