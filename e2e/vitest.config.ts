@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['e2e/*.test.ts'],
     globalSetup: ['e2e/harness/real-store.ts'],
     maxWorkers: 2,
+    env: { DATABASE_URL: '', DATABASE_REPLICA_URLS: '' },
     testTimeout: 240_000,
     hookTimeout: 240_000,
     expect: { poll: { timeout: 30_000 } },
