@@ -9,6 +9,7 @@ import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
+import { loadRoster } from './aggregator/roster.ts';
 import { intakeAddresses } from './redress/intake-addresses.ts';
 import { startStandInIntake } from './redress/stand-in.ts';
 import { addCheckRoutes } from './routes/check.ts';
@@ -31,6 +32,7 @@ export interface ServerOptions {
 export async function createServer({ dataDir, webDir, mode, env, now }: ServerOptions): Promise<FastifyInstance> {
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
+  const roster = await loadRoster(dataDir, env, now);
   const store = await openStore(dataDir);
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
@@ -51,9 +53,9 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
 
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
-  addContentRoutes(api, content, mode);
+  addContentRoutes(api, content, mode, roster);
   const registries = mode === 'demo' ? [standInRegistry(today)] : [];
-  addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), now });
+  addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), roster, now });
   addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');
   await addWebApp(app, webDir);
   return app;

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Command } from 'commander';
+import { loadRoster } from '../aggregator/roster.ts';
 import { readProductFacts } from '../services/product-facts.ts';
 import { wholeIndex } from '../services/recall-changes.ts';
 import { snapshotOf } from '../services/snapshot.ts';
@@ -17,7 +18,7 @@ export function snapshotCommand(defaultOut: string): Command {
     .action(async (options: { out: string; data: string; json?: boolean }) => {
       const store = await openExistingStore(options.data);
       const pages = [];
-      for await (const page of wholeIndex(store)) pages.push(page);
+      for await (const page of wholeIndex(store, await loadRoster(options.data, process.env))) pages.push(page);
       const cache = { ...(await snapshotOf(store)), takenAt: Date.now() };
       await store.close();
       const recalls = pages.reduce((sum, page) => sum + (page.recalls.id?.length ?? 0), 0);

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { loadRoster } from '../aggregator/roster.ts';
 import { sourceStatuses } from '../services/source-statuses.ts';
 import { openStore } from '../store/open-store.ts';
 import { dataOption, jsonOption } from './options.ts';
@@ -11,7 +12,7 @@ export function sourcesCommand(): Command {
     .addOption(jsonOption())
     .action(async (options: { data: string; json?: boolean }) => {
       const store = await openStore(options.data);
-      const sources = sourceStatuses(await store.totals());
+      const sources = await sourceStatuses(store, await loadRoster(options.data, process.env));
       await store.close();
       if (options.json) return printJson({ sources });
       printTable(

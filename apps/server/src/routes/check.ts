@@ -43,7 +43,7 @@ export function addCheckRoutes(
       query: RecallChangesRequestSchema,
       reply: RecallChangesSchema,
     },
-    async ({ query }) => recallChanges((await content()).store, query.since, query.only === 'index'),
+    async ({ query }) => recallChanges((await content()).store, rest.roster, query.since, query.only === 'index'),
   );
 
   api.route(

@@ -5,11 +5,12 @@ import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
 import { labelItem } from '@consumer-safety/core/lexicon/label';
 import type { Api } from '@consumer-safety/service/api';
+import type { Roster } from '../aggregator/roster.ts';
 import type { Content } from '../services/content.ts';
 import { snapshotOf } from '../services/snapshot.ts';
 import { sourceStatuses } from '../services/source-statuses.ts';
 
-export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode): void {
+export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode, roster: Roster): void {
   api.route(
     { path: '/health', summary: 'The mode and the store, once ready', reply: HealthReplySchema },
     async ({ reply }) => {
@@ -45,7 +46,7 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
   api.route(
     { path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
     async () => ({
-      sources: sourceStatuses(await (await content()).store.totals()),
+      sources: await sourceStatuses((await content()).store, roster),
     }),
   );
 }

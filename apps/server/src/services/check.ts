@@ -9,6 +9,7 @@ import { hasFacet } from '@consumer-safety/core/search/match';
 import { spanOf } from '@consumer-safety/core/search/position';
 import { search } from '@consumer-safety/core/search/search';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
+import type { Roster } from '../aggregator/roster.ts';
 import type { ContentStore, StoredHit } from '../store/content-store.ts';
 import { recallSources } from './source-statuses.ts';
 
@@ -18,6 +19,7 @@ const MAX_NAME_HITS = 10;
 export interface CheckServices {
   registries: Registry[];
   facts: ProductFactsProvider;
+  roster: Roster;
   now(): number;
 }
 
@@ -55,10 +57,10 @@ async function hitsFor(store: ContentStore, codes: CodeReading[]): Promise<Check
 }
 
 export async function check(store: ContentStore, code: CodeReading, services: CheckServices): Promise<CheckReply> {
-  const [certification, facts, totals] = await Promise.all([
+  const [certification, facts, sources] = await Promise.all([
     certificationOf(code, services),
     Promise.all((code.kind === 'barcode' ? code.gtins : []).map((gtin) => services.facts.find(gtin))),
-    store.totals(),
+    recallSources(store, services.roster),
   ]);
   // A recall names its certificate, so a barcode that leads to one is checked under both.
   const codes: CodeReading[] =
@@ -66,7 +68,6 @@ export async function check(store: ContentStore, code: CodeReading, services: Ch
       ? [code, { kind: 'certificate', number: certification.number }]
       : [code];
   const items = await hitsFor(store, codes);
-  const sources = recallSources(totals);
   return {
     recalls: { outcome: outcomeOf(items, sources.length > 0), items, sources },
     certification,

@@ -1,7 +1,12 @@
-import { SOURCES } from '@consumer-safety/connectors/sources/catalogue';
-import type { SourceStatus } from '@consumer-safety/core/api/sources';
+import type { Live } from '@consumer-safety/connectors/kit/live';
+import type { Source } from '@consumer-safety/connectors/kit/source';
+import type { SourceStatus, SyncStatus } from '@consumer-safety/core/api/sources';
 import { GUIDES_SOURCE_ID, SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
-import type { SourceTotals } from '../store/content-store.ts';
+import { type Roster, setupOf } from '../aggregator/roster.ts';
+import { NEVER_SYNCED, SYNC_STATE, type SyncState } from '../aggregator/sync-state.ts';
+import type { ContentStore, SourceTotals } from '../store/content-store.ts';
+
+const HOUR_MS = 3_600_000;
 
 type Description = Pick<SourceStatus, 'id' | 'publisher' | 'homepage' | 'licence'>;
 
@@ -16,18 +21,59 @@ function undeclared(id: string): Description {
   };
 }
 
-/** Every known source, loaded or not. The app's own guides are no outside source. */
-export function sourceStatuses(totals: SourceTotals[]): SourceStatus[] {
+/** Only a source with a schedule can be late. Records of unknown age count as stale. */
+function freshness(
+  live: Live | undefined,
+  { records, updatedAt }: Pick<SourceStatus, 'records' | 'updatedAt'>,
+  now: number,
+): Pick<SourceStatus, 'stale' | 'staleAt'> {
+  if (!live || updatedAt === null) return { stale: live !== undefined && records > 0 };
+  const hours = live.staleAfterHours ?? Math.max(48, (3 * live.everyMinutes) / 60);
+  const staleAt = Date.parse(updatedAt) + hours * HOUR_MS;
+  return { stale: now >= staleAt, staleAt: new Date(staleAt).toISOString() };
+}
+
+function syncStatus(source: Source, { env }: Roster, state = NEVER_SYNCED): SyncStatus | undefined {
+  if (!source.live) return undefined;
+  const { setup, missingKeys } = setupOf(source, env);
+  return {
+    setup,
+    missingKeys,
+    contract: source.live.contract,
+    lastSuccessAt: state.lastSuccessAt,
+    lastFailure: state.lastFailure,
+    failing: state.failuresInARow > 0,
+    loading: state.load === 'begun',
+    nextRunAt: setup === 'ready' ? state.nextRunAt : null,
+  };
+}
+
+async function statusesOf(store: ContentStore, roster: Roster, totals: SourceTotals[]): Promise<SourceStatus[]> {
+  const states = await store.notes.all<SyncState>(SYNC_STATE);
+  const describe = ({ id, publisher, homepage, licence }: Description, live?: Live): SourceStatus => {
+    const { records = 0, newestAt = null, updatedAt = null } = totals.find(({ sourceId }) => sourceId === id) ?? {};
+    const fresh = freshness(live, { records, updatedAt }, roster.now());
+    return { id, records, newestAt, updatedAt, publisher, homepage, licence, ...fresh };
+  };
   const others = totals
     .map(({ sourceId }) => sourceId)
-    .filter((id) => id !== GUIDES_SOURCE_ID && !SOURCES.some((source) => source.id === id));
-  return [...SOURCES, ...others.map(undeclared)].map(({ id, publisher, homepage, licence }) => {
-    const { records = 0, newestAt = null, updatedAt = null } = totals.find(({ sourceId }) => sourceId === id) ?? {};
-    return { id, records, newestAt, updatedAt, publisher, homepage, licence };
-  });
+    .filter((id) => id !== GUIDES_SOURCE_ID && !roster.sources.some((source) => source.id === id));
+  return [
+    ...roster.sources.map((source) => ({
+      ...describe(source, source.live),
+      sync: syncStatus(source, roster, states.get(source.id)),
+    })),
+    ...others.map((id) => describe(undeclared(id))),
+  ];
+}
+
+/** Every known source, loaded or not. The app's own guides are no outside source. */
+export async function sourceStatuses(store: ContentStore, roster: Roster): Promise<SourceStatus[]> {
+  return statusesOf(store, roster, await store.totals());
 }
 
 /** The sources that a product check searches. */
-export function recallSources(totals: SourceTotals[]): SourceStatus[] {
-  return sourceStatuses(totals.filter(({ recalls }) => recalls > 0)).filter(({ records }) => records > 0);
+export async function recallSources(store: ContentStore, roster: Roster): Promise<SourceStatus[]> {
+  const totals = (await store.totals()).filter(({ recalls }) => recalls > 0);
+  return (await statusesOf(store, roster, totals)).filter(({ records }) => records > 0);
 }

@@ -1,5 +1,6 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import type { Bilingual } from '@consumer-safety/core/values/language';
+import type { Live } from './live.ts';
 
 /** A file or reply as a whole cannot be used. The message names the cause. */
 export class UnreadableInput extends Error {}
@@ -27,4 +28,6 @@ export interface Source {
   licence: Bilingual;
   /** Reads a file or reply in the publisher's shape. Throws `UnreadableInput`. */
   read(bytes: Bytes): AsyncIterable<RowResult>;
+  /** Absent where the publisher only hands over files. */
+  live?: Live;
 }

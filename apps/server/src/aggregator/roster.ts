@@ -1,0 +1,37 @@
+import { checkKeys, type Environment, keyIn } from '@consumer-safety/connectors/kit/settings';
+import type { Source } from '@consumer-safety/connectors/kit/source';
+import { SOURCES } from '@consumer-safety/connectors/sources/catalogue';
+import type { SyncStatus } from '@consumer-safety/core/api/sources';
+
+/** The sources of one installation, with the settings and the clock that their state depends on. */
+export interface Roster {
+  sources: readonly Source[];
+  env: Environment;
+  now(): number;
+}
+
+function chosenIds(env: Environment): string[] | undefined {
+  return keyIn(env, 'SOURCES')
+    ?.split(/[\s,]+/)
+    .filter((id) => id !== '' && id !== 'none');
+}
+
+export function sourceNamed(sources: readonly Source[], id: string): Source {
+  const source = sources.find((each) => each.id === id);
+  if (source) return source;
+  throw new Error(`There is no source "${id}". The sources are: ${sources.map((each) => each.id).join(', ')}.`);
+}
+
+/** Every command gets its sources here, those that an operator configures included. */
+export async function loadRoster(_dataDir: string, env: Environment, now: () => number = Date.now): Promise<Roster> {
+  const sources = SOURCES;
+  // A mistyped id would otherwise switch its source off unnoticed.
+  for (const id of chosenIds(env) ?? []) sourceNamed(sources, id);
+  return { sources, env, now };
+}
+
+export function setupOf({ id, live }: Source, env: Environment): Pick<SyncStatus, 'setup' | 'missingKeys'> {
+  const { ready, missing } = checkKeys(env, live?.keys);
+  const chosen = live && (chosenIds(env)?.includes(id) ?? true);
+  return { setup: chosen ? (ready ? 'ready' : 'needs-keys') : 'off', missingKeys: missing };
+}
