@@ -1,30 +1,7 @@
 import type { CaseEvent } from '@consumer-safety/core/api/requests';
 import type { AttachmentType } from '@consumer-safety/core/redress/attachment';
 import type { RequestForm } from '@consumer-safety/core/redress/form-schema';
-import { Sqlite } from '@consumer-safety/service/sqlite';
-
-/** Each takes the store one version further. Add to the end; never edit a released one. */
-const MIGRATIONS = [
-  `-- A client id is claimed once: by a case, or by a cancellation, which leaves case_number null.
-   CREATE TABLE claims (client_id TEXT PRIMARY KEY, case_number TEXT UNIQUE) WITHOUT ROWID;
-   CREATE TABLE cases (
-     case_number TEXT PRIMARY KEY,
-     body_id TEXT NOT NULL,
-     form TEXT NOT NULL,
-     content_hash TEXT NOT NULL,
-     proof_hash TEXT NOT NULL,
-     result TEXT
-   );
-   CREATE TABLE events (
-     case_number TEXT NOT NULL, sequence INTEGER NOT NULL, event TEXT NOT NULL, PRIMARY KEY (case_number, sequence)
-   ) WITHOUT ROWID;
-   CREATE TABLE attachments (
-     case_number TEXT NOT NULL, digest TEXT NOT NULL, type TEXT NOT NULL, bytes BLOB NOT NULL, UNIQUE (case_number, digest)
-   );
-   CREATE TABLE tokens (token_hash TEXT PRIMARY KEY, case_number TEXT NOT NULL) WITHOUT ROWID;
-   CREATE TABLE tries (case_number TEXT PRIMARY KEY, count INTEGER NOT NULL, last_at INTEGER NOT NULL) WITHOUT ROWID;
-   CREATE INDEX tries_by_time ON tries (last_at);`,
-];
+import type { Database, Sql } from '@consumer-safety/service/database';
 
 export interface Case {
   caseNumber: string;
@@ -42,118 +19,124 @@ export interface CaseFile {
   bytes: Buffer;
 }
 
-/** Files live in the database with their case, so that one commit makes both durable or neither. */
-export class CaseStore {
-  readonly #db: Sqlite;
+type CaseRow = [string, string, string, string, string, string | null, string];
 
-  constructor(path: string) {
-    this.#db = new Sqlite(path, MIGRATIONS);
+// One statement, so that a case is never seen as ended without its result.
+const CASES = `SELECT case_number, body_id, form, content_hash, proof_hash, result, event
+               FROM cases JOIN events USING (case_number)`;
+
+function casesIn(rows: CaseRow[]): Case[] {
+  const cases: Case[] = [];
+  for (const [caseNumber, bodyId, form, contentHash, proofHash, result, event] of rows) {
+    if (cases.at(-1)?.caseNumber !== caseNumber) {
+      const filed = { caseNumber, bodyId, contentHash, proofHash, result: result ?? undefined };
+      cases.push({ ...filed, form: JSON.parse(form), history: [] });
+    }
+    cases.at(-1)?.history.push(JSON.parse(event));
   }
+  return cases;
+}
 
-  transaction<T>(work: () => T): T {
-    return this.#db.transaction(work);
+/** Files live in the database with their case, so that one commit makes both durable or neither. */
+export class Cases {
+  readonly #sql: Sql;
+
+  constructor(sql: Sql) {
+    this.#sql = sql;
   }
 
   /** The case that a client id made; null if it was retired; undefined if it is free. */
-  claimOf(clientId: string): string | null | undefined {
-    return this.#db.row<[string | null]>('SELECT case_number FROM claims WHERE client_id = ?', clientId)?.[0];
+  async claimOf(clientId: string): Promise<string | null | undefined> {
+    return (await this.#sql.row<[string | null]>('SELECT case_number FROM claims WHERE client_id = ?', clientId))?.[0];
   }
 
   /** False if the id was already claimed. */
-  claim(clientId: string, caseNumber: string | null): boolean {
-    return (
-      this.#db.run('INSERT INTO claims VALUES (?, ?) ON CONFLICT (client_id) DO NOTHING', clientId, caseNumber) > 0
-    );
+  async claim(clientId: string, caseNumber: string | null): Promise<boolean> {
+    const insert = 'INSERT INTO claims VALUES (?, ?) ON CONFLICT (client_id) DO NOTHING';
+    return (await this.#sql.run(insert, clientId, caseNumber)) > 0;
   }
 
-  addCase({ caseNumber, bodyId, form, contentHash, proofHash }: Omit<Case, 'history'>): void {
-    this.#db.run(
-      'INSERT INTO cases VALUES (?, ?, ?, ?, ?, NULL)',
+  async addCase({ caseNumber, bodyId, form, contentHash, proofHash }: Omit<Case, 'history'>): Promise<void> {
+    const values = [caseNumber, bodyId, JSON.stringify(form), contentHash, proofHash];
+    await this.#sql.run('INSERT INTO cases VALUES (?, ?, ?, ?, ?, NULL)', ...values);
+  }
+
+  async find(caseNumber: string): Promise<Case | undefined> {
+    return casesIn(await this.#sql.rows(`${CASES} WHERE case_number = ? ORDER BY sequence`, caseNumber))[0];
+  }
+
+  /** In order of arrival. */
+  async all(): Promise<Case[]> {
+    return casesIn(await this.#sql.rows(`${CASES} ORDER BY cases.rowid, sequence`));
+  }
+
+  async addEvent(caseNumber: string, event: CaseEvent, result?: string): Promise<void> {
+    await this.#sql.run('INSERT INTO events VALUES (?, ?, ?)', caseNumber, event.sequence, JSON.stringify(event));
+    if (result) await this.#sql.run('UPDATE cases SET result = ? WHERE case_number = ?', result, caseNumber);
+  }
+
+  async addFiles(caseNumber: string, files: CaseFile[]): Promise<void> {
+    const insert = 'INSERT INTO attachments VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING';
+    for (const { digest, type, bytes } of files) await this.#sql.run(insert, caseNumber, digest, type, bytes);
+  }
+
+  async countFiles(caseNumber: string): Promise<number> {
+    const count = 'SELECT count(*) FROM attachments WHERE case_number = ?';
+    return (await this.#sql.row<[number]>(count, caseNumber))?.[0] ?? 0;
+  }
+
+  async filesOf(caseNumber: string): Promise<CaseFile[]> {
+    const rows = await this.#sql.rows<[string, AttachmentType, ArrayBuffer]>(
+      'SELECT digest, type, bytes FROM attachments WHERE case_number = ? ORDER BY rowid',
       caseNumber,
-      bodyId,
-      JSON.stringify(form),
-      contentHash,
-      proofHash,
     );
+    return rows.map(([digest, type, bytes]) => ({ digest, type, bytes: Buffer.from(bytes) }));
   }
 
-  find(caseNumber: string): Case | undefined {
-    const row = this.#db.row<[string, string, string, string, string | null]>(
-      'SELECT body_id, form, content_hash, proof_hash, result FROM cases WHERE case_number = ?',
-      caseNumber,
-    );
-    if (!row) return undefined;
-    const [bodyId, form, contentHash, proofHash, result] = row;
-    const events = this.#db.rows<[string]>(
-      'SELECT event FROM events WHERE case_number = ? ORDER BY sequence',
-      caseNumber,
-    );
-    return {
-      caseNumber,
-      bodyId,
-      form: JSON.parse(form),
-      contentHash,
-      proofHash,
-      result: result ?? undefined,
-      history: events.map(([event]) => JSON.parse(event)),
-    };
+  async addToken(tokenHash: string, caseNumber: string): Promise<void> {
+    await this.#sql.run('INSERT INTO tokens VALUES (?, ?)', tokenHash, caseNumber);
   }
 
-  caseNumbers(): string[] {
-    return this.#db.rows<[string]>('SELECT case_number FROM cases ORDER BY rowid').flat();
+  async caseOfToken(tokenHash: string): Promise<string | undefined> {
+    return (await this.#sql.row<[string]>('SELECT case_number FROM tokens WHERE token_hash = ?', tokenHash))?.[0];
   }
 
-  addEvent(caseNumber: string, event: CaseEvent, result?: string): void {
-    this.#db.run('INSERT INTO events VALUES (?, ?, ?)', caseNumber, event.sequence, JSON.stringify(event));
-    if (result) this.#db.run('UPDATE cases SET result = ? WHERE case_number = ?', result, caseNumber);
-  }
-
-  /** Returns how many files the case now has. */
-  addFiles(caseNumber: string, files: CaseFile[]): number {
-    for (const { digest, type, bytes } of files) {
-      this.#db.run(
-        'INSERT INTO attachments VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
-        caseNumber,
-        digest,
-        type,
-        bytes,
-      );
-    }
-    return this.#db.row<[number]>('SELECT count(*) FROM attachments WHERE case_number = ?', caseNumber)?.[0] ?? 0;
-  }
-
-  filesOf(caseNumber: string): CaseFile[] {
-    return this.#db
-      .rows<[string, AttachmentType, ArrayBuffer]>(
-        'SELECT digest, type, bytes FROM attachments WHERE case_number = ? ORDER BY rowid',
-        caseNumber,
-      )
-      .map(([digest, type, bytes]) => ({ digest, type, bytes: Buffer.from(bytes) }));
-  }
-
-  addToken(tokenHash: string, caseNumber: string): void {
-    this.#db.run('INSERT INTO tokens VALUES (?, ?)', tokenHash, caseNumber);
-  }
-
-  caseOfToken(tokenHash: string): string | undefined {
-    return this.#db.row<[string]>('SELECT case_number FROM tokens WHERE token_hash = ?', tokenHash)?.[0];
-  }
-
-  triesOf(caseNumber: string): { count: number; lastAt: number } {
-    const [count = 0, lastAt = 0] =
-      this.#db.row<[number, number]>('SELECT count, last_at FROM tries WHERE case_number = ?', caseNumber) ?? [];
+  async triesOf(caseNumber: string): Promise<{ count: number; lastAt: number }> {
+    const select = 'SELECT count, last_at FROM tries WHERE case_number = ?';
+    const [count = 0, lastAt = 0] = (await this.#sql.row<[number, number]>(select, caseNumber)) ?? [];
     return { count, lastAt };
   }
 
-  setTries(caseNumber: string, count: number, at: number): void {
-    this.#db.run('REPLACE INTO tries VALUES (?, ?, ?)', caseNumber, count, at);
+  async setTries(caseNumber: string, count: number, at: number): Promise<void> {
+    await this.#sql.run(
+      `INSERT INTO tries VALUES (?, ?, ?)
+       ON CONFLICT (case_number) DO UPDATE SET count = excluded.count, last_at = excluded.last_at`,
+      caseNumber,
+      count,
+      at,
+    );
   }
 
-  forgetTriesBefore(at: number): void {
-    this.#db.run('DELETE FROM tries WHERE last_at < ?', at);
+  async forgetTriesBefore(at: number): Promise<void> {
+    await this.#sql.run('DELETE FROM tries WHERE last_at < ?', at);
+  }
+}
+
+/** It never reads from a replica: a case, a token and a lockout must be there as soon as they are acknowledged. */
+export class CaseStore extends Cases {
+  readonly #db: Database;
+
+  constructor(db: Database) {
+    super(db);
+    this.#db = db;
   }
 
-  close(): void {
-    this.#db.close();
+  /** Transactions take turns across every intake on the database. */
+  transaction<T>(work: (cases: Cases) => Promise<T>): Promise<T> {
+    return this.#db.transaction((sql) => work(new Cases(sql)));
+  }
+
+  close(): Promise<void> {
+    return this.#db.close();
   }
 }

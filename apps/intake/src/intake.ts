@@ -7,7 +7,7 @@ import { formSchema, PROBLEMS, problemsOf, type RequestForm } from '@consumer-sa
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { parseOrRefuse } from '@consumer-safety/service/api';
 import type { SchemaObjectDescription } from 'yup';
-import type { Case, CaseFile, CaseStore } from './case-store.ts';
+import type { Case, CaseFile, CaseStore, Cases } from './case-store.ts';
 import { hashProof, isProofOf, newToken, sha256 } from './secrets.ts';
 
 export interface IntakeSettings {
@@ -42,7 +42,7 @@ export class Intake {
     const contentHash = sha256(JSON.stringify([bodyId, form, files.map(({ digest }) => digest)]));
 
     // A repeat is not validated again: its purchase date may have passed the limit since.
-    if (store.claimOf(clientId) === undefined) {
+    if ((await store.claimOf(clientId)) === undefined) {
       const problems = Object.entries(problemsOf(form, dayInSeoul(now())));
       if (problems.length > 0)
         throw new Refusal(
@@ -57,12 +57,12 @@ export class Intake {
         contentHash,
         proofHash: await hashProof(passcodeProof, proofCost),
       };
-      const receipt = store.transaction(() => {
-        if (!store.claim(clientId, filed.caseNumber)) return undefined;
-        store.addCase(filed);
-        store.addFiles(filed.caseNumber, files);
-        store.addEvent(filed.caseNumber, { sequence: 1, status: 'submitted', at: new Date(now()).toISOString() });
-        return this.#receipt(filed);
+      const receipt = await store.transaction(async (cases) => {
+        if (!(await cases.claim(clientId, filed.caseNumber))) return undefined;
+        await cases.addCase(filed);
+        await cases.addFiles(filed.caseNumber, files);
+        await cases.addEvent(filed.caseNumber, { sequence: 1, status: 'submitted', at: new Date(now()).toISOString() });
+        return receiptFor(cases, filed);
       });
       if (receipt) return receipt;
     }
@@ -70,15 +70,16 @@ export class Intake {
     const earlier = await this.#caseOf(clientId, passcodeProof);
     if (!earlier) throw new Refusal(409, 'cancelled', 'This clientId was cancelled.');
     if (earlier.contentHash !== contentHash) throw conflict();
-    return this.#receipt(earlier);
+    return receiptFor(store, earlier);
   }
 
   /** One constraint decides between a cancel and a request in flight: whichever claims the client id first. */
   async cancel(fields: unknown): Promise<CancelReply> {
     const { clientId, passcodeProof } = this.#envelope(fields);
-    this.#settings.store.claim(clientId, null);
+    const { store } = this.#settings;
+    await store.claim(clientId, null);
     const filed = await this.#caseOf(clientId, passcodeProof);
-    return filed ? { cancelled: false, ...this.#receipt(filed) } : { cancelled: true };
+    return filed ? { cancelled: false, ...(await receiptFor(store, filed)) } : { cancelled: true };
   }
 
   #envelope(fields: unknown): Envelope & { bodyId: string } {
@@ -93,16 +94,16 @@ export class Intake {
 
   async #caseOf(clientId: string, proof: string): Promise<Case | undefined> {
     const { store } = this.#settings;
-    const filed = store.find(store.claimOf(clientId) ?? '');
+    const filed = await store.find((await store.claimOf(clientId)) ?? '');
     if (filed && !(await isProofOf(filed.proofHash, proof))) throw conflict();
     return filed;
   }
+}
 
-  #receipt({ caseNumber, bodyId }: Pick<Case, 'caseNumber' | 'bodyId'>): Receipt {
-    const token = newToken();
-    this.#settings.store.addToken(sha256(token), caseNumber);
-    return { caseNumber, targetBody: bodyOrGeneral(bodyId).name.ko, status: 'submitted', token };
-  }
+async function receiptFor(cases: Cases, { caseNumber, bodyId }: Pick<Case, 'caseNumber' | 'bodyId'>): Promise<Receipt> {
+  const token = newToken();
+  await cases.addToken(sha256(token), caseNumber);
+  return { caseNumber, targetBody: bodyOrGeneral(bodyId).name.ko, status: 'submitted', token };
 }
 
 function conflict(): Refusal {

@@ -1,12 +1,22 @@
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
 import type { Environment } from '@consumer-safety/service/http-service';
+import { openDatabase, sqliteFile } from '@consumer-safety/service/open-database';
 import type { FastifyInstance } from 'fastify';
 import { CaseStore } from './case-store.ts';
+import { INTAKE_SCHEMA, PRACTICE_SCHEMA } from './schema.ts';
 import { PROOF_COST } from './secrets.ts';
 
-/** Practice cases have a file of their own, so that they never mix with real ones in one folder. */
-export function caseStorePath(dataDir: string, practice: boolean): string {
-  return join(dataDir, practice ? 'practice-intake.db' : 'intake.db');
+export async function openCaseStore(dataDir: string, practice: boolean, env: Environment): Promise<CaseStore> {
+  return new CaseStore(
+    await (practice
+      ? openDatabase(PRACTICE_SCHEMA, dataDir, {})
+      : openDatabase(INTAKE_SCHEMA, dataDir, { DATABASE_URL: env.DATABASE_URL })),
+  );
+}
+
+export function hasCaseStore(dataDir: string, practice: boolean, env: Environment): boolean {
+  if (practice) return existsSync(sqliteFile(dataDir, PRACTICE_SCHEMA));
+  return Boolean(env.DATABASE_URL) || existsSync(sqliteFile(dataDir, INTAKE_SCHEMA));
 }
 
 export async function openIntake(
@@ -16,6 +26,11 @@ export async function openIntake(
   env: Environment,
 ): Promise<FastifyInstance> {
   const { createIntakeServer } = await import('./server.ts');
-  const store = new CaseStore(caseStorePath(dataDir, practice));
-  return createIntakeServer({ store, bodyIds, practice, proofCost: PROOF_COST, now: Date.now }, env);
+  const store = await openCaseStore(dataDir, practice, env);
+  return createIntakeServer({ store, bodyIds, practice, proofCost: PROOF_COST, now: Date.now }, env).catch(
+    async (error: unknown) => {
+      await store.close();
+      throw error;
+    },
+  );
 }

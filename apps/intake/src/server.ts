@@ -52,8 +52,10 @@ export async function createIntakeServer(settings: IntakeSettings, env: Environm
     openCase(settings, params.caseNumber ?? '', request.headers.authorization),
   );
   api.route(EXCHANGE.documents, async ({ params, request }) => {
-    const filed = caseByToken(settings, params.caseNumber ?? '', request.headers.authorization);
-    return withUpload(request, async (_fields, files) => ({ attachments: addDocuments(settings.store, filed, files) }));
+    const { caseNumber } = await caseByToken(settings, params.caseNumber ?? '', request.headers.authorization);
+    return withUpload(request, async (_fields, files) => ({
+      attachments: await addDocuments(settings.store, caseNumber, files),
+    }));
   });
   return app;
 }

@@ -22,11 +22,7 @@ function submit(world, localId) {
   return world.queue.submit(localId, { form, proof: PROOF, bodyId: 'kca', practice: false });
 }
 
-const casesOf = ({ store }, localId) =>
-  store
-    .caseNumbers()
-    .map((number) => store.find(number))
-    .filter(({ form }) => form.product === localId);
+const casesOf = ({ filed }, localId) => [...filed.keys()].filter((caseNumber) => filed.get(caseNumber) === localId);
 
 async function runSchedule(seed, outcomes) {
   let state = seed * 7919;
@@ -36,7 +32,7 @@ async function runSchedule(seed, outcomes) {
   };
   const pick = (values) => values[Math.floor(random() * values.length)];
   let rate = 0.02 + random() * 0.12;
-  const world = createWorld((kind) => random() < rate * (kind === 'slow' ? 3 : kind === 'crash' ? 0.3 : 1));
+  const world = await createWorld((kind) => random() < rate * (kind === 'slow' ? 3 : kind === 'crash' ? 0.3 : 1));
   const ids = ['a', 'b'];
   const violations = [];
   for (const id of ids) addDraft(world, id);
@@ -46,7 +42,7 @@ async function runSchedule(seed, outcomes) {
       violations.push(`${before.status} went back to ${after.status}`);
     if (after.status === 'draft' && casesOf(world, after.localId).length > 0)
       violations.push('a filed request is shown as a draft');
-    if (after.caseNumber && after.caseNumber !== casesOf(world, after.localId)[0]?.caseNumber)
+    if (after.caseNumber && after.caseNumber !== casesOf(world, after.localId)[0])
       violations.push('a case number is shown that the body does not have');
   };
 
@@ -59,7 +55,7 @@ async function runSchedule(seed, outcomes) {
     () => world.queue.cancel(pick(ids)),
     () => world.late.shift()?.(),
     () => world.tracking.refresh(world.disk.get(pick(ids))),
-    () => updateCase(world.store, pick(world.store.caseNumbers()), { status: pick(CASE_STATUSES) }, 0),
+    () => updateCase(world.store, pick([...world.filed.keys()]), { status: pick(CASE_STATUSES) }, 0),
     () => Object.assign(world, { clock: world.clock + pick([1, 40, -600, 90_000]) * MINUTE }),
     () => random() < 0.3 && world.kill(),
   ];
@@ -87,13 +83,15 @@ async function runSchedule(seed, outcomes) {
   for (const id of ids) {
     await world.tracking.refresh(world.disk.get(id));
     const request = world.disk.get(id);
-    const cases = casesOf(world, id).map((filed) => [filed.caseNumber, statusOf(filed)]);
+    const cases = (await world.store.all())
+      .filter(({ form }) => form.product === id)
+      .map((filed) => [filed.caseNumber, statusOf(filed)]);
     expect(cases, `seed ${seed}`).toEqual(request.status === 'draft' ? [] : [[request.caseNumber, request.status]]);
     expect(request.draft.product).toBe(id);
     expect(request.caseNumber && world.secrets.has(`proof.${request.clientId}`), `seed ${seed}`).toBeFalsy();
     outcomes.add(request.status);
   }
-  world.store.close();
+  await world.store.close();
 }
 
 test('in 1,000 schedules of faults, every request ends as exactly one case or still on the phone', async () => {
@@ -102,15 +100,15 @@ test('in 1,000 schedules of faults, every request ends as exactly one case or st
   expect(outcomes).toEqual(new Set(['draft', ...CASE_STATUSES]));
 });
 
-function worldWith(...faults) {
+async function worldWith(...faults) {
   const active = new Set(faults);
-  const world = createWorld((kind) => active.has(kind));
+  const world = await createWorld((kind) => active.has(kind));
   addDraft(world, 'a');
   return { world, active, request: () => world.disk.get('a') };
 }
 
 test('tries come after 30 seconds, 2 minutes, 10 minutes and then every 30', async () => {
-  const { world } = worldWith('offline');
+  const { world } = await worldWith('offline');
   await submit(world, 'a');
   const waits = [];
   for (let turn = 0; turn < 5; turn++) {
@@ -121,7 +119,7 @@ test('tries come after 30 seconds, 2 minutes, 10 minutes and then every 30', asy
 });
 
 test('a refusal returns to draft with its message, and a missing file stops the send', async () => {
-  const { world, active, request } = worldWith('missing file');
+  const { world, active, request } = await worldWith('missing file');
   await submit(world, 'a');
   await world.queue.sendDue('all');
   expect([request().status, request().problem, world.sends]).toEqual([
@@ -139,7 +137,7 @@ test.each([
   ['the same passcode', PROOF, { status: 'submitted' }],
   ['another passcode', proofOf('other-4821'), { status: 'queued', problem: { code: 'already-filed' } }],
 ])('a draft that another phone has filed, submitted with %s, makes no second case', async (_, proof, expected) => {
-  const { world, request } = worldWith();
+  const { world, request } = await worldWith();
   const draft = request();
   await submit(world, 'a');
   await world.queue.sendDue('all');
@@ -152,7 +150,7 @@ test.each([
 });
 
 test('a case is due for a refresh once in 15 minutes', async () => {
-  const { world, request } = worldWith();
+  const { world, request } = await worldWith();
   await submit(world, 'a');
   await world.queue.sendDue('all');
   await world.tracking.refresh(request());
@@ -163,7 +161,7 @@ test('a case is due for a refresh once in 15 minutes', async () => {
 });
 
 test('five wrong passcodes lock the phone for 10 minutes across a restart, and network errors do not count', async () => {
-  const { world, active } = worldWith('offline');
+  const { world, active } = await worldWith('offline');
   await expect(world.tracking.add('kca-0', PROOF)).rejects.toThrow('offline');
   active.clear();
   const results = [];

@@ -1,15 +1,17 @@
 import { Refusal } from '@consumer-safety/core/api/refusal';
 import { Queue } from '@consumer-safety/core/redress/queue';
 import { Tracking } from '@consumer-safety/core/redress/tracking';
-import { IN_MEMORY } from '@consumer-safety/service/sqlite';
+import { IN_MEMORY, openSqlite } from '@consumer-safety/service/sqlite-database';
 import { openCase } from '../access.ts';
 import { CaseStore } from '../case-store.ts';
 import { Intake } from '../intake.ts';
+import { INTAKE_SCHEMA } from '../schema.ts';
 
 const never = new Promise(() => {});
 
 /** A phone and an intake, both the real code, joined by a disk and a network that fail as `fault(kind)` says. */
-export function createWorld(fault = () => false, store = new CaseStore(IN_MEMORY)) {
+export async function createWorld(fault = () => false) {
+  const store = new CaseStore(await openSqlite(IN_MEMORY, INTAKE_SCHEMA));
   const world = {
     clock: Date.now(),
     disk: new Map(),
@@ -21,7 +23,16 @@ export function createWorld(fault = () => false, store = new CaseStore(IN_MEMORY
     onWrite: () => {},
     sends: 0,
     store,
+    /** The product of each committed case by its number, for checks that cannot wait for a query. */
+    filed: new Map(),
   };
+  const transaction = store.transaction.bind(store);
+  store.transaction = (work) =>
+    transaction(async (cases) => {
+      const result = await work(cases);
+      for (const { caseNumber, form } of await cases.all()) world.filed.set(caseNumber, form.product);
+      return result;
+    });
   const settings = { store, bodyIds: ['kca'], practice: false, proofCost: 2, now: () => Date.now() };
   const intake = new Intake(settings);
 

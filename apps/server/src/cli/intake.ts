@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { extensionOf } from '@consumer-safety/core/redress/attachment';
@@ -6,9 +5,9 @@ import { BODIES, GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
 import { readCaseNumber } from '@consumer-safety/core/redress/case-number';
 import { CASE_STATUSES, STAGES } from '@consumer-safety/core/redress/case-status';
 import { isDay } from '@consumer-safety/core/values/day';
-import { type Case, CaseStore } from '@consumer-safety/intake/case-store';
+import type { Case, CaseStore } from '@consumer-safety/intake/case-store';
 import { statusOf, type Update, updateCase } from '@consumer-safety/intake/casework';
-import { caseStorePath, openIntake } from '@consumer-safety/intake/open-intake';
+import { hasCaseStore, openCaseStore, openIntake } from '@consumer-safety/intake/open-intake';
 import { Command, Option } from 'commander';
 import { listen } from './listen.ts';
 import { dataOption, hostOption, jsonOption, portOption } from './options.ts';
@@ -21,34 +20,46 @@ interface Reporting {
 
 const BODY_IDS = BODIES.map(({ id }) => id);
 
-/** The folder's real intake and the demo's, whichever exist. */
-function storesIn(dataDir: string): { store: CaseStore; practice: boolean }[] {
-  const kinds = [false, true].filter((practice) => existsSync(caseStorePath(dataDir, practice)));
-  if (kinds.length === 0) throw new Error(`There is no intake in ${dataDir}. Check --data.`);
-  return kinds.map((practice) => ({ store: new CaseStore(caseStorePath(dataDir, practice)), practice }));
+interface Opened {
+  store: CaseStore;
+  practice: boolean;
 }
 
-function findCase(dataDir: string, typed: string): { store: CaseStore; practice: boolean; filed: Case } {
-  for (const each of storesIn(dataDir)) {
-    const filed = each.store.find(readCaseNumber(typed).caseNumber);
-    if (filed) return { ...each, filed };
+/** Opens the real intake and the demo's, whichever exist, for as long as `use` takes. */
+async function withStores<T>(dataDir: string, use: (each: Opened) => Promise<T[]>): Promise<T[]> {
+  const kinds = [false, true].filter((practice) => hasCaseStore(dataDir, practice, process.env));
+  if (kinds.length === 0) throw new Error(`There is no intake in ${dataDir}. Check --data and DATABASE_URL.`);
+  const results: T[][] = [];
+  for (const practice of kinds) {
+    const store = await openCaseStore(dataDir, practice, process.env);
+    results.push(await use({ store, practice }).finally(() => store.close()));
   }
-  throw new Error(`There is no case ${typed} in ${dataDir}.`);
+  return results.flat();
 }
 
-function list({ data, json }: Reporting): void {
-  const cases = storesIn(data).flatMap(({ store, practice }) =>
-    store.caseNumbers().map((caseNumber) => {
-      const filed = store.find(caseNumber) as Case;
-      return {
-        caseNumber,
-        status: statusOf(filed),
-        filedAt: filed.history[0]?.at ?? '',
-        kind: filed.form.kind,
-        practice,
-        product: filed.form.product,
-      };
-    }),
+async function withCase<T>(
+  dataDir: string,
+  typed: string,
+  use: (found: Opened & { filed: Case }) => Promise<T>,
+): Promise<T> {
+  const [result] = await withStores(dataDir, async (each) => {
+    const filed = await each.store.find(readCaseNumber(typed).caseNumber);
+    return filed ? [await use({ ...each, filed })] : [];
+  });
+  if (result === undefined) throw new Error(`There is no case ${typed}.`);
+  return result;
+}
+
+async function list({ data, json }: Reporting): Promise<void> {
+  const cases = await withStores(data, async ({ store, practice }) =>
+    (await store.all()).map((filed) => ({
+      caseNumber: filed.caseNumber,
+      status: statusOf(filed),
+      filedAt: filed.history[0]?.at ?? '',
+      kind: filed.form.kind,
+      practice,
+      product: filed.form.product,
+    })),
   );
   if (json) printJson({ cases });
   else
@@ -62,11 +73,15 @@ async function show(
   typed: string,
   { data, json, attachments: folder }: Reporting & { attachments?: string },
 ): Promise<void> {
-  const { store, practice, filed } = findCase(data, typed);
+  const { practice, filed, stored } = await withCase(data, typed, async (found) => ({
+    ...found,
+    stored: await found.store.filesOf(found.filed.caseNumber),
+  }));
   const { caseNumber, bodyId, form, history, result } = filed;
-  const files = store
-    .filesOf(caseNumber)
-    .map((file, index) => ({ ...file, name: `${caseNumber}-${index + 1}.${extensionOf(file.type)}` }));
+  const files = stored.map((file, index) => ({
+    ...file,
+    name: `${caseNumber}-${index + 1}.${extensionOf(file.type)}`,
+  }));
   if (folder) {
     await mkdir(folder, { recursive: true });
     for (const { name, bytes } of files) await writeFile(join(folder, name), bytes, { mode: 0o600 });
@@ -80,12 +95,16 @@ async function show(
   }
 }
 
-function update(typed: string, { data, json, due, ...change }: Reporting & Update & { due?: string }): void {
+async function update(
+  typed: string,
+  { data, json, due, ...change }: Reporting & Update & { due?: string },
+): Promise<void> {
   if (due && !isDay(due)) throw new Error('--due must be a day written YYYY-MM-DD.');
   if (Object.keys(change).length === 0) throw new Error('Say what changes: --status, --stage or --note.');
-  const { store, filed } = findCase(data, typed);
-  updateCase(store, filed.caseNumber, { ...change, dueDate: due }, Date.now());
-  const report = { caseNumber: filed.caseNumber, status: statusOf(store.find(filed.caseNumber) as Case) };
+  const report = await withCase(data, typed, async ({ store, filed: { caseNumber } }) => ({
+    caseNumber,
+    status: await updateCase(store, caseNumber, { ...change, dueDate: due }, Date.now()),
+  }));
   if (json) printJson(report);
   else print(`${report.caseNumber} is ${report.status}.`);
 }
