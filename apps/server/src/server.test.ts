@@ -3,11 +3,11 @@ import { PRACTICE_CODES } from '@consumer-safety/core/check/practice-codes';
 import { ContentItemSchema } from '@consumer-safety/core/content/item';
 import { CATEGORIES, CONTENT_TYPES } from '@consumer-safety/core/content/vocabulary';
 import { GUIDES } from '@consumer-safety/core/guides/guides';
-import { Sqlite } from '@consumer-safety/service/sqlite';
+import { openSqlite } from '@consumer-safety/service/sqlite-database';
 import * as v from 'valibot';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { sampleItems } from './sample/sample.ts';
-import { MIGRATIONS } from './store/migrations.ts';
+import { CONTENT_SCHEMA } from './store/schema.ts';
 import { cleanUp } from './testing/processes.ts';
 import { recall } from './testing/records.ts';
 import { putRecords, testServer } from './testing/test-server.ts';
@@ -84,10 +84,11 @@ test('changes carry amendments, and a first load only what a phone keeps', async
 
 test('a store that was indexed by other rules reindexes itself, and one from a newer release is refused', async () => {
   const { dataDir } = await serve([recall('a', { productName: 'Pipwick pram' })]);
-  const db = new Sqlite(join(dataDir, 'content.db'), MIGRATIONS);
-  db.exec("UPDATE meta SET value = 'old' WHERE key = 'index_version'; DELETE FROM listing");
+  const db = await openSqlite(join(dataDir, 'content.db'), CONTENT_SCHEMA);
+  await db.run("UPDATE meta SET value = 'old' WHERE key = 'index_version'");
+  await db.run('DELETE FROM segments');
   expect(await (await serve([], { dataDir })).ids({ q: '유모차', type: 'recall' })).toEqual(['a']);
-  db.exec('PRAGMA user_version = 99');
+  await db.run('PRAGMA user_version = 99');
   await expect(serve([], { dataDir })).rejects.toThrow(/newer release/);
 });
 

@@ -33,7 +33,7 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
   const roster = await loadRoster(dataDir, env, now);
-  const store = await openStore(dataDir);
+  const store = await openStore(dataDir, env);
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
 

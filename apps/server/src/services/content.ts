@@ -3,10 +3,9 @@ import type { ContentItem } from '@consumer-safety/core/content/item';
 import { GUIDES_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
 import { GUIDES } from '@consumer-safety/core/guides/guides';
 import type { Day } from '@consumer-safety/core/values/day';
-import { IN_MEMORY } from '@consumer-safety/service/sqlite';
 import { sampleItems } from '../sample/sample.ts';
 import type { ContentStore } from '../store/content-store.ts';
-import { SqliteStore } from '../store/sqlite-store.ts';
+import { openMemoryStore } from '../store/open-store.ts';
 
 export interface Content {
   store: ContentStore;
@@ -37,7 +36,7 @@ export async function chooseContent(
   let sample: { day: Day; content: Promise<Content> } | undefined;
 
   async function makeSample(day: Day): Promise<Content> {
-    const memory = new SqliteStore(IN_MEMORY);
+    const memory = await openMemoryStore(`sample-${day}`);
     await put(memory, [...GUIDES, ...sampleItems(day)]);
     return { store: memory, sample: true };
   }

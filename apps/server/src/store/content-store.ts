@@ -1,6 +1,8 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import type { SearchIndex } from '@consumer-safety/core/search/search';
 import type { Day } from '@consumer-safety/core/values/day';
+import type { Hit } from './index/hit.ts';
+import type { SegmentCache } from './index/segment-cache.ts';
 
 export type WriteOutcome = 'added' | 'changed' | 'unchanged';
 
@@ -30,17 +32,13 @@ export interface SourceTotals {
   updatedAt: string | null;
 }
 
-export interface StoredHit {
-  position: number;
-  /** The list row, as JSON. */
-  row: string;
-  /** A recall's whole `modelOrLot`, where it lists several. */
-  models: string | null;
-}
+export type StoredHit = Pick<Hit, keyof Hit>;
 
 export interface ContentStore extends SearchIndex<StoredHit> {
   readonly storeId: string;
   readonly notes: Notes;
+  /** The index's memory, for sharing with other threads. */
+  readonly segments: SegmentCache;
   /** Takes or renews a lease, unless another holder's still runs at `now`. It holds across every server of the store. */
   claim(name: string, holder: string, now: number, until: number): Promise<boolean>;
   release(name: string, holder: string): Promise<void>;
@@ -53,6 +51,8 @@ export interface ContentStore extends SearchIndex<StoredHit> {
   forEach(visit: (item: ContentItem) => unknown): Promise<void>;
   /** At most `limit` records that were added or changed after `revision`, oldest change first. */
   changesSince(revision: number, limit: number): Promise<{ revision: number; item: ContentItem }[]>;
+  /** Changes with every write to records or sources, so what was made from them can be kept until then. */
+  generation(): Promise<string>;
   totals(): Promise<SourceTotals[]>;
   close(): Promise<void>;
 }

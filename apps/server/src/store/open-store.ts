@@ -1,16 +1,30 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import type { Environment } from '@consumer-safety/service/http-service';
+import { openDatabase, sqliteFile } from '@consumer-safety/service/open-database';
+import { IN_MEMORY, openSqlite } from '@consumer-safety/service/sqlite-database';
 import type { ContentStore } from './content-store.ts';
-import { SqliteStore } from './sqlite-store.ts';
+import type { SegmentSource } from './index/segment-cache.ts';
+import { writeMeta } from './meta.ts';
+import { CONTENT_SCHEMA } from './schema.ts';
+import { SqlStore } from './sql-store.ts';
 
-const fileIn = (dataDir: string): string => join(dataDir, 'content.db');
-
-export async function openStore(dataDir: string): Promise<ContentStore> {
-  return new SqliteStore(fileIn(dataDir));
+export async function openStore(
+  dataDir: string,
+  env: Environment = process.env,
+  segmentSource?: SegmentSource,
+): Promise<ContentStore> {
+  return SqlStore.open(await openDatabase(CONTENT_SCHEMA, dataDir, env), segmentSource);
 }
 
 /** For commands that only read, where a mistyped folder must not pass for an empty store. */
 export async function openExistingStore(dataDir: string): Promise<ContentStore> {
-  if (!existsSync(fileIn(dataDir))) throw new Error(`There is no store in ${dataDir}. Check --data, or import first.`);
+  if (!process.env.DATABASE_URL && !existsSync(sqliteFile(dataDir, CONTENT_SCHEMA)))
+    throw new Error(`There is no store in ${dataDir}. Check --data, or import first.`);
   return openStore(dataDir);
+}
+
+export async function openMemoryStore(storeId: string): Promise<ContentStore> {
+  const db = await openSqlite(IN_MEMORY, CONTENT_SCHEMA);
+  await writeMeta(db, 'store_id', storeId);
+  return SqlStore.open(db);
 }

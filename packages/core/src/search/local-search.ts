@@ -7,7 +7,7 @@ import { matches } from './evaluate.ts';
 import type { Field } from './match.ts';
 import { positionOf } from './position.ts';
 import { type SearchIndex, search } from './search.ts';
-import { Vocabulary } from './vocabulary.ts';
+import { Vocabulary, vocabularyWords } from './vocabulary.ts';
 import { wantedModel } from './wanted-model.ts';
 
 interface Entry {
@@ -39,7 +39,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
     async vocabulary() {
       if (!vocabulary) {
         vocabulary = new Vocabulary();
-        for (const item of items) vocabulary.add(`${item.title} ${('maker' in item && item.maker) || ''}`);
+        for (const item of items) for (const word of vocabularyWords(item)) vocabulary.add(word);
       }
       return vocabulary;
     },

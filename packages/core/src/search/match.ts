@@ -5,7 +5,7 @@
 export const FIELDS = ['lead', 'names', 'details', 'facets'] as const;
 export type Field = (typeof FIELDS)[number];
 
-/** Tokens that stand next to each other. With `open`, the last one need only begin a token. */
+/** Tokens that stand next to each other. With `open`, the last is one Hangul syllable, and need only begin a token. */
 export interface Phrase {
   tokens: string[];
   open?: boolean;

@@ -29,22 +29,27 @@ function push<K>(groups: Map<K, Word[]>, key: K, word: Word): void {
   else groups.set(key, [word]);
 }
 
+/** What a record gives the vocabulary. */
+export function vocabularyWords({ title, maker = '' }: { title: string; maker?: string }): string[] {
+  return wordsOf(fold(`${title} ${maker}`)).filter((word) => /^(?:[a-z]{3,20}|[가-힣]{2,8})$/.test(word));
+}
+
 /** The words of the records' own names, for recognising brands and drugs that the lexicon does not list. */
 export class Vocabulary {
   readonly #words = new Map<string, Word>();
   readonly #byShape = new Map<string, Word[]>();
   readonly #bySkeleton = new Map<string, Word[]>();
 
-  add(names: string): void {
-    for (const text of wordsOf(fold(names))) {
-      const known = this.#words.get(text);
-      if (known) known.count++;
-      if (known || !/^(?:[a-z]{3,20}|[가-힣]{2,8})$/.test(text)) continue;
-      const word = { text, strokes: strokesOf(text), sound: soundOf(text), count: 1 };
-      this.#words.set(text, word);
-      push(this.#byShape, `${word.strokes[0]}${word.strokes.length}`, word);
-      push(this.#bySkeleton, `${isHangul(text)}${skeletonOf(word.sound)}`, word);
+  add(text: string, count = 1): void {
+    const known = this.#words.get(text);
+    if (known) {
+      known.count += count;
+      return;
     }
+    const word = { text, strokes: strokesOf(text), sound: soundOf(text), count };
+    this.#words.set(text, word);
+    push(this.#byShape, `${word.strokes[0]}${word.strokes.length}`, word);
+    push(this.#bySkeleton, `${isHangul(text)}${skeletonOf(word.sound)}`, word);
   }
 
   has(text: string): boolean {
@@ -74,6 +79,6 @@ function best(words: Word[], distanceTo: (word: Word) => number, allowed: number
   return words
     .map((word) => ({ word, apart: distanceTo(word) }))
     .filter(({ apart }) => apart <= allowed)
-    .sort((a, b) => a.apart - b.apart || b.word.count - a.word.count)
+    .sort((a, b) => a.apart - b.apart || b.word.count - a.word.count || (a.word.text < b.word.text ? -1 : 1))
     .map(({ word }) => word.text);
 }

@@ -1,0 +1,142 @@
+import { Dictionary, SLACK, withRoom } from './dictionary.ts';
+
+// A dictionary number takes one 16-bit unit or, as in UTF-16, a pair whose halves cannot be mistaken for anything
+// else. A run of numbers can therefore be found by comparing units. Common words come early, and so take one.
+const FIRST_HIGH = 0xc000;
+const FIRST_LOW = 0xe000;
+const HALF_BITS = 13;
+
+export const widthAt = (units: Uint16Array, at: number): number => (units[at]! < FIRST_HIGH ? 1 : 2);
+
+export function idAt(units: Uint16Array, at: number): number {
+  const unit = units[at]!;
+  return unit < FIRST_HIGH ? unit : ((unit - FIRST_HIGH) << HALF_BITS) | (units[at + 1]! - FIRST_LOW);
+}
+
+/** Returns where the next number goes. */
+export function putId(units: Uint16Array | number[], at: number, id: number): number {
+  if (id < FIRST_HIGH) {
+    units[at] = id;
+    return at + 1;
+  }
+  units[at] = FIRST_HIGH + (id >> HALF_BITS);
+  units[at + 1] = FIRST_LOW + (id & ((1 << HALF_BITS) - 1));
+  return at + 2;
+}
+
+/** Says where the piece that begins at `from` ends. */
+export type Cutter = (bytes: Uint8Array, from: number, length: number) => number;
+
+let encoded = Buffer.alloc(0);
+
+/** A list of texts, each kept as the dictionary numbers of its pieces. */
+export class CodedTexts {
+  readonly dictionary: Dictionary;
+  units: Uint16Array;
+  /** Text n lies from `starts[n]` up to `starts[n + 1]`. */
+  starts: Uint32Array;
+  count: number;
+  #words?: DataView;
+
+  constructor(
+    dictionary = new Dictionary(),
+    units: Uint16Array = new Uint16Array(0),
+    starts: Uint32Array = new Uint32Array(1),
+  ) {
+    this.dictionary = dictionary;
+    this.units = units;
+    this.starts = starts;
+    this.count = starts.length - 1;
+  }
+
+  /** `gap` bytes between two pieces are left out. */
+  add(text: string, endOfPiece: Cutter, gap: number): void {
+    if (encoded.length < text.length * 3) encoded = Buffer.allocUnsafe(text.length * 6);
+    const length = encoded.write(text);
+    let end = this.#reserve(length * 2);
+    for (let from = 0; from < length; ) {
+      const to = endOfPiece(encoded, from, length);
+      if (to > from) end = putId(this.units, end, this.dictionary.intern(encoded, from, to));
+      from = to + gap;
+    }
+    this.starts[++this.count] = end;
+  }
+
+  /** Returns the function that adds a text of `other`, without cutting it up again. */
+  copierFrom({ dictionary, units, starts }: CodedTexts): (text: number) => void {
+    const renumbered = new Uint32Array(dictionary.size);
+    return (text) => {
+      const to = starts[text + 1]!;
+      let end = this.#reserve((to - starts[text]!) * 2);
+      for (let at = starts[text]!; at < to; at += widthAt(units, at)) {
+        const id = idAt(units, at);
+        renumbered[id] ||=
+          this.dictionary.intern(dictionary.bytes, dictionary.starts[id]!, dictionary.starts[id + 1]!) + 1;
+        end = putId(this.units, end, renumbered[id]! - 1);
+      }
+      this.starts[++this.count] = end;
+    };
+  }
+
+  /** The texts of these records, each of which has `perRecord`, in this order and with no room to spare. */
+  select(records: number[], perRecord: number): CodedTexts {
+    const starts = new Uint32Array(records.length * perRecord + 1);
+    let count = 0;
+    for (const record of records) {
+      for (let text = record * perRecord; text < (record + 1) * perRecord; text++, count++) {
+        starts[count + 1] = starts[count]! + this.starts[text + 1]! - this.starts[text]!;
+      }
+    }
+    const units = new Uint16Array(starts[count]!);
+    for (const [index, record] of records.entries()) {
+      const own = this.units.subarray(this.starts[record * perRecord], this.starts[(record + 1) * perRecord]);
+      units.set(own, starts[index * perRecord]);
+    }
+    return new CodedTexts(this.dictionary, units, starts);
+  }
+
+  isEmpty(text: number): boolean {
+    return this.starts[text] === this.starts[text + 1];
+  }
+
+  /** Writes a text's pieces as UTF-8, and returns where they end. Throws a `RangeError` if `into` is too short. */
+  write(text: number, into: DataView, offset: number): number {
+    const { units } = this;
+    const { bytes, starts } = this.dictionary;
+    this.#words ??= new DataView(bytes.buffer, bytes.byteOffset, starts[this.dictionary.size]! + SLACK);
+    const words = this.#words;
+    let end = offset;
+    for (let at = this.starts[text]!, to = this.starts[text + 1]!; at < to; at += widthAt(units, at)) {
+      const id = idAt(units, at);
+      const start = starts[id]!;
+      const length = starts[id + 1]! - start;
+      for (let done = 0; done < length; done += 4) into.setInt32(end + done, words.getInt32(start + done, true), true);
+      end += length;
+    }
+    return end;
+  }
+
+  byteLength(text: number): number {
+    const { units } = this;
+    const { starts } = this.dictionary;
+    let length = 0;
+    for (let at = this.starts[text]!, to = this.starts[text + 1]!; at < to; at += widthAt(units, at)) {
+      const id = idAt(units, at);
+      length += starts[id + 1]! - starts[id]!;
+    }
+    return length;
+  }
+
+  read(text: number): string {
+    const bytes = Buffer.allocUnsafe(this.byteLength(text) + SLACK);
+    return bytes.toString('utf8', 0, this.write(text, new DataView(bytes.buffer, bytes.byteOffset, bytes.length), 0));
+  }
+
+  /** Makes room for one more text of up to this many units, and returns where it starts. */
+  #reserve(units: number): number {
+    const start = this.starts[this.count]!;
+    this.units = withRoom(this.units, start + units);
+    this.starts = withRoom(this.starts, this.count + 2);
+    return start;
+  }
+}

@@ -1,0 +1,79 @@
+import { FIELDS, type Field, type Match, type Phrase } from '@consumer-safety/core/search/match';
+import { type CodedTexts, idAt, putId } from './coded-texts.ts';
+import { AllCursor, AnyCursor, type Cursor, TokenCursor } from './cursors.ts';
+import { ABSENT } from './dictionary.ts';
+import { OPEN_MARK, type Segment, TOKEN_TEXTS } from './segment.ts';
+
+const encoded = Buffer.alloc(4096);
+
+function idOf({ dictionary }: CodedTexts, token: string): number {
+  const bytes = token.length * 3 > encoded.length ? Buffer.from(token) : encoded;
+  return dictionary.find(bytes, 0, bytes.write(token));
+}
+
+/** Postings say that a record has a phrase's tokens. Only its text can say that they stand in a row. */
+function inARow(texts: CodedTexts, ids: number[], fields: number, then?: string): (record: number) => boolean {
+  const { units, starts, dictionary } = texts;
+  const run: number[] = [];
+  for (const id of ids) putId(run, run.length, id);
+  const first = run[0];
+  return (record) => {
+    for (let field = 0; field < FIELDS.length; field++) {
+      if ((fields & (1 << field)) === 0) continue;
+      const text = record * TOKEN_TEXTS + field;
+      const lastStart = starts[text + 1]! - run.length - (then ? 1 : 0);
+      for (let at = starts[text]!; at <= lastStart; at++) {
+        if (units[at] !== first) continue;
+        let same = 1;
+        while (same < run.length && units[at + same] === run[same]) same++;
+        if (same === run.length && (!then || dictionary.text(idAt(units, at + same)).startsWith(then))) return true;
+      }
+    }
+    return false;
+  };
+}
+
+function phraseCursor(segment: Segment, { tokens, open }: Phrase, fields: number): Cursor | undefined {
+  const ids: number[] = [];
+  for (const token of tokens) {
+    const id = idOf(segment.tokens, open && ids.length === tokens.length - 1 ? token + OPEN_MARK : token);
+    if (id === ABSENT) return undefined;
+    ids.push(id);
+  }
+  const { postings, postingStarts } = segment;
+  const parts = ids.map((id) => new TokenCursor(postings, postingStarts[id]!, postingStarts[id + 1]!, fields));
+  if (parts.length < 2) return parts[0];
+  return new AllCursor(
+    parts,
+    open ? inARow(segment.tokens, ids.slice(0, -1), fields, tokens.at(-1)) : inARow(segment.tokens, ids, fields),
+  );
+}
+
+const bitsOf = (fields: readonly Field[]): number =>
+  fields.reduce((bits, field) => bits | (1 << FIELDS.indexOf(field)), 0);
+
+function anyOf(cursors: (Cursor | undefined)[]): Cursor | undefined {
+  const parts = cursors.filter((cursor) => cursor !== undefined);
+  return parts.length > 1 ? new AnyCursor(parts) : parts[0];
+}
+
+/** Undefined where no record of the segment can match. */
+export function cursorFor(segment: Segment, match: Match): Cursor | undefined {
+  if ('phrases' in match) {
+    const fields = bitsOf(match.fields);
+    return anyOf(match.phrases.map((phrase) => phraseCursor(segment, phrase, fields)));
+  }
+  if ('any' in match) return anyOf(match.any.map((part) => cursorFor(segment, part)));
+  if ('except' in match) {
+    const wanted = cursorFor(segment, match.match);
+    const unwanted = wanted && cursorFor(segment, match.except);
+    return wanted && unwanted ? new AllCursor([wanted], (record) => !unwanted.accepts(record)) : wanted;
+  }
+  const parts: Cursor[] = [];
+  for (const part of match.all) {
+    const cursor = cursorFor(segment, part);
+    if (!cursor) return undefined;
+    parts.push(cursor);
+  }
+  return parts.length > 1 ? new AllCursor(parts) : parts[0];
+}
