@@ -1,6 +1,9 @@
-import { type Day, dayFromParts } from '@consumer-safety/core/values/day';
+import type { Day } from '@consumer-safety/core/values/day';
 import { decodeHTMLStrict } from 'entities';
 import { RefusedRow } from './source.ts';
+import { writtenDay } from './written-day.ts';
+
+export { yearFirstDay } from './written-day.ts';
 
 const SAYS_NOTHING =
   /^(?:[-.]*|n\/?a|none|null|unknown|not (?:specified|available|known)|없음|데이터없음|해당\s?없음|알수없음)$/i;
@@ -54,13 +57,10 @@ export class Row {
     return this.text(name)?.match(/https?:\/\/(?:(?!,\s*http|\|\|)\S)+/)?.[0];
   }
 
-  /** A year-first date, with or without a time; null where the field is empty. */
+  /** A date, with or without a time; null where the field is empty. */
   day(name: string): Day | null {
     const text = this.text(name);
-    if (text === undefined) return null;
-    const day = yearFirstDay(text);
-    if (!day) throw new RefusedRow(`${name} is not a date written year, month, day: "${text.slice(0, 40)}"`);
-    return day;
+    return text === undefined ? null : writtenDay(name, text);
   }
 
   rows(name: string): Row[] {
@@ -74,10 +74,4 @@ export class Row {
   #list(name: string): unknown[] {
     return [this.#fields[name] ?? []].flat();
   }
-}
-
-export function yearFirstDay(text: string): Day | null {
-  const parts =
-    /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text) ?? /^(\d{4})[-./년] ?(\d\d?)[-./월] ?(\d\d?)(?!\d)/.exec(text);
-  return parts && dayFromParts(Number(parts[1]), Number(parts[2]), Number(parts[3]));
 }

@@ -1,0 +1,62 @@
+import { isUtf8 } from 'node:buffer';
+import { CsvError, type Options } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
+import { decodeBuffer } from 'encoding-sniffer';
+import { MAX_ROW_LENGTH, UnreadableInput } from '../source.ts';
+import { MAX_CELLS, MAX_LINES_ABOVE_HEADER, type Sheet } from './sheet.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEAD_LENGTH = 65_536;
+const LENIENT: Options = {
+  relax_column_count: true,
+  relax_quotes: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  skip_empty_lines: true,
+  max_record_size: MAX_ROW_LENGTH,
+};
+
+/** Counting marks is fooled by titles and prose. The right delimiter is the one that gives the expected header. */
+function delimiterOf(text: string, headerScore: (cells: string[]) => number): string | undefined {
+  const head = text.slice(0, HEAD_LENGTH);
+  const scores = DELIMITERS.map((delimiter) => {
+    const lines = parse(head, {
+      ...LENIENT,
+      delimiter,
+      skip_records_with_error: true,
+      skip_records_with_empty_values: true,
+    });
+    return Math.max(0, ...lines.slice(0, MAX_LINES_ABOVE_HEADER + 1).map(headerScore));
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+/** CSV and its kin, in what Excel writes in Korea: CP949, UTF-8, or UTF-16 with its byte-order mark. */
+export function delimitedSheet(file: Buffer, headerScore: (cells: string[]) => number): Sheet {
+  const legacyEncoding = !isUtf8(file);
+  // A byte-order mark outranks this label. Node's own decoder misreads the syllables that CP949 adds to EUC-KR.
+  const text = decodeBuffer(file, { userEncoding: legacyEncoding ? 'euc-kr' : 'utf-8' });
+  if (text.slice(0, HEAD_LENGTH).includes('\0')) {
+    throw new UnreadableInput('it is a binary file, or UTF-16 with no byte-order mark. Save it as "CSV UTF-8" or xlsx');
+  }
+  if (/^\s*<(?:!doctype|html|table|meta|\?xml)/i.test(text)) {
+    throw new UnreadableInput('it is a web page or XML, not a table. If Excel opens it, save it as xlsx');
+  }
+
+  const lines: Sheet['lines'] = [];
+  let count = 0;
+  try {
+    parse(text, {
+      ...LENIENT,
+      delimiter: delimiterOf(text, headerScore),
+      on_record: (cells, info) => {
+        count += cells.length;
+        if (count > MAX_CELLS) throw new UnreadableInput(`it has more than the limit of ${MAX_CELLS} cells`);
+        lines.push({ position: `line ${info.lines}`, cells });
+        return null;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError ? new UnreadableInput(`it is cut short or is not CSV: ${error.message}`) : error;
+  }
+  return { lines, legacyEncoding, openEnded: !/[\r\n]$/.test(text) };
+}
