@@ -24,7 +24,7 @@ const LEAD_LENGTH = 70;
 
 type Texts = (string | undefined)[];
 
-function textsOf(item: ContentItem): { lead: string; names: Texts; details: Texts } {
+export function textsOf(item: ContentItem): { lead: string; names: Texts; details: Texts } {
   switch (item.type) {
     case 'recall': {
       const barcodes = [...(item.barcodes ?? []), ...(item.possibleBarcodes ?? [])].map(printedBarcode);
