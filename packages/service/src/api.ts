@@ -24,7 +24,7 @@ interface Call<Query> {
 }
 
 /** A handler may return its reply already serialised. */
-type Handler<Query, Reply> = (call: Call<Query>) => Promise<Reply | string>;
+type Handler<Query, Reply> = (call: Call<Query>) => Promise<Reply | string | Buffer>;
 
 export function jsonSchemaOf(schema: v.GenericSchema): JsonSchema {
   const { $schema: _dialect, ...rest } = toJsonSchema(schema, { errorMode: 'ignore', target: 'draft-2020-12' });

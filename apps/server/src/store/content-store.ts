@@ -32,7 +32,7 @@ export interface SourceTotals {
   updatedAt: string | null;
 }
 
-export type StoredHit = Pick<Hit, keyof Hit>;
+export type StoredHit = Hit;
 
 export interface ContentStore extends SearchIndex<StoredHit> {
   readonly storeId: string;

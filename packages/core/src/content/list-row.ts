@@ -35,17 +35,14 @@ export type ListRow = v.InferOutput<typeof ListRowSchema>;
 
 const NAME_LENGTH = 200;
 const PROSE_LENGTH = 140;
-const MAX_MODELS_COMPARED = 2000;
 
-/** The models and lots, cut short, with the one that a search was after first so that the cut never hides it. */
-export function modelsForRow(modelOrLot: string, wanted?: (model: string) => number): string {
-  const models = wanted?.(modelOrLot) ? modelOrLot.split(/, |\n/) : [];
-  const scores = wanted ? models.slice(0, MAX_MODELS_COMPARED).map(wanted) : [];
-  const first = scores.indexOf(Math.max(0, ...scores));
-  return shorten(first > 0 ? [...models.splice(first, 1), ...models].join(', ') : modelOrLot, PROSE_LENGTH);
+export const MODEL_SEPARATOR = /, |\n/;
+
+export function modelsForRow(modelOrLot: string): string {
+  return shorten(modelOrLot, PROSE_LENGTH);
 }
 
-export function toListRow(item: ContentItem, labels: Labels = {}, wanted?: (model: string) => number): ListRow {
+export function toListRow(item: ContentItem, labels: Labels = {}): ListRow {
   const { id, sourceId, type, category, sourceBody, publishedAt, language } = item;
   const title = shorten(item.title, NAME_LENGTH);
   const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, language };
@@ -57,7 +54,7 @@ export function toListRow(item: ContentItem, labels: Labels = {}, wanted?: (mode
         country: item.country,
         productName: shorten(item.productName, NAME_LENGTH),
         maker: item.maker && shorten(item.maker, NAME_LENGTH),
-        modelOrLot: item.modelOrLot && modelsForRow(item.modelOrLot, wanted),
+        modelOrLot: item.modelOrLot && modelsForRow(item.modelOrLot),
         hazard: item.hazard && shorten(item.hazard, PROSE_LENGTH),
         severity: item.severity,
         noticeKind: item.noticeKind,

@@ -1,6 +1,7 @@
 import { disassemble, getChoseong } from 'es-hangul';
 import type { Concept } from '../lexicon/concept.ts';
 import { CONCEPTS } from '../lexicon/lexicon.ts';
+import { Spellings } from './slips.ts';
 import { fold, isHangul, stem, wordsOf } from './tokens.ts';
 
 export interface Name {
@@ -52,13 +53,15 @@ export const allNames = once((): Name[] =>
   ),
 );
 
+/** Each name's place in `allNames`. */
+export const nameSpellings = once((): Spellings<number> => {
+  const spellings = new Spellings<number>();
+  for (const [place, { strokes }] of allNames().entries()) spellings.add(strokes, place);
+  return spellings;
+});
+
 /** One name can be a product and a topic at once. */
 export function conceptsNamed(key: string): Concept[] {
-  return [
-    ...new Set(
-      namesByKey()
-        .get(key)
-        ?.map(({ concept }) => concept),
-    ),
-  ];
+  const names = namesByKey().get(key);
+  return names ? [...new Set(names.map(({ concept }) => concept))] : [];
 }

@@ -27,7 +27,8 @@ function splitInTwo(word: string, vocabulary: Vocabulary): Term[] | undefined {
 /** For a word that no record has. */
 function respelled(term: Term, vocabulary: Vocabulary): Term[] | undefined {
   const [word = ''] = wordsIn(term);
-  const listed = byInitials(term.text) ?? nearestName([term.text]) ?? nearestName([word]);
+  const listed =
+    byInitials(term.text) ?? nearestName([term.text]) ?? (word === term.text ? undefined : nearestName([word]));
   if (listed) return [listed];
   const parts = isHangul(word) ? splitAtNames(word) : [];
   if (parts.length > 1) return parts;
@@ -78,6 +79,8 @@ export async function* correctionsOf(
     return alike ? { ...termOf([alike]), spellings: [[alike], ...term.spellings] } : term;
   });
   if (mended.length === 2 && mended.every(isWord)) yield [termOf([mended.flatMap(wordsIn).join('')])];
+  // A year may be when the thing was bought or made, which few notices say.
+  yield mended.filter(({ text }) => !/^(?:19|20)\d\d$|^년(?:식|형|산|도)?$/.test(text));
   // Two products that no notice names together were asked about side by side.
   if (mended.length > 1 && mended.every((term) => hasKind(term, 'product'))) {
     yield [

@@ -11,8 +11,8 @@ import { certKey } from '../values/cert-number.ts';
 import { type Field, facet } from './match.ts';
 import { fold, tokenText } from './tokens.ts';
 
-/** Raise it with any change to tokens, documents, labelling or list rows: a store that was indexed otherwise reindexes itself. */
-const FORMAT = 1;
+/** Raise it with any change to tokens, documents, labelling, list rows or the index's form: a store that was indexed otherwise reindexes itself. */
+const FORMAT = 2;
 
 /** A changed lexicon changes it too. */
 export function indexVersion(): string {

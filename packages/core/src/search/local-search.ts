@@ -8,7 +8,7 @@ import type { Field } from './match.ts';
 import { positionOf } from './position.ts';
 import { type SearchIndex, search } from './search.ts';
 import { Vocabulary, vocabularyWords } from './vocabulary.ts';
-import { wantedModel } from './wanted-model.ts';
+import { wantedModelFirst } from './wanted-model.ts';
 
 interface Entry {
   position: number;
@@ -48,8 +48,13 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
   return {
     async search(request) {
       const { hits, ...rest } = await search(index, request);
+      const reorder = wantedModelFirst(rest.reading);
       return {
-        items: hits.map(({ item }) => toListRow(item, labelItem(item), wantedModel(rest.reading))),
+        items: hits.map(({ item }) => {
+          const row = toListRow(item, labelItem(item));
+          const modelOrLot = item.type === 'recall' && item.modelOrLot && reorder(item.modelOrLot);
+          return modelOrLot ? { ...row, modelOrLot } : row;
+        }),
         ...rest,
       };
     },

@@ -17,10 +17,12 @@ export interface Span {
   below: number;
 }
 
+const END = positionOf('9999-12-31', RECORDS_PER_DAY);
+
 /** Any limit on the date leaves undated records out. */
 export function spanOf(from: Day | undefined, to: Day | undefined): Span {
   return {
     lowest: from || to ? positionOf(from ?? '0000-01-01', 0) : 0,
-    below: positionOf(to ?? '9999-12-31', RECORDS_PER_DAY),
+    below: to ? positionOf(to, RECORDS_PER_DAY) : END,
   };
 }

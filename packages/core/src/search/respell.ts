@@ -1,8 +1,8 @@
 import { convertHangulToQwerty, convertQwertyToHangul } from 'es-hangul';
-import { allNames, keyOf, strokesOf } from './concept-names.ts';
+import { allNames, keyOf, nameSpellings, strokesOf } from './concept-names.ts';
+import { slipsAllowed } from './slips.ts';
 import { fold, wordsOf } from './tokens.ts';
 import { type Term, termOf } from './understand.ts';
-import { slipsAllowed, slipsBetween } from './vocabulary.ts';
 
 /** What the same keys would have typed on the other keyboard layout, if that makes whole words. */
 export function onOtherLayout(text: string): string | undefined {
@@ -36,13 +36,9 @@ export function byInitials(text: string): Term | undefined {
 /** The lexicon's name that these words are a slip or two away from. */
 export function nearestName(words: string[]): Term | undefined {
   const strokes = strokesOf(keyOf(words));
-  let nearest: { text: string; slips: number } | undefined;
   // A wrong vowel or final is one slip in Korean, and a word of two syllables has too many neighbours for that.
   const allowed = Math.max(slipsAllowed(strokes), /^[가-힣]{3}/.test(words.join('')) ? 1 : 0);
-  for (const name of allNames()) {
-    if (Math.abs(name.strokes.length - strokes.length) > allowed) continue;
-    const slips = slipsBetween(strokes, name.strokes);
-    if (slips <= allowed && slips < (nearest?.slips ?? allowed + 1)) nearest = { text: name.text, slips };
-  }
-  return nearest && termOf(wordsOf(fold(nearest.text)));
+  const nearest = nameSpellings().nearest(strokes, allowed);
+  const first = allNames()[Math.min(...nearest)];
+  return first && termOf(wordsOf(fold(first.text)));
 }

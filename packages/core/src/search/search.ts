@@ -29,7 +29,7 @@ interface Cursor {
 }
 
 function readCursor(cursor: string): Cursor {
-  const parts = /^(\d)-(\d)-([0-9a-z]{1,11})$/.exec(cursor);
+  const parts = /^(\d{1,2})-(\d)-([0-9a-z]{1,11})$/.exec(cursor);
   if (!parts) throw new InvalidCursor('must be the nextCursor of this same search');
   return { attempt: Number(parts[1]), rank: Number(parts[2]), below: Number.parseInt(parts[3] ?? '', 36) };
 }

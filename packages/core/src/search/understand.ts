@@ -1,4 +1,5 @@
 import type { Concept } from '../lexicon/concept.ts';
+import { toGtin } from '../values/barcode.ts';
 import { conceptsNamed, keyOf } from './concept-names.ts';
 import { isFiller, isParticle, isVerb, stemsOf } from './filler.ts';
 import { fold, isHangul, wordsOf } from './tokens.ts';
@@ -23,6 +24,14 @@ export interface Understanding {
 
 export function termOf(words: string[], concepts = conceptsNamed(keyOf(words))): Term {
   return { text: words.join(' '), spellings: [words], concepts };
+}
+
+/** A pack prints its barcode in groups. */
+function withBarcodesJoined(text: string): string {
+  return text.replace(/\b\d[\d ]{11,18}\d\b/g, (groups) => {
+    const digits = groups.replaceAll(' ', '');
+    return digits.length >= 12 && toGtin(digits) ? groups.replace(/ +/g, '-') : groups;
+  });
 }
 
 /** A word, or the parts of a code such as PB-1000X, which belong together. */
@@ -89,7 +98,7 @@ function koreanTerms(word: string, alone: boolean): Term[] {
 
 /** Reduces what was typed, a word or a whole sentence in either language, to the things that it is about. */
 export function understand(text: string): Understanding {
-  const chunks = chunksOf(text);
+  const chunks = chunksOf(withBarcodesJoined(text));
   const terms: Term[] = [];
   let sentence = false;
   for (let at = 0; at < chunks.length; ) {

@@ -27,7 +27,14 @@ export function putId(units: Uint16Array | number[], at: number, id: number): nu
 /** Says where the piece that begins at `from` ends. */
 export type Cutter = (bytes: Uint8Array, from: number, length: number) => number;
 
-let encoded = Buffer.alloc(0);
+let scratch = Buffer.alloc(0);
+let scratchView = new DataView(scratch.buffer);
+
+function reserveScratch(length: number): void {
+  if (scratch.length >= length) return;
+  scratch = Buffer.alloc(length * 2);
+  scratchView = new DataView(scratch.buffer);
+}
 
 /** A list of texts, each kept as the dictionary numbers of its pieces. */
 export class CodedTexts {
@@ -51,12 +58,12 @@ export class CodedTexts {
 
   /** `gap` bytes between two pieces are left out. */
   add(text: string, endOfPiece: Cutter, gap: number): void {
-    if (encoded.length < text.length * 3) encoded = Buffer.allocUnsafe(text.length * 6);
-    const length = encoded.write(text);
+    reserveScratch(text.length * 3);
+    const length = scratch.write(text);
     let end = this.#reserve(length * 2);
     for (let from = 0; from < length; ) {
-      const to = endOfPiece(encoded, from, length);
-      if (to > from) end = putId(this.units, end, this.dictionary.intern(encoded, from, to));
+      const to = endOfPiece(scratch, from, length);
+      if (to > from) end = putId(this.units, end, this.dictionary.intern(scratch, from, to));
       from = to + gap;
     }
     this.starts[++this.count] = end;
@@ -99,7 +106,7 @@ export class CodedTexts {
     return this.starts[text] === this.starts[text + 1];
   }
 
-  /** Writes a text's pieces as UTF-8, and returns where they end. Throws a `RangeError` if `into` is too short. */
+  /** Writes a text's pieces as UTF-8, and returns where they end. */
   write(text: number, into: DataView, offset: number): number {
     const { units } = this;
     const { bytes, starts } = this.dictionary;
@@ -128,8 +135,8 @@ export class CodedTexts {
   }
 
   read(text: number): string {
-    const bytes = Buffer.allocUnsafe(this.byteLength(text) + SLACK);
-    return bytes.toString('utf8', 0, this.write(text, new DataView(bytes.buffer, bytes.byteOffset, bytes.length), 0));
+    reserveScratch(this.byteLength(text) + SLACK);
+    return scratch.toString('utf8', 0, this.write(text, scratchView, 0));
   }
 
   /** Makes room for one more text of up to this many units, and returns where it starts. */

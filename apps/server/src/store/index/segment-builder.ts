@@ -9,8 +9,7 @@ export interface Entry {
   /** Tokens with a space between them, as are `words`. */
   fields: Record<Field, string>;
   words: string;
-  row: string;
-  models: string;
+  listing: [head: string, tail: string, models: string];
 }
 
 const [SPACE, QUOTE, COMMA, COLON] = Buffer.from(' ",:');
@@ -47,12 +46,11 @@ export class SegmentBuilder {
     return this.#records.size + this.#removed.size === 0;
   }
 
-  add(position: number, { fields, words, row, models }: Entry): void {
+  add(position: number, { fields, words, listing }: Entry): void {
     this.#records.set(position, this.#tokens.count / TOKEN_TEXTS);
     for (const field of FIELDS) this.#tokens.add(fields[field], endOfToken, 1);
     this.#tokens.add(words, endOfToken, 1);
-    this.#listing.add(row, endOfPiece, 0);
-    this.#listing.add(models, endOfPiece, 0);
+    for (const text of listing) this.#listing.add(text, endOfPiece, 0);
   }
 
   remove(position: number): void {

@@ -6,8 +6,8 @@ import { Dictionary } from './dictionary.ts';
 export const TOKEN_TEXTS = FIELDS.length + 1;
 export const WORDS = FIELDS.length;
 
-/** A record's texts in `listing`: its list row as JSON, and its models if it has several. */
-export const LISTING_TEXTS = 2;
+/** A record's texts in `listing`: the head and tail of its list row, and its models if it has several. */
+export const LISTING_TEXTS = 3;
 
 /** A posting is a record's number, and below it one bit for each field that has the token. */
 export const FIELD_BITS = FIELDS.length;
@@ -15,7 +15,7 @@ export const FIELD_BITS = FIELDS.length;
 /** A Hangul syllable with this after it is the token under which everything that begins with the syllable is posted. */
 export const OPEN_MARK = '*';
 
-/** The arrays of a segment, in their stored order. Changing them needs a migration that empties the index. */
+/** The arrays of a segment, in their stored order. With any change to a segment's form, raise `FORMAT` in core's `document.ts`. */
 const LAYOUT = {
   /** From the highest down. A record's number is its place here. */
   positions: Float64Array,
