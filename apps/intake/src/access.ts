@@ -46,6 +46,10 @@ export async function caseByToken({ store }: IntakeSettings, typedNumber: string
   return filed;
 }
 
+export function proofIn(authorization = ''): string | undefined {
+  return /^Passcode (\S+)$/i.exec(authorization)?.[1];
+}
+
 export async function openCase(settings: IntakeSettings, typedNumber: string, authorization = ''): Promise<CaseReply> {
   const { store, proofCost, now } = settings;
   const replyOf = (filed: Case): CaseReply => ({
@@ -53,7 +57,7 @@ export async function openCase(settings: IntakeSettings, typedNumber: string, au
     history: filed.history,
     result: filed.result,
   });
-  const proof = /^Passcode (\S+)$/i.exec(authorization)?.[1];
+  const proof = proofIn(authorization);
   if (!proof) return replyOf(await caseByToken(settings, typedNumber, authorization));
 
   const caseNumber = caseNumberIn(typedNumber);

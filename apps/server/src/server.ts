@@ -3,7 +3,7 @@ import type { Mode } from '@consumer-safety/core/api/health';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { Api } from '@consumer-safety/service/api';
 import { createHttpService, type Environment } from '@consumer-safety/service/http-service';
-import { acceptUploads } from '@consumer-safety/service/uploads';
+import type { Shared } from '@consumer-safety/service/shared';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
@@ -27,9 +27,18 @@ export interface ServerOptions {
   mode: Mode;
   env: Environment;
   now(): number;
+  /** From `allocateShared`, where the server runs on several threads. */
+  shared?: Shared;
 }
 
-export async function createServer({ dataDir, webDir, mode, env, now }: ServerOptions): Promise<FastifyInstance> {
+export async function createServer({
+  dataDir,
+  webDir,
+  mode,
+  env,
+  now,
+  shared,
+}: ServerOptions): Promise<FastifyInstance> {
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
   const roster = await loadRoster(dataDir, env, now);
@@ -40,7 +49,7 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   // Made ahead, so that the first misspelt search does not wait for it. If the store closes first, no one needs it.
   store.vocabulary().catch(() => undefined);
 
-  const app = await createHttpService(env);
+  const app = await createHttpService(env, { shared });
   app.addHook('onClose', () => store.close());
   // No call relies on a cookie, so any page may read the API, such as the app under its development server.
   await app.register(cors, { exposedHeaders: ['retry-after'] });
@@ -49,14 +58,12 @@ export async function createServer({ dataDir, webDir, mode, env, now }: ServerOp
   // A page of search results is small enough that compressing it costs more than it saves.
   await app.register(compress, { threshold: 32_768, globalDecompression: false });
 
-  await acceptUploads(app);
-
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
   addContentRoutes(api, content, mode, roster);
   const registries = mode === 'demo' ? [standInRegistry(today)] : [];
   addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), roster, now });
-  addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');
+  await addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');
   await addWebApp(app, webDir);
   return app;
 }

@@ -72,12 +72,17 @@ export class Api {
     }));
   }
 
-  route<Reply, Query = unknown>(operation: Operation<Query, Reply>, handler: Handler<Query, NoInfer<Reply>>): void {
+  /** `scope` is for a route that needs plugins which the others should not pay for. */
+  route<Reply, Query = unknown>(
+    operation: Operation<Query, Reply>,
+    handler: Handler<Query, NoInfer<Reply>>,
+    scope = this.app,
+  ): void {
     const { method = 'GET', path, query } = operation;
     const querySchema = query && jsonSchemaOf(query);
     const parameters = (querySchema?.properties ?? {}) as Record<string, JsonSchema>;
 
-    this.app.route({
+    scope.route({
       method,
       url: path,
       handler: async (request, reply) => {

@@ -1,63 +1,60 @@
-import { STATUS_CODES } from 'node:http';
 import { Refusal } from '@consumer-safety/core/api/refusal';
-import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
-import { MAX_FIELDS_BYTES } from './uploads.ts';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyRequest } from 'fastify';
+import { drainOnClose } from './drain.ts';
+import { refuseConnection, sendError } from './errors.ts';
+import { MAX_FIELDS_BYTES, readFields } from './fields.ts';
+import { addMetrics } from './metrics.ts';
+import type { Metric } from './prometheus-text.ts';
+import { limitRate } from './rate-limit.ts';
+import { SAFE_HEADERS } from './safe-headers.ts';
+import { allocateShared, type Shared } from './shared.ts';
 
 export type Environment = Record<string, string | undefined>;
 
-// A mobile carrier puts thousands of people behind one address.
-const REQUESTS_PER_MINUTE = 12_000;
 const SLOWEST_UPLOAD_MS = 15 * 60_000;
 // An id of 200 Korean syllables, percent-encoded.
 const MAX_PARAMETER_LENGTH = 2000;
 
-function requestsPerMinute(setting: string | undefined): number | undefined {
-  if (setting === 'off') return undefined;
-  if (!setting) return REQUESTS_PER_MINUTE;
-  if (!/^[1-9]\d*$/.test(setting)) throw new Error('RATE_LIMIT must be "off" or a number of requests a minute.');
-  return Number(setting);
+export interface ServiceOptions {
+  /** Needed only where the service runs on several threads. */
+  shared?: Shared;
+  metrics?(): Promise<Metric[]>;
 }
 
-function sendError(reply: FastifyReply, error: FastifyError | Refusal): void {
-  const status = error instanceof Refusal ? error.status : (error.statusCode ?? 500);
-  const known = error instanceof Refusal || status < 500;
-  // A message can quote what a person sent, so only where it happened is logged.
-  const clientLeft = error.code === 'ECONNRESET' || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-  if (!known && !clientLeft)
-    process.stderr.write(`${error.name} ${error.code ?? ''}\n${error.stack?.match(/^ +at .*$/gm)?.join('\n')}\n`);
-  if (error instanceof Refusal && error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
-  const code =
-    error instanceof Refusal ? error.code : (STATUS_CODES[status] ?? 'error').toLowerCase().replace(/\W+/g, '_');
-  void reply
-    .status(status)
-    .header('cache-control', 'no-store')
-    .send({ error: { code, message: known ? error.message : 'The server failed. Try again.' } });
-}
-
-/** A Fastify instance that logs no request, answers every error in one form, and limits each client's rate. */
-export async function createHttpService(env: Environment): Promise<FastifyInstance> {
+/**
+ * A Fastify instance that logs no request, answers every error in one form, limits each client's rate, serves
+ * `/metrics`, and on `close` finishes what is in flight.
+ */
+export async function createHttpService(
+  env: Environment,
+  { shared = allocateShared(), metrics }: ServiceOptions = {},
+): Promise<FastifyInstance> {
   const app = Fastify({
     trustProxy: env.TRUST_PROXY || false,
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
     bodyLimit: MAX_FIELDS_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
     forceCloseConnections: 'idle',
+    // A request that is already on an open connection is answered, with `Connection: close`.
+    return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
+    clientErrorHandler: refuseConnection,
   });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SAFE_HEADERS);
+    done();
+  });
+  app.addContentTypeParser(
+    ['application/json', 'text/plain'],
+    { parseAs: 'buffer' },
+    async (_request: FastifyRequest, body: Buffer) => readFields(body, 'body'),
+  );
   app.setErrorHandler((error: FastifyError, _request, reply) => sendError(reply, error));
-  app.setNotFoundHandler((_request, reply) =>
+  await limitRate(app, env.RATE_LIMIT, shared.rates);
+  app.setNotFoundHandler({ preHandler: app.hasDecorator('rateLimit') ? app.rateLimit() : [] }, (_request, reply) =>
     sendError(reply, new Refusal(404, 'not_found', 'There is no such path.')),
   );
-
-  const max = requestsPerMinute(env.RATE_LIMIT);
-  if (max) {
-    await app.register(rateLimit, {
-      max,
-      timeWindow: 60_000,
-      errorResponseBuilder: (_request, { after }) =>
-        new Refusal(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
-    });
-  }
+  addMetrics(app, { counts: shared.counts, token: env.METRICS_TOKEN, own: metrics });
+  drainOnClose(app);
   return app;
 }

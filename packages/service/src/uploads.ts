@@ -1,18 +1,21 @@
 import type { Readable } from 'node:stream';
 import { Refusal } from '@consumer-safety/core/api/refusal';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS } from '@consumer-safety/core/redress/attachment';
-import multipart from '@fastify/multipart';
+import multipart, { type Multipart } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { badParameter } from './bad-parameter.ts';
+import { type Fields, fieldsTooLarge, MAX_FIELDS_BYTES, readFields } from './fields.ts';
 
-export const MAX_FIELDS_BYTES = 64 * 1024;
+// The fields and every file at its largest, with room for the parts' own headers.
+const MAX_UPLOAD_BYTES = MAX_ATTACHMENTS * MAX_ATTACHMENT_BYTES + 2 * MAX_FIELDS_BYTES;
 
 export interface Upload {
-  fields: Record<string, unknown>;
+  fields: Fields;
   /** Each must be read to its end before the next. */
   files: AsyncIterable<AsyncIterable<Buffer>>;
 }
 
+/** The plugin adds hooks to every route beside it, so give it a scope of its own. */
 export async function acceptUploads(app: FastifyInstance): Promise<void> {
   await app.register(multipart, {
     // One more file than is allowed, so that the refusal is ours and can name the limit.
@@ -21,49 +24,54 @@ export async function acceptUploads(app: FastifyInstance): Promise<void> {
   });
 }
 
-function objectIn(value: unknown, name: string): Record<string, unknown> {
-  let parsed = value;
-  try {
-    if (typeof value === 'string') parsed = JSON.parse(value);
-  } catch {
-    throw badParameter(name, 'is not JSON');
-  }
-  if (typeof parsed !== 'object' || parsed === null || Array.isArray(parsed))
-    throw badParameter(name, 'must be a JSON object');
-  return parsed as Record<string, unknown>;
+const tooLarge = (): Refusal =>
+  new Refusal(413, 'attachment_too_large', `attachments: at most ${MAX_ATTACHMENTS}, and each must be 10 MB or less`);
+
+/** An upload that is cut short or malformed is the sender's fault, and no failure of ours. */
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if ((error as NodeJS.ErrnoException).code === 'FST_INVALID_JSON_FIELD_ERROR')
+    return badParameter('request', `must be JSON of ${MAX_FIELDS_BYTES / 1024} KB or less`);
+  return badParameter('body', 'is not complete multipart/form-data');
 }
 
 async function* withinLimit(file: Readable): AsyncGenerator<Buffer> {
   let size = 0;
-  for await (const chunk of file) {
-    size += chunk.length;
-    if (size > MAX_ATTACHMENT_BYTES)
-      throw new Refusal(413, 'attachment_too_large', 'attachments: each must be 10 MB or less');
-    yield chunk;
+  try {
+    for await (const chunk of file) {
+      size += chunk.length;
+      if (size > MAX_ATTACHMENT_BYTES) throw tooLarge();
+      yield chunk;
+    }
+  } catch (error) {
+    throw refusalFor(error);
   }
 }
 
 /** A JSON body, or multipart: the same JSON in a part named `request`, and then the files, which are not held in memory. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) throw tooLarge();
   const parts = request.isMultipart() ? request.parts() : undefined;
-  let next = await parts?.next();
-  let fields = parts ? {} : objectIn(request.body, 'body');
-  while (next?.value?.type === 'field') {
-    if (next.value.fieldname !== 'request')
+  const nextPart = async (): Promise<Multipart | undefined> =>
+    (await parts?.next().catch((error: unknown) => Promise.reject(refusalFor(error))))?.value;
+
+  let part = await nextPart();
+  let fields = parts ? {} : readFields(request.body, 'body');
+  for (; part?.type === 'field'; part = await nextPart()) {
+    if (part.fieldname !== 'request')
       throw badParameter(
-        next.value.fieldname.slice(0, 60),
+        part.fieldname.slice(0, 60),
         'is no part of this call: send the fields as JSON in a part named "request"',
       );
-    fields = objectIn(next.value.value, 'request');
-    next = await parts?.next();
+    if (part.valueTruncated) throw fieldsTooLarge();
+    fields = readFields(part.value, 'request');
   }
 
   async function* files(): AsyncGenerator<AsyncIterable<Buffer>> {
-    for (let count = 1; next?.value; count++) {
-      if (next.value.type === 'field') throw badParameter('request', 'must come before the files');
+    for (let count = 1; part; count++, part = await nextPart()) {
+      if (part.type === 'field') throw badParameter('request', 'must come before the files');
       if (count > MAX_ATTACHMENTS) throw badParameter('attachments', `there may be at most ${MAX_ATTACHMENTS}`);
-      yield withinLimit(next.value.file);
-      next = await parts?.next();
+      yield withinLimit(part.file);
     }
   }
   return { fields, files: files() };

@@ -5,10 +5,10 @@ import { readCaseNumber } from '@consumer-safety/core/redress/case-number';
 import { type Api, parseOrRefuse } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
 import { EXCHANGE } from '@consumer-safety/service/exchange';
-import { readUpload } from '@consumer-safety/service/uploads';
+import { acceptUploads, readUpload } from '@consumer-safety/service/uploads';
 import { asJson, asMultipart, relay } from '../redress/relay.ts';
 
-export function addRedressRoutes(api: Api, addresses: Map<string, string>, practice: boolean): void {
+export async function addRedressRoutes(api: Api, addresses: Map<string, string>, practice: boolean): Promise<void> {
   function addressOf(bodyId: string): string {
     const body = findBody(bodyId);
     if (!body) throw badParameter('bodyId', 'is not in /bodies');
@@ -47,26 +47,36 @@ export function addRedressRoutes(api: Api, addresses: Map<string, string>, pract
     }),
   );
 
-  api.route(EXCHANGE.submit, async ({ request }) => {
-    const upload = await readUpload(request);
-    const { address, fields } = routed(upload.fields);
-    const outgoing = request.isMultipart() ? asMultipart({ ...upload, fields: { ...fields } }) : asJson(fields);
-    return relay(`${address}/requests`, outgoing, EXCHANGE.submit.reply);
-  });
-
   api.route(EXCHANGE.cancel, async ({ request }) => {
     const { address, fields } = routed(request.body);
     return relay(`${address}/requests/cancel`, asJson(fields), EXCHANGE.cancel.reply);
   });
 
-  api.route(EXCHANGE.status, async ({ params, request, reply }) => {
-    reply.header('cache-control', 'no-store');
+  api.route(EXCHANGE.status, async ({ params, request }) => {
     const headers = { authorization: request.headers.authorization ?? '' };
     return relay(caseUrl(params.caseNumber), { method: 'GET', headers, body: [] }, EXCHANGE.status.reply);
   });
 
-  api.route(EXCHANGE.documents, async ({ params, request }) => {
-    const outgoing = asMultipart(await readUpload(request), { authorization: request.headers.authorization ?? '' });
-    return relay(`${caseUrl(params.caseNumber)}/documents`, outgoing, EXCHANGE.documents.reply);
+  await api.app.register(async (uploads) => {
+    await acceptUploads(uploads);
+    api.route(
+      EXCHANGE.submit,
+      async ({ request }) => {
+        const upload = await readUpload(request);
+        const { address, fields } = routed(upload.fields);
+        const outgoing = request.isMultipart() ? asMultipart({ ...upload, fields: { ...fields } }) : asJson(fields);
+        return relay(`${address}/requests`, outgoing, EXCHANGE.submit.reply);
+      },
+      uploads,
+    );
+
+    api.route(
+      EXCHANGE.documents,
+      async ({ params, request }) => {
+        const outgoing = asMultipart(await readUpload(request), { authorization: request.headers.authorization ?? '' });
+        return relay(`${caseUrl(params.caseNumber)}/documents`, outgoing, EXCHANGE.documents.reply);
+      },
+      uploads,
+    );
   });
 }

@@ -31,8 +31,8 @@ export async function addWebApp(app: FastifyInstance, webDir: string): Promise<v
     return reply
       .header('cache-control', HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
       .header('content-security-policy', POLICY)
-      .header('x-content-type-options', 'nosniff')
-      .header('referrer-policy', 'no-referrer')
+      .header('permissions-policy', 'camera=(self), geolocation=(), microphone=()')
+      .header('cross-origin-opener-policy', 'same-origin')
       .sendFile(file);
   }
 
