@@ -19,6 +19,7 @@ import { addSearchRoute } from './routes/search.ts';
 import { addWebApp } from './routes/web-app.ts';
 import { chooseContent } from './services/content.ts';
 import { readProductFacts } from './services/product-facts.ts';
+import type { ContentStore } from './store/content-store.ts';
 import { openStore } from './store/open-store.ts';
 
 export interface ServerOptions {
@@ -29,20 +30,16 @@ export interface ServerOptions {
   now(): number;
   /** From `allocateShared`, where the server runs on several threads. */
   shared?: Shared;
+  /** An open one, which the server then closes. By default it opens the one that `dataDir` and `env` name. */
+  store?: ContentStore;
 }
 
-export async function createServer({
-  dataDir,
-  webDir,
-  mode,
-  env,
-  now,
-  shared,
-}: ServerOptions): Promise<FastifyInstance> {
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { dataDir, webDir, mode, env, now, shared } = options;
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
   const roster = await loadRoster(dataDir, env, now);
-  const store = await openStore(dataDir, env);
+  const store = options.store ?? (await openStore(dataDir, env));
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
 

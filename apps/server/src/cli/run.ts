@@ -20,7 +20,7 @@ export async function run(packageRoot: URL): Promise<void> {
   const program = new Command('consumer-safety')
     .description(manifest.description)
     .version(manifest.version)
-    .addCommand(serveCommand(fileURLToPath(new URL('apps/mobile/dist', packageRoot))))
+    .addCommand(serveCommand(packageRoot))
     .addCommand(importCommand())
     .addCommand(exportCommand())
     .addCommand(sourcesCommand())

@@ -1,6 +1,6 @@
+import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
-import { listen } from './listen.ts';
-import { dataOption, hostOption, portOption } from './options.ts';
+import { dataOption, hostOption, portOption, threadsOption } from './options.ts';
 import { print } from './output.ts';
 
 interface Options {
@@ -8,19 +8,29 @@ interface Options {
   demo?: boolean;
   host: string;
   port: number;
+  threads: number;
 }
 
-export function serveCommand(webDir: string): Command {
+export function serveCommand(packageRoot: URL): Command {
   return new Command('serve')
     .description('serve the API and the web app')
     .option('--demo', 'use stand-ins, and an invented sample while the store is empty')
     .addOption(portOption(8080))
     .addOption(hostOption())
+    .addOption(threadsOption())
     .addOption(dataOption())
     .action(async (options: Options) => {
-      const { createServer } = await import('../server.ts');
+      const { startServer } = await import('../threads/start-server.ts');
       const mode = options.demo ? 'demo' : 'standard';
-      const app = await createServer({ dataDir: options.data, webDir, mode, env: process.env, now: Date.now });
-      print(`Consumer Safety Information (${mode} mode) is at ${await listen(app, options)}/app/`);
+      const address = await startServer({
+        dataDir: options.data,
+        webDir: fileURLToPath(new URL('apps/mobile/dist', packageRoot)),
+        mode,
+        host: options.host,
+        port: options.port,
+        threads: options.threads,
+        threadScript: new URL('dist/serve-thread.js', packageRoot),
+      });
+      print(`Consumer Safety Information (${mode} mode) is at ${address}/app/`);
     });
 }
