@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { checkKeys, type Environment, keyIn } from '@consumer-safety/connectors/kit/settings';
 import type { Source } from '@consumer-safety/connectors/kit/source';
 import { SOURCES } from '@consumer-safety/connectors/sources/catalogue';
@@ -22,9 +24,19 @@ export function sourceNamed(sources: readonly Source[], id: string): Source {
   throw new Error(`There is no source "${id}". The sources are: ${sources.map((each) => each.id).join(', ')}.`);
 }
 
+async function feedsIn(dataDir: string): Promise<Source[]> {
+  const path = ['feeds.yaml', 'feeds.yml'].map((name) => join(dataDir, name)).find(existsSync);
+  if (!path) return [];
+  const { configuredFeeds } = await import('@consumer-safety/connectors/feeds/feeds-file');
+  return configuredFeeds(
+    path,
+    SOURCES.map(({ id }) => id),
+  );
+}
+
 /** Every command gets its sources here, those that an operator configures included. */
-export async function loadRoster(_dataDir: string, env: Environment, now: () => number = Date.now): Promise<Roster> {
-  const sources = SOURCES;
+export async function loadRoster(dataDir: string, env: Environment, now: () => number = Date.now): Promise<Roster> {
+  const sources = [...SOURCES, ...(await feedsIn(dataDir))];
   // A mistyped id would otherwise switch its source off unnoticed.
   for (const id of chosenIds(env) ?? []) sourceNamed(sources, id);
   return { sources, env, now };

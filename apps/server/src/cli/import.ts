@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { type Bytes, UnreadableInput } from '@consumer-safety/connectors/kit/source';
 import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
+import { loadRoster } from '../aggregator/roster.ts';
 import { type Counts, importFile } from '../services/import-file.ts';
 import { type ImportPlan, planFiles, planFolder } from '../services/import-plan.ts';
 import type { ContentStore } from '../store/content-store.ts';
@@ -89,7 +90,10 @@ export function importCommand(): Command {
     .action(async (paths: string[], options: { source?: string; data: string; json?: boolean }) => {
       if (!options.source && paths.length > 1)
         throw new Error('Give one folder, or name the source of the files with --source.');
-      const plan = await (options.source ? planFiles(options.source, paths) : planFolder(paths[0] ?? ''));
+      const { sources } = await loadRoster(options.data, process.env);
+      const plan = await (options.source
+        ? planFiles(sources, options.source, paths)
+        : planFolder(sources, paths[0] ?? ''));
       const store = await openStore(options.data);
       const report = await importAll(store, plan).finally(() => store.close());
       if (options.json) printJson(report);

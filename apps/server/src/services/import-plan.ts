@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Source } from '@consumer-safety/connectors/kit/source';
-import { SOURCES } from '@consumer-safety/connectors/sources/catalogue';
+import { sourceNamed } from '../aggregator/roster.ts';
 
 export interface PlannedFile {
   source: Source;
@@ -14,8 +14,6 @@ export interface ImportPlan {
   /** What lies in the folder but belongs to no source. */
   strays: string[];
 }
-
-const KNOWN_IDS = SOURCES.map(({ id }) => id).join(', ');
 
 // What Finder, Explorer and an open spreadsheet leave beside real files.
 const isLitter = (name: string): boolean => /^(?:\.|~\$|__MACOSX$|Thumbs\.db$|desktop\.ini$)/i.test(name);
@@ -31,22 +29,22 @@ async function filesAt(source: Source, path: string): Promise<PlannedFile[]> {
   return nested.flat();
 }
 
-export async function planFiles(sourceId: string, paths: string[]): Promise<ImportPlan> {
-  const source = SOURCES.find(({ id }) => id === sourceId);
-  if (!source) throw new Error(`There is no source "${sourceId}". The sources are: ${KNOWN_IDS}.`);
+export async function planFiles(sources: readonly Source[], sourceId: string, paths: string[]): Promise<ImportPlan> {
+  const source = sourceNamed(sources, sourceId);
   return { files: (await Promise.all(paths.map((path) => filesAt(source, path)))).flat(), strays: [] };
 }
 
 /** A folder that holds one folder for each source id. */
-export async function planFolder(dir: string): Promise<ImportPlan> {
+export async function planFolder(sources: readonly Source[], dir: string): Promise<ImportPlan> {
+  const knownIds = sources.map(({ id }) => id).join(', ');
   if (!(await stat(dir)).isDirectory())
-    throw new Error(`${dir} is a file. Name its source with --source: ${KNOWN_IDS}.`);
+    throw new Error(`${dir} is a file. Name its source with --source: ${knownIds}.`);
   const plan: ImportPlan = { files: [], strays: [] };
   for (const name of await entriesOf(dir)) {
-    const source = SOURCES.find(({ id }) => id === name);
+    const source = sources.find(({ id }) => id === name);
     if (source) plan.files.push(...(await filesAt(source, join(dir, name))));
     else if (!/^readme\b/i.test(name)) plan.strays.push(join(dir, name));
   }
-  if (plan.files.length === 0) throw new Error(`${dir} has no files in a folder named after a source: ${KNOWN_IDS}.`);
+  if (plan.files.length === 0) throw new Error(`${dir} has no files in a folder named after a source: ${knownIds}.`);
   return plan;
 }

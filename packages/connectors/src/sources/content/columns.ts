@@ -47,6 +47,8 @@ const COLUMNS: Record<string, string[]> = {
   outcome: ['처리결과', '결과'],
 };
 
+export const FIELD_NAMES = Object.keys(COLUMNS);
+
 const FIELDS = new Map(
   Object.entries(COLUMNS).flatMap(([field, names]) => [field, ...names].map((name) => [nameKey(name), field] as const)),
 );
