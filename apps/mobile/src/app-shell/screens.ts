@@ -50,6 +50,7 @@ export const STACK_SCREENS: Record<Exclude<keyof Routes, 'Tabs'>, Screen> = {
   Redress: { path: 'redress', load: async () => (await loadRedressScreens()).RedressScreen },
   RequestForm: { path: 'redress/form', load: async () => (await loadRedressScreens()).FormScreen },
   AddCase: { path: 'redress/track', load: async () => (await loadRedressScreens()).AddCaseScreen },
+  Letter: { path: 'letter', load: async () => (await loadRedressScreens()).LetterScreen },
   Request: { path: 'requests/:id', load: async () => (await loadRedressScreens()).RequestScreen },
   Chat: { path: 'chat', load: async () => (await import('../features/assistant/chat-screen.tsx')).ChatScreen },
   Products: {

@@ -1,4 +1,5 @@
 import type { ContentType } from '@consumer-safety/core/content/vocabulary';
+import type { LetterKind } from '@consumer-safety/core/letters/letter';
 import type { Attachment, Draft } from '@consumer-safety/core/redress/stored-request';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
@@ -37,6 +38,8 @@ export type Routes = {
     | undefined;
   Request: { id: string; unlisted?: { justSent: true } };
   AddCase: undefined;
+  /** With no id, a new letter: filled in from the request with the id `request`, or else from the current situation. */
+  Letter: { kind?: LetterKind; id?: string; request?: string } | undefined;
 };
 
 export interface ScreenProps<Name extends keyof Routes> {

@@ -1,7 +1,16 @@
-import { boolean, type InferType, number, object, string, ValidationError } from 'yup';
+import {
+  type AnyObject,
+  boolean,
+  type InferType,
+  number,
+  object,
+  string,
+  type TestFunction,
+  ValidationError,
+} from 'yup';
 import { readContact } from '../values/contact.ts';
 import { type Day, isDay } from '../values/day.ts';
-import { CHANNELS, DESCRIPTION_LENGTH, MAX_AMOUNT, MAX_YEARS_BACK, REQUEST_KINDS } from './vocabulary.ts';
+import { CHANNELS, DESCRIPTION_LENGTH, MAX_AMOUNT, MAX_YEARS_BACK, PAYMENTS, REQUEST_KINDS } from './vocabulary.ts';
 
 /** Each message is one of these, which the app words in the reader's language and the intake in English. */
 export const PROBLEMS = {
@@ -29,18 +38,20 @@ const oneOf = <T extends string>(values: readonly T[]) =>
   string<T>().typeError('invalid').required('required').oneOf(values, 'invalid');
 const consent = () => boolean().typeError('consent').required('consent').isTrue('consent');
 
+const isPastDay: TestFunction<string | undefined, AnyObject> = (day, { createError, options }) => {
+  const today: Day = options.context?.today;
+  const earliest = `${Number(today.slice(0, 4)) - MAX_YEARS_BACK}${today.slice(4)}`;
+  if (day === undefined) return true;
+  const problem = !isDay(day) ? 'invalid' : day > today ? 'future' : day < earliest && 'tooOld';
+  return problem ? createError({ message: problem }) : true;
+};
+
 /** The one schema of a request, on the phone and at the intake. Its context holds today in Seoul. */
 export const formSchema = object({
   kind: oneOf(REQUEST_KINDS),
   seller: text(200),
   product: text(200),
-  purchaseDate: text(10).test((day, { createError, options }) => {
-    const today: Day = options.context?.today;
-    const earliest = `${Number(today.slice(0, 4)) - MAX_YEARS_BACK}${today.slice(4)}`;
-    if (day === undefined) return true;
-    const problem = !isDay(day) ? 'invalid' : day > today ? 'future' : day < earliest && 'tooOld';
-    return problem ? createError({ message: problem }) : true;
-  }),
+  purchaseDate: text(10).test(isPastDay),
   amount: number()
     .typeError('invalid')
     .required('required')
@@ -48,6 +59,8 @@ export const formSchema = object({
     .min(0, 'amountRange')
     .max(MAX_AMOUNT, 'amountRange'),
   channel: oneOf(CHANNELS),
+  deliveryDate: optionalText(10).test(isPastDay),
+  payment: string().typeError('invalid').nonNullable('invalid').oneOf(PAYMENTS, 'invalid'),
   description: string()
     .typeError('invalid')
     .required('descriptionLength')

@@ -24,7 +24,7 @@ export function readDraft(draft: Draft, today: Day): DraftReadings {
 
 /** The draft as the form's schema takes it. What could not be read is absent. */
 export function formOf(draft: Draft, today: Day): Record<string, unknown> {
-  const { purchaseDate, amount, contact } = readDraft(draft, today);
+  const { purchaseDate, deliveryDate, amount, contact } = readDraft(draft, today);
   const tidy = (text: string): string | undefined => text.normalize('NFC').trim() || undefined;
   return {
     kind: draft.kind,
@@ -33,6 +33,8 @@ export function formOf(draft: Draft, today: Day): Record<string, unknown> {
     purchaseDate: valueIn(purchaseDate),
     amount: valueIn(amount),
     channel: draft.channel,
+    deliveryDate: valueIn(deliveryDate),
+    payment: draft.payment,
     description: tidy(draft.description),
     desiredOutcome: tidy(draft.desiredOutcome),
     applicantName: tidy(draft.applicantName),

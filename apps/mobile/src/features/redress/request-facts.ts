@@ -11,12 +11,15 @@ export function factsOf(draft: Draft, language: Language): [label: string, value
   const t = (key: Parameters<typeof strings.t>[0]): string => strings.t(key, undefined, language);
   const readings = readDraft(draft, today());
   const [day, amount] = [valueIn(readings.purchaseDate), valueIn(readings.amount)];
+  const delivered = valueIn(readings.deliveryDate);
   const facts: [string, string | undefined][] = [
     [t('seller'), draft.seller],
     [t('product'), draft.product],
     [t('purchaseDate'), day ? formatDay(day, language) : draft.purchaseDate],
     [t('amount'), amount === undefined ? draft.amount : formatWon(amount, language)],
     [t('channel'), draft.channel && t(draft.channel)],
+    [t('deliveryDate'), delivered ? formatDay(delivered, language) : draft.deliveryDate],
+    [t('payment'), draft.payment && t(draft.payment)],
     [t('description'), draft.description],
     [t('desiredOutcome'), draft.desiredOutcome],
     [t('applicantName'), draft.applicantName],

@@ -1,7 +1,7 @@
 import { lengthOf } from '@consumer-safety/core/redress/form-schema';
 import { readDraft } from '@consumer-safety/core/redress/read-draft';
 import type { Draft } from '@consumer-safety/core/redress/stored-request';
-import { CHANNELS, REQUEST_KINDS } from '@consumer-safety/core/redress/vocabulary';
+import { CHANNELS, PAYMENTS, REQUEST_KINDS } from '@consumer-safety/core/redress/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { today } from '../../../data/today.ts';
 import { formatDay, formatNumber, formatWon } from '../../../i18n/format.ts';
@@ -18,6 +18,7 @@ type TextName =
   | 'seller'
   | 'product'
   | 'purchaseDate'
+  | 'deliveryDate'
   | 'amount'
   | 'description'
   | 'desiredOutcome'
@@ -43,7 +44,7 @@ export function DraftFields({ draft, fields, attachments, onChange }: DraftField
     label: t(name),
     value: draft[name],
     onChangeText: (value) =>
-      onChange({ [name]: value, ...(name === 'purchaseDate' && { typedOn: { ...draft.typedOn, [name]: today() } }) }),
+      onChange({ [name]: value, ...(name.endsWith('Date') && { typedOn: { ...draft.typedOn, [name]: today() } }) }),
     // Passing through an empty field is no mistake yet.
     onBlur: () => draft[name] !== '' && fields.leave(name),
     ...fields.of(name),
@@ -79,6 +80,18 @@ export function DraftFields({ draft, fields, attachments, onChange }: DraftField
           value={draft.channel}
           onChange={(channel) => onChange({ channel })}
           {...fields.of('channel')}
+        />
+        <ReadField
+          {...text('deliveryDate')}
+          hint={t('deliveryHint')}
+          reading={readings.deliveryDate}
+          show={(day) => formatDay(day, language)}
+        />
+        <ChoiceField
+          label={t('payment')}
+          choices={PAYMENTS.map((value) => ({ value, label: t(value) }))}
+          value={draft.payment}
+          onChange={(payment) => onChange({ payment })}
         />
       </Section>
       <Section title={t('story')} gap={16}>

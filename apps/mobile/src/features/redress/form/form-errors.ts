@@ -12,6 +12,7 @@ const PAGE_ORDER = [
   'purchaseDate',
   'amount',
   'channel',
+  'deliveryDate',
   'description',
   'desiredOutcome',
   'applicantName',
@@ -36,7 +37,8 @@ export function formErrors(
   { passcode, passcodeAgain }: Passcodes,
 ): [name: string, message: string][] {
   const { t } = strings;
-  const problems = Object.entries(problemsOf({ ...formOf(draft, today()), consents }, today()));
+  const form = formOf(draft, today());
+  const problems = Object.entries(problemsOf({ ...form, consents }, today()));
   const messages = new Map(
     problems.map(([name, problem]) => [name, t(problem === 'contact' ? 'badContact' : problem)]),
   );
@@ -45,6 +47,8 @@ export function formErrors(
     draft[name].trim() !== '' && messages.get(name) === t('required');
   if (unread('purchaseDate')) messages.set('purchaseDate', t('unreadDate'));
   if (unread('amount')) messages.set('amount', t('unreadAmount'));
+  if (messages.get('deliveryDate') === t('future')) messages.set('deliveryDate', t('deliveryInFuture'));
+  if (draft.deliveryDate.trim() !== '' && !form.deliveryDate) messages.set('deliveryDate', t('unreadDate'));
   if (!isPasscode(passcode)) messages.set('passcode', t('passcodeLength'));
   if (passcode !== passcodeAgain) messages.set('passcodeAgain', t('passcodeMismatch'));
   return [...messages].sort(([a], [b]) => PAGE_ORDER.indexOf(a) - PAGE_ORDER.indexOf(b));

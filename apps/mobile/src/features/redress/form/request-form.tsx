@@ -20,6 +20,7 @@ import { TextField } from '../../../ui/text-field.tsx';
 import { toast } from '../../../ui/toast.tsx';
 import { BodyContacts } from '../body-contacts.tsx';
 import { DeleteRequest } from '../delete-request.tsx';
+import { SavedMark } from '../saved-mark.tsx';
 import { strings as redress } from '../strings.ts';
 import { AttachmentPicker } from './attachment-picker.tsx';
 import { BodyChoice } from './body-choice.tsx';
@@ -88,16 +89,11 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
       {...fields.of(name)}
     />
   );
-  const savedMark = editor.saving === 'saved' && (
-    <Text variant="caption" color="muted" style={{ paddingRight: 10 }}>
-      {t('saved')}
-    </Text>
-  );
 
   return (
     <Screen
       title={t('title')}
-      actions={savedMark}
+      actions={editor.saving === 'saved' && <SavedMark />}
       footer={
         <>
           {editor.saving === 'failed' && <Notice tone="danger" text={t('saveFailed')} />}

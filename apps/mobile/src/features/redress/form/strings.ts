@@ -30,6 +30,15 @@ export const strings = defineStrings('requestForm', {
   online: ['온라인', 'Online'],
   phone: ['전화 권유', 'By phone'],
   door: ['방문 판매', 'Door-to-door'],
+  deliveryDate: ['받은 날', 'Delivery date'],
+  deliveryHint: [
+    '상품과 계약서 중 늦게 받은 날. 받지 못했으면 비워 두세요.',
+    'When the goods or the contract arrived, whichever was later. Leave it empty if nothing came.',
+  ],
+  payment: ['결제 방법', 'How you paid'],
+  once: ['일시불', 'In one payment'],
+  'card-instalments': ['카드 할부', 'Card instalments'],
+  'other-instalments': ['그 밖의 할부', 'Other instalments'],
   story: ['무슨 일이 있었나요', 'What happened'],
   description: ['피해 내용', 'Description'],
   descriptionHint: ['20자 이상 4,000자 이하 (지금 {{length}}자)', '20 to 4,000 characters ({{length}} so far)'],
@@ -109,6 +118,10 @@ export const strings = defineStrings('requestForm', {
     'The amount must be from 0 to 100,000,000 won. For more, call 1372.',
   ],
   future: ['구입일은 오늘보다 뒤일 수 없어요.', 'The purchase date cannot be in the future.'],
+  deliveryInFuture: [
+    '받은 날은 오늘보다 뒤일 수 없어요. 아직 받지 않았으면 비워 두세요.',
+    'The delivery date cannot be in the future. Leave it empty if nothing has come yet.',
+  ],
   tooOld: [
     '10년 안의 구입만 신청할 수 있어요. 더 오래된 일은 1372로 전화해 상담하세요.',
     'The purchase must be within the last 10 years. For an older one, call 1372.',

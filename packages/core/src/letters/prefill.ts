@@ -1,0 +1,43 @@
+import type { Situation } from '../guidance/situation.ts';
+import type { Draft } from '../redress/stored-request.ts';
+import type { Ground, LetterFields, LetterKind } from './letter.ts';
+
+/** The notice that most likely fits. The person can choose another. */
+export function likelyKind({ dispute }: Situation): LetterKind {
+  if (dispute === 'gym' || dispute === 'telecom') return 'termination';
+  return dispute === 'defect' || dispute === 'injury' || dispute === 'food' || dispute === 'car'
+    ? 'refund'
+    : 'withdrawal';
+}
+
+function groundIn({ dispute, closed }: Situation): Ground | undefined {
+  if (closed || dispute === 'not-delivered') return 'not-supplied';
+  return dispute === 'defect' ? 'defect' : undefined;
+}
+
+export function fieldsFromSituation(situation: Situation): Partial<LetterFields> {
+  return {
+    product: situation.product,
+    amount: situation.amount?.toLocaleString('en-US'),
+    purchaseDate: situation.contracted,
+    deliveryDate: situation.received,
+    channel: situation.channel,
+    payment: situation.payment,
+    contract: situation.contract,
+    sellerKind: situation.seller,
+    ground: groundIn(situation),
+  };
+}
+
+/** The description stays out: it was written for a body, and may hold what the seller should not read. */
+export function fieldsFromDraft(draft: Draft, situation: Situation): Partial<LetterFields> {
+  const { seller, product, amount, purchaseDate, deliveryDate, typedOn, applicantName, contact } = draft;
+  // The notice must come from whoever made the contract.
+  const forAnother = draft.onBehalfOf.trim() !== '' || situation.forParent;
+  return {
+    ...fieldsFromSituation(situation),
+    ...{ seller, product, amount, purchaseDate, deliveryDate, typedOn },
+    ...(forAnother ? { agent: applicantName } : { senderName: applicantName }),
+    senderContact: contact,
+  };
+}
