@@ -10,10 +10,12 @@ import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
 import { loadRoster } from './aggregator/roster.ts';
+import { Pictures } from './pictures/pictures.ts';
 import { intakeAddresses } from './redress/intake-addresses.ts';
 import { startStandInIntake } from './redress/stand-in.ts';
 import { addCheckRoutes } from './routes/check.ts';
 import { addContentRoutes } from './routes/content.ts';
+import { addPictureRoute } from './routes/pictures.ts';
 import { addRedressRoutes } from './routes/redress.ts';
 import { addSearchRoute } from './routes/search.ts';
 import { addWebApp } from './routes/web-app.ts';
@@ -39,6 +41,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   // The demo ignores these settings, so that a practice request can never reach a real body.
   const addresses = mode === 'demo' ? undefined : intakeAddresses(env);
   const roster = await loadRoster(dataDir, env, now);
+  const pictures = new Pictures(dataDir, mode, roster);
   const store = options.store ?? (await openStore(dataDir, env));
   const today = (): string => dayInSeoul(now());
   const content = await chooseContent(store, mode, today);
@@ -58,6 +61,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
   addContentRoutes(api, content, mode, roster);
+  addPictureRoute(api, content, pictures);
   const registries = mode === 'demo' ? [standInRegistry(today)] : [];
   addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), roster, now });
   await addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');

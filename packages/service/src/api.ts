@@ -12,6 +12,8 @@ export interface Operation<Query, Reply> {
   /** For the document only: the handler reads the body, since it may be a stream. */
   body?: Record<string, JsonSchema>;
   reply: v.GenericSchema<unknown, Reply>;
+  /** Of a reply that is not JSON. */
+  mediaType?: string;
   /** When each error status is given. */
   errors?: Record<number, string>;
 }
@@ -93,7 +95,7 @@ export class Api {
           request,
           reply,
         });
-        return reply.type('application/json; charset=utf-8').send(result);
+        return reply.type(operation.mediaType ?? 'application/json; charset=utf-8').send(result);
       },
     });
 
@@ -139,7 +141,9 @@ function describe(
       content: Object.fromEntries(Object.entries(operation.body).map(([type, schema]) => [type, { schema }])),
     },
     responses: {
-      200: response('Success', operation.reply),
+      200: operation.mediaType
+        ? { description: 'Success', content: { [operation.mediaType]: {} } }
+        : response('Success', operation.reply),
       ...Object.fromEntries(Object.entries(errors).map(([status, when]) => [status, response(when, ErrorReplySchema)])),
     },
   };

@@ -3,6 +3,7 @@ import { LANGUAGES } from '../values/language.ts';
 import { caseExcerpt } from './case-text.ts';
 import { ArticleSchema, ComparisonSchema, type ContentItem, HarmCaseSchema, RecallSchema } from './item.ts';
 import { type Labels, LabelsSchema } from './labels.ts';
+import { pictureVersion } from './picture.ts';
 import { shorten } from './shorten.ts';
 import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
@@ -28,6 +29,8 @@ export const ListRowSchema = v.object({
   ...v.partial(v.pick(HarmCaseSchema, ['summary', 'outcomeType'])).entries,
   ...v.pick(ArticleSchema, ['checkedAt']).entries,
   ...LabelsSchema.entries,
+  /** Present where the record has a picture: the `v` of its address. */
+  picture: v.optional(v.string()),
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: v.string() }))),
 });
 
@@ -59,6 +62,7 @@ export function toListRow(item: ContentItem, labels: Labels = {}): ListRow {
         severity: item.severity,
         noticeKind: item.noticeKind,
         withdrawn: item.withdrawn,
+        picture: pictureVersion(item),
         productLabel: labels.productLabel,
         hazardLabel: labels.hazardLabel,
       });

@@ -12,7 +12,7 @@ import { type Field, facet } from './match.ts';
 import { fold, tokenText } from './tokens.ts';
 
 /** Raise it with any change to tokens, documents, labelling, list rows or the index's form: a store that was indexed otherwise reindexes itself. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 /** A changed lexicon changes it too. */
 export function indexVersion(): string {

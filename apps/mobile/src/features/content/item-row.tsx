@@ -3,16 +3,15 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/strings.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import { IconPlate } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Marked } from '../../ui/marked.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MARGIN } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { bodyOf, dateOf, dotted, headlineOf } from './describe.ts';
-import { CATEGORY_GLYPHS } from './glyphs.ts';
 import { ItemBadges } from './item-badges.tsx';
 import { RecallLabels } from './recall-labels.tsx';
+import { RowPicture } from './row-picture.tsx';
 
 interface ItemRowProps {
   row: ListRow;
@@ -34,7 +33,7 @@ export const ItemRow = memo(function ItemRow({ row, highlights, mayOpen }: ItemR
       style={styles.row}
       onPress={() => mayOpen?.() !== false && navigator.push('Item', { id: row.id })}
     >
-      <IconPlate glyph={CATEGORY_GLYPHS[row.category]} />
+      <RowPicture row={row} />
       <Column gap={3} style={styles.texts}>
         <ItemBadges item={row} />
         {row.language !== language && <RecallLabels labels={row} />}

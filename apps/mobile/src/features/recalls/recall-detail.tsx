@@ -58,7 +58,7 @@ export function RecallDetail({ recall }: { recall: Recall }): ReactNode {
         {recall.category === 'vehicles' && <CarCentreButton />}
       </Section>
       <Section title={t('covered')}>
-        {recall.imageUrl && <RecallPicture />}
+        {recall.imageUrl && <RecallPicture key={recall.imageUrl} recall={recall} />}
         <Facts
           facts={[
             [t('product'), recall.productName],
