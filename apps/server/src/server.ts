@@ -47,7 +47,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const content = await chooseContent(store, mode, today);
 
   // Made ahead, so that the first misspelt search does not wait for it. If the store closes first, no one needs it.
-  store.vocabulary().catch(() => undefined);
+  store.index().catch(() => undefined);
 
   const app = await createHttpService(env, { shared });
   app.addHook('onClose', () => store.close());

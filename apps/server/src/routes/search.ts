@@ -1,5 +1,5 @@
 import { SearchReplySchema, SearchRequestSchema } from '@consumer-safety/core/api/search';
-import { InvalidCursor } from '@consumer-safety/core/search/search';
+import { InvalidCursor } from '@consumer-safety/core/search/page';
 import type { Api } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
 import type { Content } from '../services/content.ts';
@@ -10,9 +10,11 @@ export function addSearchRoute(api: Api, content: () => Promise<Content>): void 
     { path: '/search', summary: 'Search, or with no q the feed', query: SearchRequestSchema, reply: SearchReplySchema },
     async ({ query }) => {
       if (query.from && query.to && query.from > query.to) throw badParameter('from', 'must not be later than to');
-      return searchReply((await content()).store, query).catch((error: unknown) => {
+      try {
+        return searchReply(await (await content()).store.index(), query);
+      } catch (error) {
         throw error instanceof InvalidCursor ? badParameter('cursor', error.message) : error;
-      });
+      }
     },
   );
 }

@@ -45,10 +45,15 @@ async function recallsOf(store: ContentStore, hits: StoredHit[]): Promise<Recall
 async function hitsFor(store: ContentStore, codes: CodeReading[]): Promise<CheckReply['recalls']['items']> {
   const [code] = codes;
   if (code?.kind === 'name') {
-    const { hits } = await search(store, { q: code.text, type: ['recall'], sort: 'relevance', limit: MAX_NAME_HITS });
+    const { hits } = search(await store.index(), {
+      q: code.text,
+      type: ['recall'],
+      sort: 'relevance',
+      limit: MAX_NAME_HITS,
+    });
     return (await recallsOf(store, hits)).map((recall) => ({ ...recall, reason: 'name' }));
   }
-  const candidates = await store.find(
+  const candidates = (await store.index()).find(
     hasFacet('code', codes.flatMap(keysOfCode)),
     spanOf(undefined, undefined),
     MAX_CODE_HITS,

@@ -1,12 +1,22 @@
 import type { SearchRequest } from '@consumer-safety/core/api/search';
-import { search } from '@consumer-safety/core/search/search';
-import { wantedModelFirst } from '@consumer-safety/core/search/wanted-model';
-import type { ContentStore } from '../store/content-store.ts';
-import { Hit } from '../store/index/hit.ts';
+import { type SearchIndex, search } from '@consumer-safety/core/search/search';
+import { wantedModel } from '@consumer-safety/core/search/wanted-model';
+import type { StoredHit } from '../store/content-store.ts';
+import { Output } from '../store/index/output.ts';
+
+const COMMA = 0x2c;
+
+const output = new Output();
 
 /** A `SearchReply` as JSON, put together from rows that are stored serialised. */
-export async function searchReply(store: ContentStore, request: SearchRequest): Promise<Buffer> {
-  const { hits, nextCursor, reading } = await search(store, request);
-  const rest = JSON.stringify({ nextCursor, reading });
-  return Hit.serialise('{"items":[', hits, `],${rest.slice(1)}`, wantedModelFirst(reading));
+export function searchReply(index: SearchIndex<StoredHit>, request: SearchRequest): Buffer {
+  const { hits, nextCursor, reading } = search(index, request);
+  const wanted = reading && wantedModel(reading);
+  output.writeText('{"items":[');
+  for (const hit of hits) {
+    if (hit !== hits[0]) output.writeByte(COMMA);
+    hit.writeRow(output, wanted);
+  }
+  output.writeText(`],${JSON.stringify({ nextCursor, reading }).slice(1)}`);
+  return output.takeBytes();
 }

@@ -17,8 +17,8 @@ const SHARES: SearchRequest[] = [
 ];
 
 export async function snapshotOf(store: ContentStore): Promise<SnapshotReply> {
-  const results = await Promise.all(SHARES.map((request) => search(store, request)));
-  const hits = results.flatMap((result) => result.hits).sort((a, b) => a.position - b.position);
+  const index = await store.index();
+  const hits = SHARES.flatMap((request) => search(index, request).hits).sort((a, b) => a.position - b.position);
   const items = await Promise.all(hits.map(({ row }) => store.get(JSON.parse(row).id)));
   return { storeId: store.storeId, items: items.filter((item) => item !== undefined) };
 }

@@ -34,7 +34,7 @@ export interface SourceTotals {
 
 export type StoredHit = Hit;
 
-export interface ContentStore extends SearchIndex<StoredHit> {
+export interface ContentStore {
   readonly storeId: string;
   readonly notes: Notes;
   /** The index's memory, for sharing with other threads. */
@@ -53,6 +53,8 @@ export interface ContentStore extends SearchIndex<StoredHit> {
   changesSince(revision: number, limit: number): Promise<{ revision: number; item: ContentItem }[]>;
   /** Changes with every write to records or sources, so what was made from them can be kept until then. */
   generation(): Promise<string>;
+  /** The search index as it now stands. Ask again for each request. */
+  index(): Promise<SearchIndex<StoredHit>>;
   totals(): Promise<SourceTotals[]>;
   close(): Promise<void>;
 }

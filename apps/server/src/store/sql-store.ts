@@ -1,12 +1,11 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import { indexVersion } from '@consumer-safety/core/search/document';
-import type { Match } from '@consumer-safety/core/search/match';
-import type { Span } from '@consumer-safety/core/search/position';
+import type { SearchIndex } from '@consumer-safety/core/search/search';
 import type { Vocabulary } from '@consumer-safety/core/search/vocabulary';
 import type { Database, Sql } from '@consumer-safety/service/database';
 import type { ContentStore, Notes, SourceTotals, StoredHit } from './content-store.ts';
 import { CurrentView } from './current-view.ts';
-import { findIn } from './index/find.ts';
+import { findIn, type LiveSegment } from './index/find.ts';
 import { SegmentCache, type SegmentSource } from './index/segment-cache.ts';
 import { loadSegment } from './index/segment-table.ts';
 import { vocabularyOf } from './index/segment-words.ts';
@@ -16,6 +15,7 @@ import { allRecords, recordWithId } from './records.ts';
 import { SqlWriter } from './sql-writer.ts';
 
 const VOCABULARY_GROWTH = 1.01;
+const FEW_RECORDS = 1000;
 
 const isIndexed = async (sql: Sql): Promise<boolean> => (await readMeta(sql, 'index_version')) === indexVersion();
 
@@ -85,22 +85,10 @@ export class SqlStore implements ContentStore {
     return (await recordWithId(this.#db.replica, id)) ?? recordWithId(this.#db, id);
   }
 
-  async find(match: Match, span: Span, limit: number): Promise<StoredHit[]> {
-    const view = this.#view.get();
-    return findIn(('segments' in view ? view : await view).segments, match, span, limit);
-  }
-
-  /** Made again once enough has changed. Meanwhile the old one serves: it only ever suggests corrections. */
-  async vocabulary(): Promise<Vocabulary> {
+  async index(): Promise<SearchIndex<StoredHit>> {
     const { segments } = await this.#view.get();
-    const records = segments.reduce((sum, { segment }) => sum + segment.positions.length, 0);
-    const known = this.#vocabulary;
-    if (known && records <= known.records * VOCABULARY_GROWTH) return known.made;
-    const made = vocabularyOf(segments);
-    this.#vocabulary = { records, made: known?.made ?? made };
-    const fresh = await made;
-    this.#vocabulary = { records, made };
-    return fresh;
+    const vocabulary = await this.#vocabularyOf(segments);
+    return { find: (match, span, limit) => findIn(segments, match, span, limit), vocabulary: () => vocabulary };
   }
 
   forEach(visit: (item: ContentItem) => unknown): Promise<void> {
@@ -128,5 +116,19 @@ export class SqlStore implements ContentStore {
 
   close(): Promise<void> {
     return this.#db.close();
+  }
+
+  /** Made again once enough has changed. Meanwhile the old one serves, unless it knows next to nothing: it only suggests corrections. */
+  #vocabularyOf(segments: LiveSegment[]): Promise<Vocabulary> {
+    const records = segments.reduce((sum, { segment }) => sum + segment.positions.length, 0);
+    const known = this.#vocabulary;
+    if (known && records <= known.records * VOCABULARY_GROWTH) return known.made;
+    const made = vocabularyOf(segments);
+    const latest = { records, made: known && known.records > FEW_RECORDS ? known.made : made };
+    this.#vocabulary = latest;
+    void made.then(() => {
+      latest.made = made;
+    });
+    return latest.made;
   }
 }

@@ -16,7 +16,7 @@ const put = (store, records) =>
     return outcomes;
   });
 
-const idsFor = async (store, request) => (await search(store, request)).hits.map(({ row }) => JSON.parse(row).id);
+const idsFor = async (store, request) => search(await store.index(), request).hits.map(({ row }) => JSON.parse(row).id);
 
 describeEachEngine('the content store', (freshEnv) => {
   async function opener() {
@@ -136,7 +136,7 @@ describeEachEngine('the content store', (freshEnv) => {
       for (const asked of requests.slice(round * 10, round * 10 + 10)) {
         const [found, scanned] = [[], []];
         for (let page = { nextCursor: undefined }; page.nextCursor !== null; ) {
-          page = await search(store, { ...asked, cursor: page.nextCursor });
+          page = search(await store.index(), { ...asked, cursor: page.nextCursor });
           found.push(...page.hits.map(({ row }) => JSON.parse(row)));
         }
         scanned.push(...(await scan.search({ ...asked, limit: 100 })).items);

@@ -39,8 +39,6 @@ export type ListRow = v.InferOutput<typeof ListRowSchema>;
 const NAME_LENGTH = 200;
 const PROSE_LENGTH = 140;
 
-export const MODEL_SEPARATOR = /, |\n/;
-
 export function modelsForRow(modelOrLot: string): string {
   return shorten(modelOrLot, PROSE_LENGTH);
 }

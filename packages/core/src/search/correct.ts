@@ -6,7 +6,7 @@ import type { Vocabulary } from './vocabulary.ts';
 export interface Known {
   vocabulary: Vocabulary;
   /** Whether any record at all has the term. */
-  occurs(term: Term): Promise<boolean>;
+  occurs(term: Term): boolean;
 }
 
 const MAX_CORRECTED_TERMS = 8;
@@ -36,10 +36,10 @@ function respelled(term: Term, vocabulary: Vocabulary): Term[] | undefined {
   return other ? [termOf([other])] : isHangul(word) ? undefined : splitInTwo(word, vocabulary);
 }
 
-async function withSlipsMended(terms: Term[], { vocabulary, occurs }: Known): Promise<Term[]> {
+function withSlipsMended(terms: Term[], { vocabulary, occurs }: Known): Term[] {
   const mended: Term[] = [];
   for (const [index, term] of terms.entries()) {
-    if (!isWord(term) || (await occurs(term))) {
+    if (!isWord(term) || occurs(term)) {
       mended.push(term);
       continue;
     }
@@ -59,18 +59,14 @@ function understandAgain(terms: Term[]): Term[] {
 }
 
 /** Other readings of a text that found nothing, the likeliest first. */
-export async function* correctionsOf(
-  text: string,
-  { terms, sentence }: Understanding,
-  known: Known,
-): AsyncGenerator<Term[]> {
+export function* correctionsOf(text: string, { terms, sentence }: Understanding, known: Known): Generator<Term[]> {
   if (terms.length > MAX_CORRECTED_TERMS) return yield terms.filter((term) => term.concepts.length > 0);
 
   // Any few consonants are also a few Latin keys, and some record has those as an abbreviation.
   const retyped = terms.every((term) => isWord(term) && !byInitials(term.text)) && onOtherLayout(text);
-  if (retyped && !(await Promise.all(terms.map(known.occurs))).every(Boolean)) yield understand(retyped).terms;
+  if (retyped && !terms.every(known.occurs)) yield understand(retyped).terms;
 
-  const mended = await withSlipsMended(terms, known);
+  const mended = withSlipsMended(terms, known);
   yield mended;
   // A word that the records do have may still be spaced otherwise, or be written in the other script, in those asked for.
   yield mended.flatMap((term) => (isWord(term) && isHangul(term.text) ? splitAtNames(term.text) : [term]));

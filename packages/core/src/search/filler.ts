@@ -1,3 +1,5 @@
+import { isHangul } from './tokens.ts';
+
 const words = (text: string): Set<string> => new Set(text.split(/\s+/));
 
 /** Words that ask the question, and do not say what it is about. */
@@ -24,13 +26,14 @@ const PARTICLE =
 /** What the word may be without its particle or ending, the likeliest first. */
 export function stemsOf(word: string): string[] {
   const oneSyllable = /^(.)(?:에서|[이가은는을를도])$/.exec(word)?.[1];
-  const lastDropped = PARTICLE.test(word) ? word.slice(0, -1) : undefined;
-  return [...new Set([MADE_VERB.exec(word)?.[1], PARTICLE.exec(word)?.[1], lastDropped, oneSyllable])].filter(
-    (stem) => stem !== undefined,
+  const bare = PARTICLE.exec(word)?.[1];
+  return [MADE_VERB.exec(word)?.[1], bare, bare && word.slice(0, -1), oneSyllable].filter(
+    (stem, index, stems): stem is string => stem !== undefined && stems.indexOf(stem) === index,
   );
 }
 
 export function isFiller(word: string): boolean {
+  if (!isHangul(word)) return FILLER.has(word);
   return FILLER.has(word) || ASKING.test(word) || stemsOf(word).some((stem) => stem.length > 1 && FILLER.has(stem));
 }
 

@@ -8,7 +8,7 @@ import type { Field } from './match.ts';
 import { positionOf } from './position.ts';
 import { type SearchIndex, search } from './search.ts';
 import { Vocabulary, vocabularyWords } from './vocabulary.ts';
-import { wantedModelFirst } from './wanted-model.ts';
+import { comparableModels, wantedModel, withModelFirst } from './wanted-model.ts';
 
 interface Entry {
   position: number;
@@ -24,7 +24,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
   let vocabulary: Vocabulary | undefined;
 
   const index: SearchIndex<Entry> = {
-    async find(match, { lowest, below }, limit) {
+    find(match, { lowest, below }, limit) {
       const hits: Entry[] = [];
       for (const entry of entries) {
         if (hits.length === limit || entry.position < lowest) break;
@@ -36,7 +36,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
       }
       return hits;
     },
-    async vocabulary() {
+    vocabulary() {
       if (!vocabulary) {
         vocabulary = new Vocabulary();
         for (const item of items) for (const word of vocabularyWords(item)) vocabulary.add(word);
@@ -47,13 +47,14 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
 
   return {
     async search(request) {
-      const { hits, ...rest } = await search(index, request);
-      const reorder = wantedModelFirst(rest.reading);
+      const { hits, ...rest } = search(index, request);
+      const wanted = rest.reading && wantedModel(rest.reading);
       return {
         items: hits.map(({ item }) => {
           const row = toListRow(item, labelItem(item));
-          const modelOrLot = item.type === 'recall' && item.modelOrLot && reorder(item.modelOrLot);
-          return modelOrLot ? { ...row, modelOrLot } : row;
+          const models = (item.type === 'recall' && item.modelOrLot) || '';
+          const first = wanted?.(comparableModels(models));
+          return first ? { ...row, modelOrLot: withModelFirst(models, first) } : row;
         }),
         ...rest,
       };

@@ -6,10 +6,13 @@ const LONGEST_RESPACED = 12;
 
 /** The phrase that finds these words in a row. A last Korean word may go on, as 유모차 does in 유모차용. */
 export function phraseOf(words: string[]): Phrase {
-  const tokens = words.flatMap(tokensOfWord);
+  const tokens: string[] = [];
+  for (const word of words) tokens.push(...tokensOfWord(word));
   const last = words.at(-1) ?? '';
   if (!isHangul(last)) return { tokens };
-  return last.length === 1 ? { tokens, open: true } : { tokens: tokens.slice(0, -1) };
+  if (last.length === 1) return { tokens, open: true };
+  tokens.pop();
+  return { tokens };
 }
 
 /** The ways to space a Korean compound: 전기방석 is also written 전기 방석. */

@@ -8,34 +8,58 @@ const LEAD: Field[] = ['lead'];
 const NAMES: Field[] = ['names'];
 const ANYWHERE: Field[] = ['names', 'details'];
 
-const phrasesByConcept = new Map<Concept, Phrase[]>();
+/** A phrase, and its tokens with a space on either side of each. */
+type Spelled = [phrase: Phrase, text: string];
 
-function phrasesOfConcept(concept: Concept): Phrase[] {
-  let phrases = phrasesByConcept.get(concept);
-  if (!phrases) {
-    const names = [...concept.names.ko, ...concept.names.en].map((name) => wordsOf(fold(name)));
-    // One syllable is found inside too many other words. Records with that name are still found by their label.
-    const distinctive = names.filter((words) => words.join('').length > 1);
-    phrases = distinctive
-      .flatMap((words) => (words.length > 1 && words.every(isHangul) ? [words, [words.join('')]] : [words]))
-      .map(phraseOf);
-    phrasesByConcept.set(concept, phrases);
-  }
-  return phrases;
+const spell = (phrase: Phrase): Spelled => [phrase, ` ${phrase.tokens.join(' ')} `];
+
+/** Whatever has "baby stroller" also has "stroller", and a phrase less is a quicker search. */
+function withPhrase(phrases: Spelled[], added: Spelled): Spelled[] {
+  if (phrases.some(([, text]) => added[1].includes(text))) return phrases;
+  return [...phrases.filter(([, text]) => !text.includes(added[1])), added];
 }
 
-function phrasesOf({ spellings, concepts }: Term): Phrase[] {
-  const phrases = [...spellings.flatMap(spellingsOf), ...concepts.flatMap(phrasesOfConcept)];
-  const spelled = [...new Map(phrases.map((phrase) => [` ${phrase.tokens.join(' ')} `, phrase]))];
-  // Whatever has "baby stroller" also has "stroller", and a phrase less is a quicker search.
-  return spelled
-    .filter(([text]) => !spelled.some(([other]) => other !== text && text.includes(other)))
-    .map(([, phrase]) => phrase);
+interface ConceptWords {
+  phrases: Spelled[];
+  highlights: string[];
+}
+
+const wordsByConcept = new Map<Concept, ConceptWords>();
+
+function wordsOfConcept(concept: Concept): ConceptWords {
+  let known = wordsByConcept.get(concept);
+  if (!known) {
+    const names = [...concept.names.ko, ...concept.names.en];
+    const phrases = names
+      .map((name) => wordsOf(fold(name)))
+      // One syllable is found inside too many other words. Records with that name are still found by their label.
+      .filter((words) => words.join('').length > 1)
+      .flatMap((words) => (words.length > 1 && words.every(isHangul) ? [words, [words.join('')]] : [words]))
+      .map((words) => spell(phraseOf(words)))
+      .reduce(withPhrase, []);
+    known = { phrases, highlights: names.filter(({ length }) => length > 1).map((name) => name.toLowerCase()) };
+    wordsByConcept.set(concept, known);
+  }
+  return known;
+}
+
+function typedPhrases({ spellings }: Term): Phrase[] {
+  return ([] as Phrase[]).concat(...spellings.map(spellingsOf));
+}
+
+function phrasesOf({ concepts }: Term, typed: Phrase[]): Phrase[] {
+  if (concepts.length === 0) return typed;
+  const named = ([] as Spelled[]).concat(...concepts.map((concept) => wordsOfConcept(concept).phrases));
+  return typed
+    .map(spell)
+    .reduce(withPhrase, named)
+    .map(([phrase]) => phrase);
 }
 
 /** How well a record must match this term at each rank. Each level includes those before it. */
 function levelsOf(term: Term, besideProduct: boolean, ofRecalls: boolean): [Match, Match, Match, Match] {
-  const phrases = phrasesOf(term);
+  const typed = typedPhrases(term);
+  const phrases = phrasesOf(term, typed);
   const within = (fields: Field[]): Match => ({ phrases, fields });
   const labelling = term.concepts.filter(({ kind }) => kind === 'product' || kind === 'hazard');
   const label =
@@ -48,7 +72,6 @@ function levelsOf(term: Term, besideProduct: boolean, ofRecalls: boolean): [Matc
   const orLabel = (fields: Field[]): Match => (label ? { any: [label, within(fields)] } : within(fields));
   if (label && hasKind(term, 'product')) {
     // A notice's prose mentions many other products in passing, so there only the very word that was typed counts.
-    const typed = term.spellings.flatMap(spellingsOf);
     const mentioned: Match = ofRecalls
       ? { any: [orLabel(NAMES), { phrases: typed, fields: ANYWHERE }] }
       : orLabel(ANYWHERE);
@@ -67,20 +90,26 @@ export function ranksOf(terms: Term[], ofRecalls: boolean): Match[] {
   }));
 }
 
+/** Only the last of the ranks, which is all that a list by date needs. */
+export function loosestOf(terms: Term[], ofRecalls: boolean): Match[] {
+  return [{ all: terms.map((term) => levelsOf(term, false, ofRecalls)[3]) }];
+}
+
 export function inNames(term: Term): Extract<Match, { phrases: Phrase[] }> {
-  return { phrases: phrasesOf(term), fields: NAMES };
+  return { phrases: phrasesOf(term, typedPhrases(term)), fields: NAMES };
 }
 
 export function anywhere(term: Term): Match {
-  return { phrases: phrasesOf(term), fields: ANYWHERE };
+  return { phrases: phrasesOf(term, typedPhrases(term)), fields: ANYWHERE };
 }
 
 /** Every word that may be why a record matched, in lower case. */
 export function highlightsOf(terms: Term[]): string[] {
-  const names = terms.flatMap(({ text, spellings, concepts }) => [
-    text,
-    ...spellings.map((words) => words.join(' ')),
-    ...concepts.flatMap((concept) => [...concept.names.ko, ...concept.names.en].filter(({ length }) => length > 1)),
-  ]);
-  return [...new Set(names.map((name) => name.toLowerCase()))];
+  const names = new Set<string>();
+  for (const { text, spellings, concepts } of terms) {
+    names.add(text.toLowerCase());
+    for (const words of spellings) names.add(words.join(' '));
+    for (const concept of concepts) for (const name of wordsOfConcept(concept).highlights) names.add(name);
+  }
+  return [...names];
 }

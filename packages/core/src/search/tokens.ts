@@ -2,10 +2,11 @@ const WORD =
   /[가-힣]+|[0-9]+|[a-z]+|[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]|[^\P{L}a-z가-힣\p{Script=Han}]+/gu;
 const ASCII_WORD = /[0-9]+|[a-z]+/g;
 const NOT_ASCII = /[^\0-\x7f]/;
+const MAY_NEED_FOLDING = /[^\0-\x7f가-힣]/;
 
 /** The form in which text is indexed and searched: one case, one width, composed Hangul, no accents. */
 export function fold(text: string): string {
-  const plain = NOT_ASCII.test(text)
+  const plain = MAY_NEED_FOLDING.test(text)
     ? text
         // NFKD would spell these out and glue the letters onto the brand.
         .replace(/[™℠]/g, ' ')
@@ -41,7 +42,10 @@ export function stem(word: string): string {
  * its own, so that every syllable starts a token and a word's end can be told.
  */
 export function tokensOfWord(word: string): string[] {
-  return isHangul(word) ? [...word].map((_, index) => word.slice(index, index + 2)) : [stem(word)];
+  if (!isHangul(word)) return [stem(word)];
+  const pairs: string[] = [];
+  for (let at = 0; at < word.length; at++) pairs.push(word.slice(at, at + 2));
+  return pairs;
 }
 
 /** A text's tokens with single spaces between them. */

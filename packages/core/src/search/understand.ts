@@ -36,24 +36,41 @@ function withBarcodesJoined(text: string): string {
 
 /** A word, or the parts of a code such as PB-1000X, which belong together. */
 function chunksOf(text: string): Term[] {
-  return text.split(/\s+/).flatMap((typed) =>
-    (fold(typed).match(/[가-힣]+|[^가-힣]+/g) ?? []).flatMap((part, index) => {
-      const words = wordsOf(part);
-      if (index > 0 && isHangul(part) && isParticle(part)) return [];
+  const chunks: Term[] = [];
+  for (const typed of text.split(/\s+/)) {
+    for (const [index, part] of (fold(typed).match(/[가-힣]+|[^가-힣]+/g) ?? []).entries()) {
+      if (index > 0 && isHangul(part) && isParticle(part)) continue;
+      const words = isHangul(part) ? [part] : wordsOf(part);
       // Folding turns lone jamo into other code points, and 초성 must still be shown and looked up as typed.
-      if (/^[ㄱ-ㅣ]+$/.test(typed)) return [{ text: typed, spellings: [words], concepts: [] }];
-      if (!/\d/.test(part)) return words.map((word) => termOf([word], []));
-      return [{ ...termOf(words, []), text: part.replace(/^\W+|\W+$/g, '') }];
-    }),
-  );
+      if (/^[ㄱ-ㅣ]+$/.test(typed)) chunks.push({ text: typed, spellings: [words], concepts: [] });
+      else if (/\d/.test(part)) chunks.push({ text: part.replace(/^\W+|\W+$/g, ''), spellings: [words], concepts: [] });
+      else for (const word of words) chunks.push(termOf([word], []));
+    }
+  }
+  return chunks;
 }
 
-/** The concept that these chunks name, with or without a particle on the last. */
-function named(chunks: Term[]): Term | undefined {
-  const words = chunks.flatMap(({ spellings }) => spellings[0] ?? []);
+/** The concept that these words name, with or without a particle on the last. */
+function named(words: string[]): Term | undefined {
+  const whole = termOf(words);
+  if (whole.concepts.length > 0) return whole;
   const last = words.at(-1) ?? '';
-  const endings = [last, ...(isHangul(last) ? stemsOf(last) : [])];
-  return endings.map((ending) => termOf([...words.slice(0, -1), ending])).find(({ concepts }) => concepts.length > 0);
+  if (!isHangul(last)) return undefined;
+  return stemsOf(last)
+    .map((stem) => termOf([...words.slice(0, -1), stem]))
+    .find(({ concepts }) => concepts.length > 0);
+}
+
+/** The name of most chunks that starts at this one. */
+function nameAt(chunks: Term[], at: number): { term: Term; length: number } | undefined {
+  let name: { term: Term; length: number } | undefined;
+  let words: string[] = [];
+  for (let length = 1; length <= LONGEST_NAME_IN_WORDS && at + length <= chunks.length; length++) {
+    words = words.concat(chunks[at + length - 1]?.spellings[0] ?? []);
+    const term = named(words);
+    if (term) name = { term, length };
+  }
+  return name;
 }
 
 function longestName(text: string, atLeast: number): Term | undefined {
@@ -103,22 +120,19 @@ export function understand(text: string): Understanding {
   let sentence = false;
   for (let at = 0; at < chunks.length; ) {
     const chunk = chunks[at] as Term;
-    const lengths = Array.from(
-      { length: Math.min(LONGEST_NAME_IN_WORDS, chunks.length - at) },
-      (_, index) => index + 1,
-    ).reverse();
-    const length = lengths.find((each) => named(chunks.slice(at, at + each)));
+    const { term: name, length } = nameAt(chunks, at) ?? {};
     const filler =
       (length ?? 1) === 1 && isFiller(chunk.text) && (!length || !isHangul(chunk.text) || chunk.text.length < 3);
     let found = [chunk];
     if (filler) found = [];
-    else if (length) found = [named(chunks.slice(at, at + length)) as Term];
+    else if (name) found = [name];
     else if (isHangul(chunk.text)) found = koreanTerms(chunk.text, chunks.length === 1);
     sentence ||= found.length === 0;
     terms.push(...found);
     at += length ?? 1;
   }
-  const distinct = [...new Map(terms.map((term) => [term.concepts[0]?.id ?? term.text, term])).values()];
+  const distinct =
+    terms.length > 1 ? [...new Map(terms.map((term) => [term.concepts[0]?.id ?? term.text, term])).values()] : terms;
   // With nothing else to go by, the framing words are themselves what was asked for.
   return { terms: (distinct.length > 0 ? distinct : chunks).slice(0, MAX_TERMS), sentence };
 }

@@ -1,31 +1,38 @@
 import type { QueryReading } from '../api/search.ts';
-import { MODEL_SEPARATOR, modelsForRow } from '../content/list-row.ts';
+import { modelsForRow } from '../content/list-row.ts';
 
-const MAX_MODELS_COMPARED = 2000;
+const SEPARATOR = /, |\n/;
 
 const compact = (text: string): string => text.toLowerCase().replace(/[\s()._/-]+/g, '');
 
-/**
- * Returns the function that gives a row's models with the one that was searched for first, so that the cut never hides
- * it. That function gives undefined where the publisher's order will do.
- */
-export function wantedModelFirst(reading: QueryReading | undefined): (modelOrLot: string) => string | undefined {
+/** A recall's models as they are compared, a line each. Empty where it has only one. */
+export function comparableModels(modelOrLot: string): string {
+  const models = modelOrLot.split(SEPARATOR);
+  return models.length > 1 ? models.map(compact).join('\n') : '';
+}
+
+/** Returns the function that says which of the `comparableModels` has most of what was searched for. */
+export function wantedModel(reading: QueryReading): (comparable: string) => number {
   let wanted: string[] | undefined;
-  return (modelOrLot) => {
-    if (!reading) return undefined;
+  return (comparable) => {
     wanted ??= reading.highlights.map(compact);
-    const whole = compact(modelOrLot);
-    const present = wanted.filter((word) => whole.includes(word));
-    if (present.length === 0) return undefined;
+    const present = wanted.filter((word) => comparable.includes(word));
     const scoreOf = (text: string): number =>
       present.reduce((sum, word) => sum + (text.includes(word) ? word.length : 0), 0);
-    const highest = scoreOf(whole);
-    const models = modelOrLot.split(MODEL_SEPARATOR);
-    let [first, best] = [0, 0];
-    for (let index = 0; index < Math.min(models.length, MAX_MODELS_COMPARED) && best < highest; index++) {
-      const score = scoreOf(compact(models[index] as string));
+    const highest = present.reduce((sum, { length }) => sum + length, 0);
+    let first = 0;
+    for (let index = 0, start = 0, best = 0; best < highest && start < comparable.length; index++) {
+      const end = comparable.indexOf('\n', start) + 1 || comparable.length;
+      const score = scoreOf(comparable.slice(start, end));
       if (score > best) [first, best] = [index, score];
+      start = end;
     }
-    return first > 0 ? modelsForRow([...models.splice(first, 1), ...models].join(', ')) : undefined;
+    return first;
   };
+}
+
+/** A row's models with this one first, so that the cut never hides it. */
+export function withModelFirst(modelOrLot: string, index: number): string {
+  const models = modelOrLot.split(SEPARATOR);
+  return modelsForRow([...models.splice(index, 1), ...models].join(', '));
 }

@@ -1,4 +1,5 @@
-import { Dictionary, SLACK, withRoom } from './dictionary.ts';
+import { Dictionary, withRoom } from './dictionary.ts';
+import { Output } from './output.ts';
 
 // A dictionary number takes one 16-bit unit or, as in UTF-16, a pair whose halves cannot be mistaken for anything
 // else. A run of numbers can therefore be found by comparing units. Common words come early, and so take one.
@@ -24,17 +25,8 @@ export function putId(units: Uint16Array | number[], at: number, id: number): nu
   return at + 2;
 }
 
-/** Says where the piece that begins at `from` ends. */
-export type Cutter = (bytes: Uint8Array, from: number, length: number) => number;
-
-let scratch = Buffer.alloc(0);
-let scratchView = new DataView(scratch.buffer);
-
-function reserveScratch(length: number): void {
-  if (scratch.length >= length) return;
-  scratch = Buffer.alloc(length * 2);
-  scratchView = new DataView(scratch.buffer);
-}
+let encoded = Buffer.alloc(0);
+const decoded = new Output();
 
 /** A list of texts, each kept as the dictionary numbers of its pieces. */
 export class CodedTexts {
@@ -43,7 +35,7 @@ export class CodedTexts {
   /** Text n lies from `starts[n]` up to `starts[n + 1]`. */
   starts: Uint32Array;
   count: number;
-  #words?: DataView;
+  #view?: DataView;
 
   constructor(
     dictionary = new Dictionary(),
@@ -56,15 +48,16 @@ export class CodedTexts {
     this.count = starts.length - 1;
   }
 
-  /** `gap` bytes between two pieces are left out. */
-  add(text: string, endOfPiece: Cutter, gap: number): void {
-    reserveScratch(text.length * 3);
-    const length = scratch.write(text);
-    let end = this.#reserve(length * 2);
-    for (let from = 0; from < length; ) {
-      const to = endOfPiece(scratch, from, length);
-      if (to > from) end = putId(this.units, end, this.dictionary.intern(scratch, from, to));
-      from = to + gap;
+  /** `separator` is an ASCII character that stands between the pieces, and is not kept. */
+  add(text: string, separator: string): void {
+    if (encoded.length < text.length * 3) encoded = Buffer.alloc(text.length * 6);
+    const bytes = encoded;
+    const length = bytes.write(text);
+    const cut = separator.charCodeAt(0);
+    let end = this.#reserve(length + 1);
+    for (let from = 0, to = 0; from < length; from = ++to) {
+      while (to < length && bytes[to] !== cut) to++;
+      if (to > from) end = putId(this.units, end, this.dictionary.intern(bytes, from, to));
     }
     this.starts[++this.count] = end;
   }
@@ -106,37 +99,20 @@ export class CodedTexts {
     return this.starts[text] === this.starts[text + 1];
   }
 
-  /** Writes a text's pieces as UTF-8, and returns where they end. */
-  write(text: number, into: DataView, offset: number): number {
+  write(text: number, output: Output): void {
     const { units } = this;
     const { bytes, starts } = this.dictionary;
-    this.#words ??= new DataView(bytes.buffer, bytes.byteOffset, starts[this.dictionary.size]! + SLACK);
-    const words = this.#words;
-    let end = offset;
+    this.#view ??= new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    const view = this.#view;
     for (let at = this.starts[text]!, to = this.starts[text + 1]!; at < to; at += widthAt(units, at)) {
       const id = idAt(units, at);
-      const start = starts[id]!;
-      const length = starts[id + 1]! - start;
-      for (let done = 0; done < length; done += 4) into.setInt32(end + done, words.getInt32(start + done, true), true);
-      end += length;
+      output.copy(view, starts[id]!, starts[id + 1]! - starts[id]!);
     }
-    return end;
-  }
-
-  byteLength(text: number): number {
-    const { units } = this;
-    const { starts } = this.dictionary;
-    let length = 0;
-    for (let at = this.starts[text]!, to = this.starts[text + 1]!; at < to; at += widthAt(units, at)) {
-      const id = idAt(units, at);
-      length += starts[id + 1]! - starts[id]!;
-    }
-    return length;
   }
 
   read(text: number): string {
-    reserveScratch(this.byteLength(text) + SLACK);
-    return scratch.toString('utf8', 0, this.write(text, scratchView, 0));
+    this.write(text, decoded);
+    return decoded.takeText();
   }
 
   /** Makes room for one more text of up to this many units, and returns where it starts. */

@@ -1,14 +1,29 @@
 import { FIELDS, type Field, type Match, type Phrase } from '@consumer-safety/core/search/match';
 import { type CodedTexts, idAt, putId } from './coded-texts.ts';
 import { AllCursor, AnyCursor, type Cursor, TokenCursor } from './cursors.ts';
-import { ABSENT } from './dictionary.ts';
+import { ABSENT, withRoom } from './dictionary.ts';
 import { OPEN_MARK, type Segment, TOKEN_TEXTS } from './segment.ts';
 
-const encoded = Buffer.alloc(4096);
+let encoded = new Uint8Array(256);
 
+/** Encoded here because a search looks up dozens of short tokens, and a call into Node costs more than the look-up. */
 function idOf({ dictionary }: CodedTexts, token: string): number {
-  const bytes = token.length * 3 > encoded.length ? Buffer.from(token) : encoded;
-  return dictionary.find(bytes, 0, bytes.write(token));
+  encoded = withRoom(encoded, token.length * 3);
+  const bytes = encoded;
+  let length = 0;
+  for (let at = 0; at < token.length; at++) {
+    const code = token.charCodeAt(at);
+    if (code < 0x80) {
+      bytes[length++] = code;
+    } else if (code >= 0x800 && code < 0xd800) {
+      bytes[length++] = 0xe0 | (code >> 12);
+      bytes[length++] = 0x80 | ((code >> 6) & 0x3f);
+      bytes[length++] = 0x80 | (code & 0x3f);
+    } else {
+      return dictionary.find(bytes, 0, new TextEncoder().encodeInto(token, bytes).written);
+    }
+  }
+  return dictionary.find(bytes, 0, length);
 }
 
 /** Postings say that a record has a phrase's tokens. Only its text can say that they stand in a row. */

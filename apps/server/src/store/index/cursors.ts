@@ -31,7 +31,9 @@ export class TokenCursor implements Cursor {
 
   seek(record: number): number {
     if (this.#current >= record) return this.#current;
-    const [postings, end, fields] = [this.#postings, this.#end, this.#fields];
+    const postings = this.#postings;
+    const end = this.#end;
+    const fields = this.#fields;
     let at = this.#skipTo(record);
     while (at < end && (postings[at]! & fields) === 0) at++;
     this.#at = at;
@@ -71,7 +73,13 @@ export class AllCursor implements Cursor {
   #current = -1;
 
   constructor(parts: Cursor[], test?: (record: number) => boolean) {
-    this.#parts = parts.sort((a, b) => a.cost - b.cost);
+    // The rarest leads. A full sort would cost more than it saves.
+    let rarest = 0;
+    for (let index = 1; index < parts.length; index++) if (parts[index]!.cost < parts[rarest]!.cost) rarest = index;
+    const leader = parts[rarest]!;
+    parts[rarest] = parts[0]!;
+    parts[0] = leader;
+    this.#parts = parts;
     this.cost = parts[0]!.cost;
     this.#test = test;
   }

@@ -1,19 +1,46 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
-import { MODEL_SEPARATOR, toListRow } from '@consumer-safety/core/content/list-row';
+import { type ListRow, toListRow } from '@consumer-safety/core/content/list-row';
 import { documentOf } from '@consumer-safety/core/search/document';
 import { vocabularyWords } from '@consumer-safety/core/search/vocabulary';
+import { comparableModels } from '@consumer-safety/core/search/wanted-model';
 import { rowTail } from './hit.ts';
-import type { Entry } from './segment-builder.ts';
+import { CUT, type Entry } from './segment-builder.ts';
+
+const inWords = (text: string): string => text.replace(/[ \n]/g, `$&${CUT}`);
+
+/** A row's JSON, less its end, cut into few pieces that recur: what a whole source shares, each label, each word. */
+function rowHead(row: ListRow): string {
+  const {
+    id,
+    publishedAt,
+    productLabel,
+    hazardLabel,
+    title,
+    productName,
+    maker,
+    hazard,
+    summary,
+    modelOrLot: _,
+    ...shared
+  } = row;
+  let head = JSON.stringify(shared).slice(0, -1);
+  for (const [name, value] of Object.entries({ id, publishedAt, productLabel, hazardLabel })) {
+    if (value !== undefined) head += `${CUT},"${name}":${JSON.stringify(value)}`;
+  }
+  for (const [name, text] of Object.entries({ title, productName, maker, hazard, summary })) {
+    if (text !== undefined) head += `${CUT},"${name}":${inWords(JSON.stringify(text))}`;
+  }
+  return head;
+}
 
 export function entryOf(item: ContentItem): Entry {
   const { fields, labels } = documentOf(item);
   const row = toListRow(item, labels);
-  const tail = rowTail(row.modelOrLot);
-  row.modelOrLot = undefined;
-  const models = item.type === 'recall' ? (item.modelOrLot ?? '') : '';
+  const models = (item.type === 'recall' && item.modelOrLot?.replaceAll(CUT, '')) || '';
+  const comparable = comparableModels(models);
   return {
     fields,
     words: vocabularyWords(row).join(' '),
-    listing: [JSON.stringify(row).slice(0, -1), tail, MODEL_SEPARATOR.test(models) ? models : ''],
+    listing: [rowHead(row), inWords(rowTail(row.modelOrLot)), comparable && inWords(models), inWords(comparable)],
   };
 }

@@ -1,9 +1,9 @@
+import { withModelFirst } from '@consumer-safety/core/search/wanted-model';
 import type { CodedTexts } from './coded-texts.ts';
-import { SLACK } from './dictionary.ts';
+import type { Output } from './output.ts';
 import { LISTING_TEXTS, type Segment } from './segment.ts';
 
-const [HEAD, TAIL, MODELS] = [0, 1, 2];
-const COMMA = 0x2c;
+const [HEAD, TAIL, MODELS, COMPARABLE_MODELS] = [0, 1, 2, 3];
 
 /** How a list row's JSON ends. The models are kept last, so that a search can put them in another order without parsing. */
 export function rowTail(modelOrLot: string | undefined): string {
@@ -27,30 +27,13 @@ export class Hit {
     return this.#listing.read(this.#texts + HEAD) + this.#listing.read(this.#texts + TAIL);
   }
 
-  /** The hits' list rows with a comma between them, between two texts, as UTF-8. `reorder` may give a row other models. */
-  static serialise(
-    before: string,
-    hits: Hit[],
-    after: string,
-    reorder: (models: string) => string | undefined,
-  ): Buffer {
-    let size = Buffer.byteLength(before) + Buffer.byteLength(after) + hits.length + SLACK;
-    const tails = hits.map((hit) => {
-      const [listing, texts] = [hit.#listing, hit.#texts];
-      const models = listing.isEmpty(texts + MODELS) ? undefined : reorder(listing.read(texts + MODELS));
-      const tail = models && rowTail(models);
-      size += listing.byteLength(texts + HEAD) + (tail ? Buffer.byteLength(tail) : listing.byteLength(texts + TAIL));
-      return tail;
-    });
-    const bytes = Buffer.allocUnsafe(size);
-    const view = new DataView(bytes.buffer, bytes.byteOffset, size);
-    let end = bytes.write(before);
-    for (const [index, hit] of hits.entries()) {
-      if (index > 0) bytes[end++] = COMMA;
-      const tail = tails[index];
-      end = hit.#listing.write(hit.#texts + HEAD, view, end);
-      end = tail ? end + bytes.write(tail, end) : hit.#listing.write(hit.#texts + TAIL, view, end);
-    }
-    return bytes.subarray(0, end + bytes.write(after, end));
+  writeRow(output: Output, wantedModel?: (comparable: string) => number): void {
+    const listing = this.#listing;
+    const texts = this.#texts;
+    const first =
+      wantedModel && !listing.isEmpty(texts + MODELS) && wantedModel(listing.read(texts + COMPARABLE_MODELS));
+    listing.write(texts + HEAD, output);
+    if (first) output.writeText(rowTail(withModelFirst(listing.read(texts + MODELS), first)));
+    else listing.write(texts + TAIL, output);
   }
 }

@@ -1,5 +1,5 @@
 import { FIELDS, type Field } from '@consumer-safety/core/search/match';
-import { CodedTexts, type Cutter } from './coded-texts.ts';
+import { CodedTexts } from './coded-texts.ts';
 import { type Dictionary, SLACK } from './dictionary.ts';
 import { postingsOf } from './postings.ts';
 import { LISTING_TEXTS, type Segment, type SegmentArrays, TOKEN_TEXTS } from './segment.ts';
@@ -9,27 +9,12 @@ export interface Entry {
   /** Tokens with a space between them, as are `words`. */
   fields: Record<Field, string>;
   words: string;
-  listing: [head: string, tail: string, models: string];
+  /** Pieces with `CUT` between them. */
+  listing: [head: string, tail: string, models: string, comparableModels: string];
 }
 
-const [SPACE, QUOTE, COMMA, COLON] = Buffer.from(' ",:');
-
-const endOfToken: Cutter = (bytes, from, length) => {
-  let at = from;
-  while (at < length && bytes[at] !== SPACE) at++;
-  return at;
-};
-
-/** Any cut would do. Cutting at words, and around `","key":"`, gives pieces that recur. */
-const endOfPiece: Cutter = (bytes, from, length) => {
-  let at = from + 1;
-  for (; at < length; at++) {
-    const before = bytes[at - 1];
-    if (before === SPACE || (before === QUOTE && bytes[at - 2] === COLON)) break;
-    if (bytes[at] === QUOTE && bytes[at + 1] === COMMA) break;
-  }
-  return at;
-};
+/** JSON never holds it unescaped. */
+export const CUT = '\0';
 
 const usedBytes = ({ bytes, starts, size }: Dictionary): Uint8Array => bytes.subarray(0, starts[size]! + SLACK);
 const usedStarts = ({ starts, size }: Dictionary): Uint32Array => starts.subarray(0, size + 1);
@@ -48,9 +33,9 @@ export class SegmentBuilder {
 
   add(position: number, { fields, words, listing }: Entry): void {
     this.#records.set(position, this.#tokens.count / TOKEN_TEXTS);
-    for (const field of FIELDS) this.#tokens.add(fields[field], endOfToken, 1);
-    this.#tokens.add(words, endOfToken, 1);
-    for (const text of listing) this.#listing.add(text, endOfPiece, 0);
+    for (const field of FIELDS) this.#tokens.add(fields[field], ' ');
+    this.#tokens.add(words, ' ');
+    for (const text of listing) this.#listing.add(text, CUT);
   }
 
   remove(position: number): void {

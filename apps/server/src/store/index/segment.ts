@@ -6,8 +6,8 @@ import { Dictionary } from './dictionary.ts';
 export const TOKEN_TEXTS = FIELDS.length + 1;
 export const WORDS = FIELDS.length;
 
-/** A record's texts in `listing`: the head and tail of its list row, and its models if it has several. */
-export const LISTING_TEXTS = 3;
+/** A record's texts in `listing`: the head and tail of its list row, and if it has several models, those as written and as compared. */
+export const LISTING_TEXTS = 4;
 
 /** A posting is a record's number, and below it one bit for each field that has the token. */
 export const FIELD_BITS = FIELDS.length;
@@ -82,7 +82,8 @@ export class Segment {
 
   /** The number of the first record whose position is below this one. */
   firstBelow(position: number): number {
-    let [low, high] = [0, this.positions.length];
+    let low = 0;
+    let high = this.positions.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
       if (this.positions[middle]! < position) high = middle;
