@@ -10,7 +10,7 @@ export type XmlFields = Record<string, string>;
  */
 export async function* xmlRows(
   bytes: Bytes,
-  shape: { root: string; row: string; envelope: XmlFields },
+  shape: { root?: string; row: string; envelope: XmlFields },
 ): AsyncGenerator<[position: string, row: XmlFields]> {
   const parser = new SaxesParser();
   const ready: [string, XmlFields][] = [];
@@ -29,7 +29,7 @@ export async function* xmlRows(
     throw new UnreadableInput(`it is cut short or is not XML, which this source publishes: ${error.message}`);
   });
   parser.on('opentag', ({ name }) => {
-    if (depth === 0 && name.replace(/^.*:/, '') !== shape.root) {
+    if (depth === 0 && shape.root && name.replace(/^.*:/, '') !== shape.root) {
       throw new UnreadableInput(`it is XML of another kind: its root is <${name}>, not <${shape.root}>`);
     }
     if (++depth > MAX_NESTING) throw new UnreadableInput(`it nests deeper than the limit of ${MAX_NESTING} levels`);

@@ -43,7 +43,11 @@ const TITLE_SCORE = 8;
 const LEAST_EVIDENCE = 2;
 
 /** The category that a case's own words point to, or `other` where they don't. */
-export function categoryFromText({ title, summary = '', body }: HarmCase): Category {
+export function categoryFromText({
+  title,
+  summary = '',
+  body,
+}: Pick<HarmCase, 'title' | 'summary' | 'body'>): Category {
   const story = `${summary.slice(0, 600)} ${body.slice(0, 300)}`;
   let best: Category = 'other';
   // A case that is titled by its number has nothing but its story to go by.

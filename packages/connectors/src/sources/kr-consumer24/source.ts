@@ -2,24 +2,43 @@ import type { Recall } from '@consumer-safety/core/content/item';
 import { findCertNumbers } from '@consumer-safety/core/values/cert-number';
 import { Barcodes } from '../../kit/barcodes.ts';
 import { KOREAN_API_TERMS } from '../../kit/licences.ts';
-import { joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
-import { Row } from '../../kit/row.ts';
-import { type Source, UnreadableInput } from '../../kit/source.ts';
-import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
-import { categoryOf, OVERSEAS_LIST } from './category.ts';
+import type { Live } from '../../kit/live.ts';
+import { joinPresent, labelled, recordId, unlessEmpty } from '../../kit/record.ts';
+import type { Row } from '../../kit/row.ts';
+import type { Source } from '../../kit/source.ts';
+import { CONSUMER24_HOST, consumer24Pages, type ListsProgress, readConsumer24 } from '../../portals/consumer24.ts';
+import { countryNamed, countryOfAddress } from '../../portals/countries.ts';
+import { recordsOf } from '../../portals/listing.ts';
+import { categoryOf, LISTS, OVERSEAS_LIST } from './category.ts';
 
 const ID = 'kr-consumer24';
-const SUCCESS = '00';
-const NO_ROWS = '30';
-const COUNTRY = /^(?:중국|미국|일본|대만|베트남|인도|태국|독일|영국|프랑스|이탈리아|캐나다|호주|한국|대한민국)$/;
+// The overseas list runs to a thousand pages.
+const KEYED_LISTS = LISTS.map((id) => ({
+  id,
+  keyName: `CONSUMER24_KEY_${id}`,
+  walkEveryDays: id === OVERSEAS_LIST ? 60 : 7,
+}));
+
+/** Chemical notices give the maker and the seller as one text. */
+function makerIn(text: string | undefined): string | undefined {
+  return text?.match(/^[ㅇ○]\s*(?:제조|수입)[^:]{0,8}:\s*([^ㅇ○]+)/)?.[1]?.trim() || text;
+}
+
+/** Chemical notices paste the addresses of the shops that sold the product. */
+function withoutAddresses(text: string | undefined): string | undefined {
+  return text?.replace(/ *\(?https?:\/\/\S+/g, '').trim() || undefined;
+}
 
 function toRecall(row: Row): Recall {
   const list = row.required('cntntsId');
   const overseas = list === OVERSEAS_LIST;
   const model = row.text('modlNmInfo')?.replace(/,\s*$/, '');
   const productName = row.text('productNm') ?? row.required('modlNmInfo');
-  const hazard = joinPresent('\n', row.text('shrtcomCn'), row.text('injryCauseResult'));
-  const category = categoryOf(list, `${productName} ${hazard ?? ''}`);
+  const hazard = withoutAddresses(joinPresent('\n', row.text('shrtcomCn'), row.text('injryCauseResult')));
+  const notice = row.address('infoCreatUrl');
+  const category = categoryOf(list, { productName, hazard, sourceUrl: notice });
+  const maker = row.text('makr');
+  const country = overseas ? countryOfAddress(notice) : 'KR';
   return {
     id: recordId(ID, row.required('recallSn')),
     sourceId: ID,
@@ -28,7 +47,7 @@ function toRecall(row: Row): Recall {
     title: (list === '0101' && joinPresent(' · ', model, productName)) || productName,
     category,
     sourceBody: row.text('infoOriginInstt') ?? '소비자24',
-    sourceUrl: row.address('infoCreatUrl') ?? row.address('infoOriginInsttUrl'),
+    sourceUrl: notice ?? row.address('infoOriginInsttUrl'),
     publishedAt: row.day('recallPublictBgnde'),
     startedAt: row.day('recallBgnde') ?? undefined,
     language: 'ko',
@@ -45,9 +64,10 @@ function toRecall(row: Row): Recall {
     imageUrl: row.address('recallImgUrls'),
     tags: [],
     scope: overseas ? 'overseas' : 'domestic',
-    country: overseas ? undefined : 'KR',
+    // A Korean page about a foreign recall does not say whose recall it is.
+    country: overseas && country === 'KR' ? undefined : country,
     productName,
-    maker: row.text('makr')?.replace(COUNTRY, '') || row.text('bsnmNm'),
+    maker: makerIn(countryNamed(maker) ? undefined : maker) ?? makerIn(row.text('bsnmNm')),
     modelOrLot: joinPresent(
       '\n',
       model,
@@ -64,19 +84,24 @@ function toRecall(row: Row): Recall {
   };
 }
 
+const live: Live<ListsProgress> = {
+  contract: 'real-replies',
+  hosts: [CONSUMER24_HOST],
+  imageHosts: [CONSUMER24_HOST],
+  keys: { anyOf: KEYED_LISTS.map(({ keyName }) => keyName) },
+  everyMinutes: 60,
+  // The quota is not published.
+  quota: { perDay: 2000, gapMs: 500 },
+  pages: (run) => consumer24Pages(run, 'recall/contents/index.do', KEYED_LISTS, toRecall),
+};
+
 export const krConsumer24: Source = {
   id: ID,
   publisher: { ko: '소비자24 (공정거래위원회)', en: 'Consumer24 (Korea Fair Trade Commission)' },
   homepage: 'https://www.consumer.go.kr',
   licence: KOREAN_API_TERMS,
   async *read(bytes) {
-    const envelope: XmlFields = {};
-    const shape = { root: 'selectCntntsForOpenAPIResponse', row: 'content', envelope };
-    for await (const [position, fields] of xmlRows(bytes, shape)) {
-      yield toResult(position, () => toRecall(new Row(fields)));
-    }
-    if (envelope.code !== SUCCESS && envelope.code !== NO_ROWS) {
-      throw new UnreadableInput(`it is an error from 소비자24: code ${envelope.code} ${envelope.codeMsg ?? ''}`);
-    }
+    yield* recordsOf((await readConsumer24(bytes)).rows, toRecall);
   },
+  live,
 };

@@ -1,11 +1,12 @@
 import type { Recall } from '@consumer-safety/core/content/item';
 import type { Severity } from '@consumer-safety/core/content/vocabulary';
 import { Barcodes } from '../../kit/barcodes.ts';
-import { jsonRows, valueAt } from '../../kit/json-rows.ts';
 import { KOREAN_API_TERMS } from '../../kit/licences.ts';
-import { joinPresent, labelled, recordId, toResult } from '../../kit/record.ts';
-import { Row } from '../../kit/row.ts';
-import { type Source, UnreadableInput } from '../../kit/source.ts';
+import { joinPresent, labelled, recordId } from '../../kit/record.ts';
+import type { Row } from '../../kit/row.ts';
+import type { Source } from '../../kit/source.ts';
+import { foodSafetyLive, readFoodSafety } from '../../portals/food-safety.ts';
+import { recordsOf } from '../../portals/listing.ts';
 
 const ID = 'kr-foodsafety';
 const SERVICE = 'I0490';
@@ -48,21 +49,13 @@ function toRecall(row: Row): Recall {
   };
 }
 
-function readEnvelope(document: unknown): boolean {
-  const result = valueAt(document, SERVICE, 'RESULT') ?? valueAt(document, 'RESULT');
-  const code = valueAt(result, 'CODE');
-  if (code === undefined || code === 'INFO-000' || code === 'INFO-200') return code === 'INFO-200';
-  throw new UnreadableInput(`it is an error from 식품안전나라: ${code} ${valueAt(result, 'MSG') ?? ''}`);
-}
-
 export const krFoodSafety: Source = {
   id: ID,
   publisher: { ko: '식품안전나라 (식품의약품안전처)', en: 'Food Safety Korea (Ministry of Food and Drug Safety)' },
   homepage: 'https://www.foodsafetykorea.go.kr',
   licence: KOREAN_API_TERMS,
   async *read(bytes) {
-    for await (const [position, fields] of jsonRows(bytes, { path: [SERVICE, 'row'], readEnvelope })) {
-      yield toResult(position, () => toRecall(new Row(fields)));
-    }
+    yield* recordsOf((await readFoodSafety(bytes, SERVICE)).rows, toRecall);
   },
+  live: { contract: 'real-replies', ...foodSafetyLive(SERVICE, toRecall) },
 };

@@ -4,7 +4,8 @@ import { csvRows } from '../../kit/csv-rows.ts';
 import { KOREAN_OPEN_DATA } from '../../kit/licences.ts';
 import { contentKey, joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
-import type { Source } from '../../kit/source.ts';
+import type { RowResult, Source } from '../../kit/source.ts';
+import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
 import { repairShiftedRow } from './repair.ts';
 
 const ID = 'kr-kats';
@@ -64,17 +65,20 @@ function toRecall(row: Row, repeats: Map<string, number>): Recall {
   };
 }
 
+async function* recordsOf(lines: TableLines): AsyncGenerator<RowResult> {
+  const repeats = new Map<string, number>();
+  for await (const line of lines) {
+    yield 'refused' in line
+      ? line
+      : toResult(line.position, () => toRecall(new Row(repairShiftedRow(line.fields)), repeats));
+  }
+}
+
 export const krKats: Source = {
   id: ID,
   publisher: { ko: '국가기술표준원', en: 'Korean Agency for Technology and Standards' },
   homepage: 'https://www.safetykorea.kr',
   licence: KOREAN_OPEN_DATA,
-  async *read(bytes) {
-    const repeats = new Map<string, number>();
-    for await (const line of csvRows(bytes, COLUMNS)) {
-      yield 'refused' in line
-        ? line
-        : toResult(line.position, () => toRecall(new Row(repairShiftedRow(line.fields)), repeats));
-    }
-  },
+  read: (bytes) => recordsOf(csvRows(bytes, COLUMNS)),
+  live: odcloudLive({ id: '15040696', keyName: 'DATA_GO_KR_KEY_KATS', recordsOf }),
 };

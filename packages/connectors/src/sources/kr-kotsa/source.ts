@@ -3,7 +3,8 @@ import { csvRows } from '../../kit/csv-rows.ts';
 import { KOREAN_OPEN_DATA } from '../../kit/licences.ts';
 import { contentKey, joinPresent, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
-import type { Source } from '../../kit/source.ts';
+import type { RowResult, Source } from '../../kit/source.ts';
+import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
 
 const ID = 'kr-kotsa';
 const COLUMNS = ['제작자', '차명', '생산기간(부터)', '생산기간(까지)', '리콜개시일', '리콜사유'];
@@ -41,31 +42,34 @@ function toRecall(first: Row, rows: Row[]): Recall {
   };
 }
 
+async function* recordsOf(lines: TableLines): AsyncGenerator<RowResult> {
+  const groups = new Map<string, { position: string; first: Row; rows: Row[] }>();
+  for await (const line of lines) {
+    if ('refused' in line) {
+      yield line;
+      continue;
+    }
+    const row = new Row(line.fields);
+    // Tried alone first, so that one bad row does not take its whole recall with it.
+    const alone = toResult(line.position, () => toRecall(row, [row]));
+    if (!('item' in alone)) {
+      yield alone;
+      continue;
+    }
+    const group = groups.get(alone.item.id) ?? { position: line.position, first: row, rows: [] };
+    group.rows.push(row);
+    groups.set(alone.item.id, group);
+  }
+  for (const { position, first, rows } of groups.values()) {
+    yield toResult(position, () => toRecall(first, rows), rows.length);
+  }
+}
+
 export const krKotsa: Source = {
   id: ID,
   publisher: { ko: '한국교통안전공단', en: 'Korea Transportation Safety Authority' },
   homepage: 'https://www.car.go.kr',
   licence: KOREAN_OPEN_DATA,
-  async *read(bytes) {
-    const groups = new Map<string, { position: string; first: Row; rows: Row[] }>();
-    for await (const line of csvRows(bytes, COLUMNS)) {
-      if ('refused' in line) {
-        yield line;
-        continue;
-      }
-      const row = new Row(line.fields);
-      // Tried alone first, so that one bad row does not take its whole recall with it.
-      const alone = toResult(line.position, () => toRecall(row, [row]));
-      if (!('item' in alone)) {
-        yield alone;
-        continue;
-      }
-      const group = groups.get(alone.item.id) ?? { position: line.position, first: row, rows: [] };
-      group.rows.push(row);
-      groups.set(alone.item.id, group);
-    }
-    for (const { position, first, rows } of groups.values()) {
-      yield toResult(position, () => toRecall(first, rows), rows.length);
-    }
-  },
+  read: (bytes) => recordsOf(csvRows(bytes, COLUMNS)),
+  live: odcloudLive({ id: '3048950', keyName: 'DATA_GO_KR_KEY_KOTSA', recordsOf }),
 };
