@@ -48,7 +48,7 @@ function typedQuery(raw: unknown, parameters: Record<string, JsonSchema>): Recor
     if (!Object.hasOwn(parameters, name)) throw badParameter(name.slice(0, 60), 'is not a parameter of this call');
     if (value === '') continue;
     const type = parameters[name]?.type;
-    if (type === 'array') query[name] = [value].flat();
+    if (type === 'array') query[name] = Array.isArray(value) ? value : [value];
     else if (Array.isArray(value)) throw badParameter(name, 'may be given only once');
     else query[name] = type === 'integer' && /^-?[\d.]+$/.test(value) ? Number(value) : value;
   }

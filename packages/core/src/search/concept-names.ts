@@ -1,6 +1,7 @@
 import { disassemble, getChoseong } from 'es-hangul';
 import type { Concept } from '../lexicon/concept.ts';
 import { CONCEPTS } from '../lexicon/lexicon.ts';
+import { once } from './once.ts';
 import { Spellings } from './slips.ts';
 import { fold, isHangul, stem, wordsOf } from './tokens.ts';
 
@@ -20,14 +21,6 @@ export function keyOf(words: string[]): string {
 
 export function strokesOf(key: string): string {
   return disassemble(key);
-}
-
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => {
-    made ??= make();
-    return made;
-  };
 }
 
 const namesByKey = once(() => {

@@ -9,15 +9,16 @@ import { CONCEPTS, lineageOf } from '../lexicon/lexicon.ts';
 import { printedBarcode } from '../values/barcode.ts';
 import { certKey } from '../values/cert-number.ts';
 import { type Field, facet } from './match.ts';
+import { once } from './once.ts';
 import { fold, tokenText } from './tokens.ts';
 
 /** Raise it with any change to tokens, documents, labelling, list rows or the index's form: a store that was indexed otherwise reindexes itself. */
-const FORMAT = 3;
+const FORMAT = 4;
 
 /** A changed lexicon changes it too. */
-export function indexVersion(): string {
-  return `${FORMAT} ${bytesToHex(sha256(utf8ToBytes(JSON.stringify(CONCEPTS))))}`;
-}
+export const indexVersion = once(
+  (): string => `${FORMAT} ${bytesToHex(sha256(utf8ToBytes(JSON.stringify(CONCEPTS))))}`,
+);
 
 // A long product name goes on to list ingredients and packaging.
 const LEAD_LENGTH = 70;

@@ -1,7 +1,7 @@
 export const ABSENT = -1;
 
-/** Text is copied four bytes at a time, which may touch up to three past its end. */
-export const SLACK = 3;
+/** Text is copied eight bytes at a time, which may touch up to seven past its end. */
+export const SLACK = 7;
 
 /** The same values, in an array with room for at least `length`. */
 export function withRoom<T extends Uint8Array | Uint16Array | Uint32Array>(array: T, length: number): T {

@@ -6,7 +6,7 @@ import { comparableModels } from '@consumer-safety/core/search/wanted-model';
 import { rowTail } from './hit.ts';
 import { CUT, type Entry } from './segment-builder.ts';
 
-const inWords = (text: string): string => text.replace(/[ \n]/g, `$&${CUT}`);
+const inWords = (text: string): string => text.replaceAll(' ', ` ${CUT}`).replaceAll('\n', `\n${CUT}`);
 
 /** A row's JSON, less its end, cut into few pieces that recur: what a whole source shares, each label, each word. */
 function rowHead(row: ListRow): string {

@@ -14,7 +14,10 @@ export class Output {
     if (this.#end + length + SLACK > this.#bytes.length) this.#move(length + SLACK);
     const view = this.#view;
     const end = this.#end;
-    for (let done = 0; done < length; done += 4) view.setInt32(end + done, from.getInt32(start + done, true), true);
+    for (let done = 0; done < length; done += 8) {
+      view.setInt32(end + done, from.getInt32(start + done, true), true);
+      view.setInt32(end + done + 4, from.getInt32(start + done + 4, true), true);
+    }
     this.#end = end + length;
   }
 
