@@ -7,6 +7,8 @@ export interface SyncState extends Pick<SyncStatus, 'lastSuccessAt' | 'lastFailu
   failuresInARow: number;
   /** How far its first load has got. */
   load: 'none' | 'begun' | 'done';
+  /** Of the keys that its last run had. */
+  keysDigest?: string;
 }
 
 export const NEVER_SYNCED: SyncState = {

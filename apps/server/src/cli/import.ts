@@ -3,8 +3,9 @@ import { type Bytes, UnreadableInput } from '@consumer-safety/connectors/kit/sou
 import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
 import { loadRoster } from '../aggregator/roster.ts';
-import { type Counts, importFile } from '../services/import-file.ts';
+import { importFile } from '../services/import-file.ts';
 import { type ImportPlan, planFiles, planFolder } from '../services/import-plan.ts';
+import type { Counts } from '../services/store-rows.ts';
 import type { ContentStore } from '../store/content-store.ts';
 import { openStore } from '../store/open-store.ts';
 import { dataOption, jsonOption } from './options.ts';

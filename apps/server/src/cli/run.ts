@@ -8,6 +8,7 @@ import { printProblem } from './output.ts';
 import { serveCommand } from './serve.ts';
 import { snapshotCommand } from './snapshot.ts';
 import { sourcesCommand } from './sources.ts';
+import { syncCommand } from './sync.ts';
 
 /** `packageRoot` is the checkout or the installed package. */
 export async function run(packageRoot: URL): Promise<void> {
@@ -23,6 +24,7 @@ export async function run(packageRoot: URL): Promise<void> {
     .addCommand(serveCommand(packageRoot))
     .addCommand(importCommand())
     .addCommand(exportCommand())
+    .addCommand(syncCommand())
     .addCommand(sourcesCommand())
     .addCommand(intakeCommand())
     .addCommand(snapshotCommand(fileURLToPath(new URL('apps/mobile/snapshot', packageRoot))));

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import { SourceFailure } from './failure.ts';
 import { redact } from './redact.ts';
 import { type Bytes, UnreadableInput } from './source.ts';
@@ -73,7 +73,11 @@ function replyOf({ status, headers }: Response, body: Buffer): Reply {
       }
     },
     async *[Symbol.asyncIterator]() {
-      for (let at = 0; at < body.length; at += CHUNK_BYTES) yield body.subarray(at, at + CHUNK_BYTES);
+      for (let at = 0; at < body.length; at += CHUNK_BYTES) {
+        // Parsing a long reply must not keep other sources' replies and timers waiting.
+        if (at > 0) await nextTurn();
+        yield body.subarray(at, at + CHUNK_BYTES);
+      }
     },
   };
 }

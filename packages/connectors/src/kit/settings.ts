@@ -37,3 +37,12 @@ export function mirrorOf(env: Environment, id: string): URL | undefined {
   }
   return new URL(address);
 }
+
+const DEFAULT_HISTORY_YEARS = 10;
+
+/** How many calendar years before this one are loaded from the sources that are asked by date. */
+export function historyYears(env: Environment): number {
+  const text = keyIn(env, 'HISTORY_YEARS') ?? String(DEFAULT_HISTORY_YEARS);
+  if (!/^\d\d?$/.test(text)) throw new Error('HISTORY_YEARS must be a whole number from 0 to 99.');
+  return Number(text);
+}

@@ -14,9 +14,20 @@ export const MAX_NESTING = 32;
 
 export type Bytes = AsyncIterable<Uint8Array>;
 
-/** `position` is where a person would look for the row, such as "line 12". */
+export interface RecordRow {
+  /** Where a person would look for the row, such as "line 12". */
+  position: string;
+  item: ContentItem;
+  /** How many of the publisher's rows the record groups. */
+  rows: number;
+  /** The id that the record had if it was published before its key. A record stored under that id is updated. */
+  provisionalId?: string;
+  /** Marks a list's summary of a record, which never replaces a stored one. */
+  summary?: boolean;
+}
+
 export type RowResult =
-  | { position: string; item: ContentItem /** How many of the publisher's rows the record groups. */; rows: number }
+  | RecordRow
   | { position: string; refused: string }
   | { /** The id of a record that the publisher has taken back and no longer lists. */ withdraws: string };
 

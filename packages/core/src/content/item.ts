@@ -19,6 +19,8 @@ const common = {
   sourceUrl: v.optional(WebAddress),
   /** Null where the publisher gives no date. It is never guessed. */
   publishedAt: v.nullable(DaySchema),
+  /** The day on which a sync first met an undated record, if that was after the source's first load. */
+  firstSeenAt: v.optional(DaySchema),
   /** The ISO 639-1 code of the publisher's text. */
   language: Text,
   /** Markdown in articles; the publisher's plain text in every other type. */

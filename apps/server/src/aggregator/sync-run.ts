@@ -1,0 +1,171 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
+import { DEFAULT_LIMITS, idsIn, type Page } from '@consumer-safety/connectors/kit/live';
+import { dayInSeoul } from '@consumer-safety/core/values/day';
+import { emptyReport, RowBatch, type RowsReport } from '../services/store-rows.ts';
+import type { ContentStore, Writer } from '../store/content-store.ts';
+import { DailyQuota } from './daily-quota.ts';
+import { changedShape, describeFailure, type Failure } from './failures.ts';
+import { KnownLists } from './known-lists.ts';
+import { afterFailure, afterPause, afterSuccess } from './next-run.ts';
+import { keysDigest, type Roster } from './roster.ts';
+import { type LiveSource, sourcePages } from './source-pages.ts';
+import { SYNC_STATE, type SyncState } from './sync-state.ts';
+
+/** The kind of note that holds a source's own checkpoint, by source id. */
+const CHECKPOINT = 'sync-checkpoint';
+// Writes take turns, so a long page is written in parts.
+const ROWS_PER_WRITE = 500;
+// Fewer changes than this leave the index as good as compact.
+const COMPACT_AFTER_ROWS = 2000;
+
+/** A `paused` run has the newest records, and left older ones for the next. */
+export interface RunReport extends RowsReport {
+  id: string;
+  outcome: 'done' | 'paused' | 'failed';
+  requests: number;
+  failure?: Pick<Failure, 'kind' | 'message'>;
+}
+
+export interface RunOptions {
+  /** Believe a list that has shrunk sharply. */
+  acceptShrink?: boolean;
+}
+
+const instant = (epochMs: number): string => new Date(epochMs).toISOString();
+
+/** One run of one source, by the holder of its lease. */
+export class SyncRun {
+  readonly #store: ContentStore;
+  readonly #source: LiveSource;
+  readonly #roster: Roster;
+  readonly #options: RunOptions;
+  readonly #quota: DailyQuota;
+  readonly #rows = emptyReport();
+  #state: SyncState;
+  #requests = 0;
+  #caughtUp = false;
+  #error?: unknown;
+  /** After a page that was not stored, later checkpoints would lead the next run past it. */
+  #skippedPage = false;
+
+  constructor(store: ContentStore, source: LiveSource, roster: Roster, state: SyncState, options: RunOptions) {
+    this.#store = store;
+    this.#source = source;
+    this.#roster = roster;
+    this.#state = state;
+    this.#options = options;
+    this.#quota = new DailyQuota(store.notes, source.id, source.live.quota?.perDay);
+  }
+
+  async complete(leaseLost: AbortSignal): Promise<RunReport> {
+    const { runMinutes } = { ...DEFAULT_LIMITS, ...this.#source.live.limits };
+    const overtime = new AbortController();
+    const timer = setTimeout(() => overtime.abort(), runMinutes * 60_000);
+    let end: 'last-page' | 'quota' | 'time' | 'error';
+    try {
+      end = await this.#storePages(AbortSignal.any([leaseLost, overtime.signal]));
+    } catch (error) {
+      leaseLost.throwIfAborted();
+      end = overtime.signal.aborted ? 'time' : 'error';
+      if (end === 'error') this.#error = error;
+      else if (!this.#caughtUp) this.#error ??= new SourceFailure('timeout', `the run passed ${runMinutes} minutes`);
+    } finally {
+      clearTimeout(timer);
+    }
+
+    const failure = this.#error ? describeFailure(this.#error, this.#source, this.#roster.env) : undefined;
+    await this.#store.write((writer) => this.#recordEnd(writer, end, failure));
+    if (this.#rows.added + this.#rows.changed >= COMPACT_AFTER_ROWS) await this.#store.compact();
+    return {
+      id: this.#source.id,
+      outcome: failure ? 'failed' : end === 'last-page' ? 'done' : 'paused',
+      requests: this.#requests,
+      ...this.#rows,
+      failure: failure && { kind: failure.kind, message: failure.message },
+    };
+  }
+
+  async #storePages(signal: AbortSignal): Promise<'last-page' | 'quota'> {
+    const { notes } = this.#store;
+    const { now } = this.#roster;
+    const lists = await KnownLists.of(this.#source, notes);
+    for await (const page of sourcePages(this.#source, this.#roster, {
+      signal,
+      checkpoint: await notes.get(CHECKPOINT, this.#source.id),
+      stored: (id) => this.#store.get(id),
+      beforeRequest: async () => {
+        await this.#quota.spendOne(now());
+        this.#requests++;
+      },
+    })) {
+      const { added, changed, unchanged } = this.#rows;
+      const distrust =
+        changedShape(page.rows, added + changed + unchanged > 0) ??
+        (this.#options.acceptShrink ? undefined : await lists.shrinkage(page, notes, now()));
+      this.#error ??= distrust ?? page.failure;
+      if (distrust) this.#skippedPage = true;
+      else await this.#storePage(page, lists);
+      // Only at a checkpoint, or every run would spend the quota on the same unfinished stretch.
+      const mayPause = this.#caughtUp && page.checkpoint !== undefined;
+      if (mayPause && !(await this.#quota.allowsOldRecords(now()))) return 'quota';
+    }
+    return 'last-page';
+  }
+
+  async #storePage(page: Page<unknown>, lists: KnownLists): Promise<void> {
+    const batch = new RowBatch(this.#rows, (await this.#holdsNews(page)) ? dayInSeoul(this.#roster.now()) : undefined);
+    for (let from = 0; from === 0 || from < page.rows.length; from += ROWS_PER_WRITE) {
+      await this.#store.write(async (writer) => {
+        for (const row of page.rows.slice(from, from + ROWS_PER_WRITE)) await batch.store(writer, row);
+        if (this.#state.load === 'none' && batch.hasRecords) await this.#keep(writer, { load: 'begun' });
+        if (from + ROWS_PER_WRITE < page.rows.length) return;
+
+        for (const id of await lists.update(page, writer.notes)) await batch.store(writer, { withdraws: id });
+        if (page.checkpoint !== undefined && !this.#skippedPage) {
+          await writer.notes.put(CHECKPOINT, this.#source.id, page.checkpoint);
+        }
+        if (page.caughtUp && !this.#error) await this.#markFresh(writer);
+      });
+      await nextTurn();
+    }
+  }
+
+  /** Undated records are news if they appear among stored ones after the first load. A page of strangers is backlog. */
+  async #holdsNews({ rows }: Page<unknown>): Promise<boolean> {
+    if (this.#state.load !== 'done' || !rows.some((row) => 'item' in row && !row.item.publishedAt)) return false;
+    for (const id of idsIn(rows)) if (await this.#store.get(id)) return true;
+    return false;
+  }
+
+  async #recordEnd(writer: Writer, end: string, failure: Failure | undefined): Promise<void> {
+    const { live } = this.#source;
+    const now = this.#roster.now();
+    const failuresInARow = failure ? this.#state.failuresInARow + 1 : 0;
+    const unfailed = end === 'time' ? afterPause(live, now) : afterSuccess(live, now);
+    if (!failure) await this.#markFresh(writer);
+    // A part that failed may still have a backlog, but one wrong key must not keep the whole source "loading".
+    const readAll = end === 'last-page' && !this.#skippedPage && (!failure || this.#state.load !== 'none');
+    await this.#keep(writer, {
+      failuresInARow,
+      lastFailure: failure
+        ? { at: instant(now), kind: failure.kind, message: failure.message }
+        : this.#state.lastFailure,
+      nextRunAt: instant(failure ? afterFailure(live, now, failure, failuresInARow) : unfailed),
+      load: readAll ? 'done' : this.#state.load,
+      keysDigest: keysDigest(this.#source, this.#roster.env),
+    });
+  }
+
+  async #markFresh(writer: Writer): Promise<void> {
+    this.#caughtUp = true;
+    const lastSuccessAt = instant(this.#roster.now());
+    await writer.markUpdated(this.#source.id, lastSuccessAt);
+    await this.#keep(writer, { lastSuccessAt });
+  }
+
+  async #keep(writer: Writer, changes: Partial<SyncState>): Promise<void> {
+    this.#state = { ...this.#state, ...changes };
+    await writer.notes.put(SYNC_STATE, this.#source.id, this.#state);
+  }
+}
