@@ -3,6 +3,7 @@ import { ItemReplySchema } from '@consumer-safety/core/api/items';
 import { Refusal } from '@consumer-safety/core/api/refusal';
 import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
+import { withOtherNotices } from '@consumer-safety/core/content/same-recall';
 import { labelItem } from '@consumer-safety/core/lexicon/label';
 import type { Api } from '@consumer-safety/service/api';
 import type { Roster } from '../aggregator/roster.ts';
@@ -28,9 +29,11 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
       errors: { 404: 'No record has this id.' },
     },
     async ({ params }) => {
-      const item = await (await content()).store.get(params.id ?? '');
+      const { store } = await content();
+      const item = await store.get(params.id ?? '');
       if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
-      return { ...item, ...labelItem(item) };
+      const whole = item.type === 'recall' ? withOtherNotices(item, await store.noticesOf(item)) : item;
+      return { ...whole, ...labelItem(item) };
     },
   );
 

@@ -58,7 +58,9 @@ async function hitsFor(store: ContentStore, codes: CodeReading[]): Promise<Check
     spanOf(undefined, undefined),
     MAX_CODE_HITS,
   );
-  return matchCodes(codes, await recallsOf(store, candidates));
+  // The code may be only in another body's notice of a listed recall.
+  const notices = await Promise.all((await recallsOf(store, candidates)).map((recall) => store.noticesOf(recall)));
+  return matchCodes(codes, [...new Map(notices.flat().map((notice) => [notice.id, notice])).values()]);
 }
 
 export async function check(store: ContentStore, code: CodeReading, services: CheckServices): Promise<CheckReply> {

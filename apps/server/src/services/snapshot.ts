@@ -1,5 +1,7 @@
 import type { SearchRequest } from '@consumer-safety/core/api/search';
 import type { SnapshotReply } from '@consumer-safety/core/api/snapshot';
+import type { ContentItem } from '@consumer-safety/core/content/item';
+import { shownTogether, withOtherNotices } from '@consumer-safety/core/content/same-recall';
 import { CATEGORIES, RECALL_CATEGORIES, SCOPES } from '@consumer-safety/core/content/vocabulary';
 import { search } from '@consumer-safety/core/search/search';
 import type { ContentStore } from '../store/content-store.ts';
@@ -16,9 +18,18 @@ const SHARES: SearchRequest[] = [
   { type: ['prevention'], limit: 28 },
 ];
 
+/** A recall brings the other bodies' notices of it, so that their words find it offline too. */
+async function withItsNotices(store: ContentStore, item: ContentItem): Promise<ContentItem[]> {
+  if (item.type !== 'recall') return [item];
+  const notices = await store.noticesOf(item);
+  const [together = [item]] = shownTogether(notices).filter((group) => group.includes(item));
+  return together.map((notice) => withOtherNotices(notice, notices));
+}
+
 export async function snapshotOf(store: ContentStore): Promise<SnapshotReply> {
   const index = await store.index();
   const hits = SHARES.flatMap((request) => search(index, request).hits).sort((a, b) => a.position - b.position);
   const items = await Promise.all(hits.map(({ row }) => store.get(JSON.parse(row).id)));
-  return { storeId: store.storeId, items: items.filter((item) => item !== undefined) };
+  const whole = (await Promise.all(items.map((item) => (item ? withItsNotices(store, item) : [])))).flat();
+  return { storeId: store.storeId, items: [...new Map(whole.map((item) => [item.id, item])).values()] };
 }

@@ -1,4 +1,4 @@
-import type { ContentItem } from '@consumer-safety/core/content/item';
+import type { ContentItem, Recall } from '@consumer-safety/core/content/item';
 import type { SearchIndex } from '@consumer-safety/core/search/search';
 import type { Day } from '@consumer-safety/core/values/day';
 import type { Hit } from './index/hit.ts';
@@ -47,6 +47,8 @@ export interface ContentStore {
   /** Makes searches faster after many writes. It changes no result. */
   compact(): Promise<void>;
   get(id: string): Promise<ContentItem | undefined>;
+  /** The recall, and after it every notice that has its `recallKey`. A search lists one of them for all. */
+  noticesOf(recall: Recall): Promise<Recall[]>;
   /** Every record as of one moment, in order of arrival. */
   forEach(visit: (item: ContentItem) => unknown): Promise<void>;
   /** At most `limit` records that were added or changed after `revision`, oldest change first. */

@@ -1,4 +1,4 @@
-import type { ContentItem } from '@consumer-safety/core/content/item';
+import type { ContentItem, Recall } from '@consumer-safety/core/content/item';
 import { indexVersion } from '@consumer-safety/core/search/document';
 import type { SearchIndex } from '@consumer-safety/core/search/search';
 import type { Vocabulary } from '@consumer-safety/core/search/vocabulary';
@@ -12,6 +12,7 @@ import { vocabularyOf } from './index/segment-words.ts';
 import { readMeta } from './meta.ts';
 import { notesIn } from './notes.ts';
 import { allRecords, recordWithId } from './records.ts';
+import { noticesOf } from './repeats.ts';
 import { SqlWriter } from './sql-writer.ts';
 
 const VOCABULARY_GROWTH = 1.01;
@@ -83,6 +84,10 @@ export class SqlStore implements ContentStore {
   /** A replica may not yet have a record that the index names, and a missing recall would read as none. */
   async get(id: string): Promise<ContentItem | undefined> {
     return (await recordWithId(this.#db.replica, id)) ?? recordWithId(this.#db, id);
+  }
+
+  noticesOf(recall: Recall): Promise<Recall[]> {
+    return noticesOf(this.#db, recall);
   }
 
   async index(): Promise<SearchIndex<StoredHit>> {

@@ -10,7 +10,7 @@ import { addSegment, dropSegments, listSegments, mergeSegments } from './index/s
 import { writeMeta } from './meta.ts';
 import { notesIn } from './notes.ts';
 import { allRecords, recordWithId, type StoredRecord, storedRecord } from './records.ts';
-import { copiesOf, listedCopy, storedRepeatKey } from './repeats.ts';
+import { copiesOf, listedCopies, sharedKeys, storedRepeatKey } from './repeats.ts';
 
 const positionOfRecord = ({ arrival, item }: StoredRecord): number => positionOf(item.publishedAt, arrival);
 
@@ -21,6 +21,7 @@ export class SqlWriter implements Writer {
   readonly #segment = new SegmentBuilder();
   readonly #changedSources = new Set<string>();
   readonly #changedRepeats = new Set<string>();
+  readonly #recallKeys = new Set<string>();
   #last?: { arrival: number; revision: number };
   #readersMustKnow = false;
 
@@ -86,11 +87,12 @@ export class SqlWriter implements Writer {
   }
 
   async finish(): Promise<void> {
+    for (const key of await sharedKeys(this.#sql, [...this.#recallKeys])) this.#changedRepeats.add(key);
     for (const key of this.#changedRepeats) {
       const copies = await copiesOf(this.#sql, key);
       for (const copy of copies) this.#segment.remove(positionOfRecord(copy));
-      const listed = listedCopy(copies);
-      if (listed) this.#segment.add(positionOfRecord(listed), entryOf(listed.item));
+      for (const { listed, others } of listedCopies(copies))
+        this.#segment.add(positionOfRecord(listed), entryOf(listed.item, others));
     }
     await addSegment(this.#sql, this.#segment);
     for (const sourceId of this.#changedSources) {
@@ -115,8 +117,9 @@ export class SqlWriter implements Writer {
   /** Returns the record's repeat key. If it has one, which copy to list is decided at the end. */
   #list(record: StoredRecord): string | null {
     const key = storedRepeatKey(record.item);
-    if (key) this.#changedRepeats.add(key);
-    else this.#segment.add(positionOfRecord(record), entryOf(record.item));
+    const isCase = record.item.type === 'case';
+    if (key) (isCase ? this.#changedRepeats : this.#recallKeys).add(key);
+    if (!key || !isCase) this.#segment.add(positionOfRecord(record), entryOf(record.item));
     this.#changedSources.add(record.item.sourceId);
     return key;
   }

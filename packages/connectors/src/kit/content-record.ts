@@ -9,7 +9,7 @@ import { RefusedRow } from './source.ts';
 /** Every step leaves its own result as it is, so that importing an export changes nothing. */
 export function contentRecord(fields: Record<string, unknown>): ContentItem {
   const defaults = { publishedAt: null, language: 'ko', body: '', tags: [] };
-  const item = validRecord({ ...defaults, ...fields });
+  const item = validRecord({ ...defaults, ...fields, alsoIn: undefined });
   if (item.sourceId === GUIDES_SOURCE_ID || item.sourceId === SAMPLE_SOURCE_ID) {
     throw new RefusedRow(`sourceId "${item.sourceId}" is kept for the app's own content`);
   }

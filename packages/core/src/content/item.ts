@@ -54,6 +54,20 @@ export const RecallSchema = v.object({
   /** Absent means a recall. */
   noticeKind: v.optional(v.picklist(NOTICE_KINDS)),
   withdrawn: v.optional(v.boolean()),
+  /** The address of another body's notice, where the publisher says that the two made this recall together. */
+  jointUrl: v.optional(WebAddress),
+  /** The other sources' notices of the same recall. The server adds them to a reply, and never stores them. */
+  alsoIn: v.optional(
+    v.array(
+      v.object({
+        id: common.id,
+        sourceBody: Text,
+        sourceUrl: common.sourceUrl,
+        publishedAt: common.publishedAt,
+        withdrawn: v.optional(v.boolean()),
+      }),
+    ),
+  ),
 });
 
 export const ComparisonSchema = v.object({

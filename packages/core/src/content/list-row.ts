@@ -31,6 +31,8 @@ export const ListRowSchema = v.object({
   ...LabelsSchema.entries,
   /** Present where the record has a picture: the `v` of its address. */
   picture: v.optional(v.string()),
+  /** The other bodies that published the same recall. */
+  alsoBy: v.optional(v.array(v.string())),
   translations: v.optional(v.record(v.picklist(LANGUAGES), v.object({ title: v.string() }))),
 });
 
@@ -41,6 +43,12 @@ const PROSE_LENGTH = 140;
 
 export function modelsForRow(modelOrLot: string): string {
   return shorten(modelOrLot, PROSE_LENGTH);
+}
+
+/** A row's `alsoBy`, given the notices that it stands for besides its own. */
+export function otherBodies(item: ContentItem, others: ContentItem[]): string[] | undefined {
+  const bodies = others.map(({ sourceBody }) => sourceBody).filter((body) => body !== item.sourceBody);
+  return bodies.length > 0 ? [...new Set(bodies)] : undefined;
 }
 
 export function toListRow(item: ContentItem, labels: Labels = {}): ListRow {

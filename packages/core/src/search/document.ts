@@ -4,6 +4,7 @@ import { keysOfRecall } from '../check/match-code.ts';
 import { caseExcerpt, isTitledByNumber } from '../content/case-text.ts';
 import type { ContentItem } from '../content/item.ts';
 import type { Labels } from '../content/labels.ts';
+import { recallKey } from '../content/same-recall.ts';
 import { labelConcepts, labelsOf } from '../lexicon/label.ts';
 import { CONCEPTS, lineageOf } from '../lexicon/lexicon.ts';
 import { printedBarcode } from '../values/barcode.ts';
@@ -79,8 +80,21 @@ export function documentOf(item: ContentItem): { fields: Record<Field, string>; 
   return { fields, labels: labelsOf({ product, hazard }) };
 }
 
-/** What the copies of one harm case share. Boards repeat a case, with other spacing and punctuation. */
+/** The document of a record that is listed for others too, which whatever finds one of them must find. */
+export function jointDocumentOf(item: ContentItem, others: ContentItem[]): ReturnType<typeof documentOf> {
+  const { fields, labels } = documentOf(item);
+  for (const other of others) {
+    const { names, details, facets } = documentOf(other).fields;
+    fields.names += ` 0x ${names}`;
+    fields.details = [fields.details, details].filter(Boolean).join(' 0x ');
+    fields.facets = [...new Set(`${fields.facets} ${facets}`.split(' '))].join(' ');
+  }
+  return { fields, labels };
+}
+
+/** What the copies of one recall or harm case share. Boards repeat a case, with other spacing and punctuation. */
 export function repeatKey(item: ContentItem): string | undefined {
+  if (item.type === 'recall') return recallKey(item);
   if (item.type !== 'case') return undefined;
   return fold([item.title, item.summary, item.counselling, item.outcome].join('')).replace(/[^\p{L}\p{N}]/gu, '');
 }

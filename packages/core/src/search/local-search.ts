@@ -1,8 +1,9 @@
 import type { SearchProvider } from '../api/search.ts';
 import type { ContentItem } from '../content/item.ts';
-import { toListRow } from '../content/list-row.ts';
+import { otherBodies, toListRow } from '../content/list-row.ts';
+import { groupNotices, inListingOrder } from '../content/same-recall.ts';
 import { labelItem } from '../lexicon/label.ts';
-import { documentOf } from './document.ts';
+import { jointDocumentOf } from './document.ts';
 import { matches } from './evaluate.ts';
 import type { Field } from './match.ts';
 import { positionOf } from './position.ts';
@@ -13,13 +14,18 @@ import { comparableModels, wantedModel, withModelFirst } from './wanted-model.ts
 interface Entry {
   position: number;
   item: ContentItem;
+  /** The other notices of the same recall, which it is listed for. */
+  others: ContentItem[];
   document?: Record<Field, string>;
 }
 
 /** Searches records held in memory by the same rules as the backend. Of one day's records, later ones list first. */
 export function localSearch(items: readonly ContentItem[]): SearchProvider {
+  const groups = groupNotices(items.filter((item) => item.type === 'recall')).map(inListingOrder);
+  const listed = new Map<ContentItem | undefined, ContentItem[]>(groups.map(([first, ...others]) => [first, others]));
   const entries: Entry[] = items
-    .map((item, arrival) => ({ item, position: positionOf(item.publishedAt, arrival) }))
+    .map((item, arrival) => ({ item, others: listed.get(item) ?? [], position: positionOf(item.publishedAt, arrival) }))
+    .filter(({ item }) => item.type !== 'recall' || listed.has(item))
     .sort((a, b) => b.position - a.position);
   let vocabulary: Vocabulary | undefined;
 
@@ -30,7 +36,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
         if (hits.length === limit || entry.position < lowest) break;
         if (entry.position >= below) continue;
         // Analysed on first need: the feed's first page looks at only a few records.
-        const document = entry.document ?? documentOf(entry.item).fields;
+        const document = entry.document ?? jointDocumentOf(entry.item, entry.others).fields;
         entry.document = document;
         if (matches((field) => document[field], match)) hits.push(entry);
       }
@@ -50,8 +56,8 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
       const { hits, ...rest } = search(index, request);
       const wanted = rest.reading && wantedModel(rest.reading);
       return {
-        items: hits.map(({ item }) => {
-          const row = toListRow(item, labelItem(item));
+        items: hits.map(({ item, others }) => {
+          const row = { ...toListRow(item, labelItem(item)), alsoBy: otherBodies(item, others) };
           const models = (item.type === 'recall' && item.modelOrLot) || '';
           const first = wanted?.(comparableModels(models));
           return first ? { ...row, modelOrLot: withModelFirst(models, first) } : row;

@@ -1,10 +1,48 @@
 import type { SourceStatus } from '@consumer-safety/core/api/sources';
+import { isStale } from '@consumer-safety/core/check/stale-source';
+import { dayInSeoul } from '@consumer-safety/core/values/day';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
 import { formatDay } from '../../i18n/format.ts';
 import { defineStrings, useLanguage } from '../../i18n/strings.ts';
-import { Text } from '../../ui/text.tsx';
+import { LongText } from '../../ui/long-text.tsx';
+import { Notice } from '../../ui/notice.tsx';
 
-const strings = defineStrings('coverage', { upTo: ['{{source}}: {{day}} 자료까지', '{{source}}: up to {{day}}'] });
+const MAX_NAMED = 3;
+
+const strings = defineStrings('coverage', {
+  upTo: ['{{source}}: {{day}} 자료까지', '{{source}}: up to {{day}}'],
+  behind: [
+    '자료를 다 받지 못한 출처가 있어서 빠진 리콜이 있을 수 있어요.',
+    'Some sources are not up to date, so a recall may be missing.',
+  ],
+  since: ['{{source}}: {{day}} 이후 받지 못함', '{{source}}: not updated since {{day}}'],
+  ageUnknown: ['{{source}}: 언제 받았는지 알 수 없음', '{{source}}: last update unknown'],
+  loading: ['{{source}}: 지난 공고를 받는 중', '{{source}}: older notices still loading'],
+  others: ['그 밖에 {{number}}곳', 'And {{number}} more'],
+});
+
+/** Warns of the searched sources that may lack a notice. */
+export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  const lines = sources.flatMap((status) => {
+    const source = status.publisher[language];
+    const day = status.updatedAt && formatDay(dayInSeoul(Date.parse(status.updatedAt)), language);
+    if (day && isStale(status, Date.now())) return t('since', { source, day });
+    if (status.sync?.loading) return t('loading', { source });
+    return status.stale ? t('ageUnknown', { source }) : [];
+  });
+  if (lines.length === 0) return null;
+  const others = lines.length > MAX_NAMED ? [t('others', { number: lines.length - MAX_NAMED })] : [];
+  return (
+    <Notice
+      tone="caution"
+      glyph={ClockAlert}
+      text={[t('behind'), ...lines.slice(0, MAX_NAMED), ...others].join('\n')}
+    />
+  );
+}
 
 /** Which sources were searched, and how far each reaches. Every "none" comes with this. */
 export function Coverage({ sources }: { sources: SourceStatus[] }): ReactNode {
@@ -13,9 +51,5 @@ export function Coverage({ sources }: { sources: SourceStatus[] }): ReactNode {
   const lines = sources.map(({ publisher, newestAt }) =>
     newestAt ? t('upTo', { source: publisher[language], day: formatDay(newestAt, language) }) : publisher[language],
   );
-  return (
-    <Text variant="caption" color="muted">
-      {lines.join('\n')}
-    </Text>
-  );
+  return <LongText variant="caption" color="muted" text={lines.join('\n')} />;
 }

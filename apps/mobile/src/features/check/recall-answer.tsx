@@ -15,7 +15,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Block } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TONES } from '../../ui/theme.ts';
-import { Coverage } from './coverage.tsx';
+import { Coverage, StaleSources } from './coverage.tsx';
 import { RecallHit } from './recall-hit.tsx';
 import { strings } from './strings.ts';
 
@@ -69,6 +69,7 @@ export function RecallAnswer({
           <Button small label={t('searchName')} onPress={() => navigator.push('Search', { q: name, type: 'recall' })} />
         )}
       </Block>
+      {answer !== 'match' && <StaleSources sources={sources} />}
       {(lot ?? expiry) && (
         <Facts
           facts={[

@@ -51,7 +51,7 @@ export const ItemRow = memo(function ItemRow({ row, highlights, mayOpen }: ItemR
           </Text>
         ) : null}
         <Text variant="caption" color="muted">
-          {dotted(dateOf(row, language), bodyOf(row))}
+          {dotted(dateOf(row, language), bodyOf(row), ...(row.alsoBy ?? []))}
         </Text>
       </Column>
     </Touchable>

@@ -20,6 +20,7 @@ import { ArticleDetail } from '../articles/article-detail.tsx';
 import { BookmarkButton } from '../bookmarks/bookmark-button.tsx';
 import { CaseDetail } from '../cases/case-detail.tsx';
 import { ComparisonDetail } from '../comparisons/comparison-detail.tsx';
+import { OtherNotices } from '../recalls/other-notices.tsx';
 import { RecallDetail } from '../recalls/recall-detail.tsx';
 import { OfflineNotice, PracticeNotice } from './content-notices.tsx';
 import { bodyOf, dateOf, dotted } from './describe.ts';
@@ -62,6 +63,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   // Worked out here, so that a saved copy has them too.
   const labels = item.language !== language && tools?.labelItem(item);
   const title = ('translations' in item && item.translations?.[language]?.title) || item.title;
+  const otherBodies = (item.type === 'recall' && item.alsoIn?.map(({ sourceBody }) => sourceBody)) || [];
   async function share(): Promise<void> {
     if ((await shareText(sharedText(item, language))) === 'copied') toast(common.t('copied'));
   }
@@ -86,11 +88,12 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
             {title}
           </Text>
           <Text variant="detail" color="muted">
-            {dotted(bodyOf(item), dateOf(item, language))}
+            {dotted(...new Set([bodyOf(item), ...otherBodies]), dateOf(item, language))}
           </Text>
         </Column>
         <Detail item={item} />
         <ItemSource item={item} />
+        {item.type === 'recall' && <OtherNotices notices={item.alsoIn} />}
       </Page>
     </Screen>
   );

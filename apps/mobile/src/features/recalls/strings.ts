@@ -77,6 +77,10 @@ export const strings = defineStrings('recalls', {
   CA: ['캐나다', 'Canada'],
   EU: ['유럽연합', 'European Union'],
   more: ['자세한 내용', 'More details'],
+  alsoIn: [
+    '같은 리콜의 다른 공고가 있어요. 대상 제품이나 조치가 다를 수 있어요.',
+    'Another notice covers this recall. Its products or its remedy may differ.',
+  ],
   picture: ['공고에 실린 제품 사진', 'The product, as pictured in the notice'],
   pictureElsewhere: ['제품 사진은 원문에서 볼 수 있어요.', 'The photo is in the original notice.'],
 });

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useSources } from '../../data/content/use-sources.ts';
-import { Coverage } from '../check/coverage.tsx';
+import { Coverage, StaleSources } from '../check/coverage.tsx';
 
 export function SearchedSources(): ReactNode {
-  return <Coverage sources={useSources().sources?.filter(({ records }) => records > 0) ?? []} />;
+  const sources = useSources().sources?.filter(({ records }) => records > 0) ?? [];
+  return (
+    <>
+      <StaleSources sources={sources} />
+      <Coverage sources={sources} />
+    </>
+  );
 }

@@ -1,4 +1,5 @@
 import type { SourceStatus } from '@consumer-safety/core/api/sources';
+import { isStale } from '@consumer-safety/core/check/stale-source';
 import type { ReactNode } from 'react';
 import { useSources } from '../../data/content/use-sources.ts';
 import { formatDay, formatInstant, formatNumber } from '../../i18n/format.ts';
@@ -9,23 +10,62 @@ import { Row, Section } from '../../ui/layout.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
 import { ErrorState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import type { Tone } from '../../ui/theme.ts';
 import { OfflineNotice } from '../content/content-notices.tsx';
 import { strings } from './strings.ts';
+
+type State = 'stale' | 'failing' | 'firstLoad' | 'inPart' | 'fresh' | 'loaded' | 'notConnected';
+
+/** In the order of the list, which starts with what a reader should beware of. */
+const STATE_TONES: Record<State, Tone> = {
+  stale: 'caution',
+  failing: 'caution',
+  firstLoad: 'caution',
+  inPart: 'caution',
+  fresh: 'accent',
+  loaded: 'accent',
+  notConnected: 'neutral',
+};
+
+function statesOf(source: SourceStatus): State[] {
+  const { sync, records } = source;
+  const synced = Boolean(sync?.lastSuccessAt);
+  const troubles = [
+    isStale(source, Date.now()) && 'stale',
+    sync?.failing && 'failing',
+    sync?.loading && 'firstLoad',
+    synced && sync?.setup === 'ready' && sync.missingKeys.length > 0 && 'inPart',
+  ].filter(Boolean) as State[];
+  if (troubles.length > 0) return troubles;
+  if (synced && sync?.setup === 'ready') return ['fresh'];
+  return [records > 0 && !synced ? 'loaded' : 'notConnected'];
+}
+
+const placeOf = (source: SourceStatus): number => Object.keys(STATE_TONES).indexOf(statesOf(source)[0] ?? '');
 
 function Source({ source }: { source: SourceStatus }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const loaded = source.records > 0;
+  const { lastFailure, failing, nextRunAt } = source.sync ?? {};
+  const failure =
+    lastFailure && [formatInstant(lastFailure.at, language), t(lastFailure.kind), failing ? [] : t('recovered')].flat();
   return (
     <Section title={source.publisher[language]}>
       <Row wrap>
-        <Badge label={t(loaded ? 'loaded' : 'notConnected')} tone={loaded ? 'accent' : 'neutral'} />
+        {statesOf(source).map((state) => (
+          <Badge key={state} label={t(state)} tone={STATE_TONES[state]} />
+        ))}
       </Row>
       <Facts
         facts={[
-          [t('records'), loaded && formatNumber(source.records)],
+          [t('records'), source.records > 0 && formatNumber(source.records)],
           [t('newest'), source.newestAt !== null && formatDay(source.newestAt, language)],
           [t('updated'), source.updatedAt !== null && formatInstant(source.updatedAt, language)],
+          [t('lastFailure'), failure?.join('\n')],
+          [
+            t('nextRun'),
+            nextRunAt && Date.parse(nextRunAt) > Date.now() ? formatInstant(nextRunAt, language) : undefined,
+          ],
         ]}
       />
       <Text variant="caption" color="muted">
@@ -46,7 +86,7 @@ export function SourcesScreen(): ReactNode {
         {failed && <OfflineNotice updatedAt={savedAt ?? null} />}
         <Text color="muted">{t('sourcesIntro')}</Text>
         {[...sources]
-          .sort((a, b) => Math.sign(b.records) - Math.sign(a.records))
+          .sort((a, b) => placeOf(a) - placeOf(b))
           .map((source) => (
             <Source key={source.id} source={source} />
           ))}

@@ -1,6 +1,6 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
-import { type ListRow, toListRow } from '@consumer-safety/core/content/list-row';
-import { documentOf } from '@consumer-safety/core/search/document';
+import { type ListRow, otherBodies, toListRow } from '@consumer-safety/core/content/list-row';
+import { jointDocumentOf } from '@consumer-safety/core/search/document';
 import { vocabularyWords } from '@consumer-safety/core/search/vocabulary';
 import { comparableModels } from '@consumer-safety/core/search/wanted-model';
 import { rowTail } from './hit.ts';
@@ -33,14 +33,16 @@ function rowHead(row: ListRow): string {
   return head;
 }
 
-export function entryOf(item: ContentItem): Entry {
-  const { fields, labels } = documentOf(item);
+/** `others` are the notices of the same recall that this one is listed for. */
+export function entryOf(item: ContentItem, others: ContentItem[] = []): Entry {
+  const { fields, labels } = jointDocumentOf(item, others);
   const row = toListRow(item, labels);
+  row.alsoBy = otherBodies(item, others);
   const models = (item.type === 'recall' && item.modelOrLot?.replaceAll(CUT, '')) || '';
   const comparable = comparableModels(models);
   return {
     fields,
-    words: vocabularyWords(row).join(' '),
+    words: [row, ...others].flatMap((each) => vocabularyWords(each)).join(' '),
     listing: [rowHead(row), inWords(rowTail(row.modelOrLot)), comparable && inWords(models), inWords(comparable)],
   };
 }

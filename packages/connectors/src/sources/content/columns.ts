@@ -32,6 +32,7 @@ const COLUMNS: Record<string, string[]> = {
   severity: ['위해등급', '회수등급', '심각도'],
   noticeKind: ['공표종류', '조치구분'],
   withdrawn: ['철회', '철회여부'],
+  jointUrl: [],
   productType: ['품목', '비교품목'],
   surveyDate: ['조사일', '조사일자'],
   criteria: ['평가항목', '비교항목'],

@@ -44,6 +44,7 @@ function toRecall(row: Row): Recall {
     remedy: joinPresent('\n', ...all('Remedies')),
     ...barcodes.addProse(row.spaced('Description')).fields(),
     noticeKind: 'recall',
+    jointUrl: all('Inconjunctions', 'URL').find((url) => /^https?:\/\/[\w.-]+\.(?:canada|gc)\.ca\/\S+$/.test(url)),
   };
 }
 

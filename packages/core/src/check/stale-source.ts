@@ -1,0 +1,6 @@
+import type { SourceStatus } from '../api/sources.ts';
+
+/** A status that a phone has kept goes on ageing with no connection. */
+export function isStale({ stale, staleAt }: Pick<SourceStatus, 'stale' | 'staleAt'>, now: number): boolean {
+  return stale === true || (staleAt !== undefined && now >= Date.parse(staleAt));
+}
