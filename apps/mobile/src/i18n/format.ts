@@ -1,4 +1,4 @@
-import { type Day, dayInSeoul, timeInSeoul } from '@consumer-safety/core/values/day';
+import { type Day, dayInSeoul, timeInSeoul, weekdayOf } from '@consumer-safety/core/values/day';
 import type { Language } from '@consumer-safety/core/values/language';
 
 // A day has no time zone, so both it and its formatter are pinned to UTC.
@@ -23,4 +23,15 @@ export function formatNumber(value: number): string {
 
 export function formatWon(amount: number, language: Language): string {
   return language === 'ko' ? `${formatNumber(amount)}원` : `₩${formatNumber(amount)}`;
+}
+
+const WEEKDAYS: Record<Language, string[]> = {
+  ko: [...'일월화수목금토'],
+  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+};
+
+/** For a deadline, where the day of the week matters. */
+export function formatDayOfWeek(day: Day, language: Language): string {
+  const weekday = WEEKDAYS[language][weekdayOf(day)];
+  return language === 'ko' ? `${formatDay(day, language)}(${weekday})` : `${weekday} ${formatDay(day, language)}`;
 }

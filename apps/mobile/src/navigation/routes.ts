@@ -1,4 +1,6 @@
 import type { ContentType } from '@consumer-safety/core/content/vocabulary';
+import type { QuestionId } from '@consumer-safety/core/guidance/next-question';
+import type { Situation } from '@consumer-safety/core/guidance/situation';
 import type { LetterKind } from '@consumer-safety/core/letters/letter';
 import type { Attachment, Draft } from '@consumer-safety/core/redress/stored-request';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
@@ -38,6 +40,12 @@ export type Routes = {
     | undefined;
   Request: { id: string; unlisted?: { justSent: true } };
   AddCase: undefined;
+  /** One question, with the answers so far. */
+  Guide: { unlisted?: { question: QuestionId; answers: Situation; asked: QuestionId[] } } | undefined;
+  /** With no answers, those last given. */
+  Advice: { unlisted?: { answers: Situation } } | undefined;
+  Deadline: { channel?: string; received?: string; reminder?: string; unlisted?: { answers: Situation } } | undefined;
+  GymRefund: { unlisted?: { answers: Situation } } | undefined;
   /** With no id, a new letter: filled in from the request with the id `request`, or else from the current situation. */
   Letter: { kind?: LetterKind; id?: string; request?: string } | undefined;
 };

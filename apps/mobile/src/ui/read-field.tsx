@@ -13,12 +13,15 @@ const strings = defineStrings('readField', {
 interface ReadFieldProps<T> extends TextFieldProps {
   reading: Reading<T>;
   show(value: T): string;
+  /** What choosing one of several meanings types, where its bare value would be ambiguous again. */
+  textOf?(value: T): string;
 }
 
 /** A field for a date or an amount in the person's own words. It echoes what was understood, and never rewrites the text unasked. */
 export function ReadField<T extends string | number>({
   reading,
   show,
+  textOf = String,
   hint,
   error,
   ...field
@@ -41,7 +44,7 @@ export function ReadField<T extends string | number>({
           label={t('which')}
           value={undefined}
           choices={choices.map((value) => ({ value, label: show(value) }))}
-          onChange={(value) => field.onChangeText?.(String(value))}
+          onChange={(value) => field.onChangeText?.(textOf(value as T))}
         />
       )}
     </Column>

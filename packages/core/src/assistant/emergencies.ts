@@ -1,14 +1,10 @@
-import type { Bilingual } from '../values/language.ts';
+import { FIRST_STEPS, type FirstSteps } from './first-steps.ts';
 
-export interface Emergency {
-  id: string;
-  /** The number to call first. */
-  call: '119' | '112' | '109';
-  /** At most three. */
-  steps: Bilingual<string[]>;
+export interface Emergency extends FirstSteps {
+  id: keyof typeof FIRST_STEPS;
 }
 
-interface Rule extends Emergency {
+interface Rule extends Pick<Emergency, 'id'> {
   /** All must be found. Korean is matched with its spaces removed. */
   signs: RegExp[];
 }
@@ -20,220 +16,85 @@ const BATTERY = /건전지|전지|[배베밧빳][터테]리|[밧빠빳배]데리
 const DEVICE =
   /건전지|전지|[배베밧빳][터테]리|[밧빠빳배]데리|충전|킥보드|노트북|폰|파워뱅크|batter(?:y|ies)|power ?bank|charg|scooter|e ?bike|laptop|phone/;
 
-const NO_VOMIT = { ko: '토하게 하지 마세요.', en: 'Do not make them vomit.' };
-
 const RULES: Rule[] = [
   {
     id: 'crisis',
-    call: '109',
     signs: [
       /죽고[싶시십]|죽어버리|죽을[래까]|자살|살기싫|살고싶지않|살이유|목숨을?끊|(?:다|삶을|인생)끝내|사라지고싶|극단적(?:인)?(?:선택|생각)|뛰어내리|kill myself|suicid|wan(?:t to|na) die|end (?:my life|it all)|(?:don ?t|do not) want to (?:live|be alive)|no (?:reason|point) (?:to|in) liv|better off dead|(?:hurt|harm) myself/,
     ],
-    steps: {
-      ko: [
-        '많이 힘드셨겠어요. 혼자 견디지 않으셔도 돼요. 지금 109에 전화해 이야기해 주세요.',
-        '당장 위험하다면 119나 112에 전화하세요.',
-        '돈 문제는 그다음에 도움받을 수 있어요.',
-      ],
-      en: [
-        'I am sorry that it is this hard. You do not have to bear it alone: call 109 and talk to someone now.',
-        'If you are in immediate danger, call 119 or 112.',
-        'There is help for the money side afterwards.',
-      ],
-    },
   },
   {
     id: 'battery-swallowed',
-    call: '119',
     signs: [BATTERY, SWALLOWED],
-    steps: {
-      ko: [
-        '지금 119에 전화하거나 응급실로 가세요. 멀쩡해 보여도 기다리면 안 돼요.',
-        NO_VOMIT.ko,
-        '119의 안내 없이는 아무것도 먹이지 마세요. 12개월 미만 아기에게 꿀은 절대 안 돼요.',
-      ],
-      en: [
-        'Call 119 or go to an emergency room now, even if they seem well.',
-        NO_VOMIT.en,
-        'Give nothing to eat or drink unless 119 says so. Never give honey under 12 months.',
-      ],
-    },
   },
   {
     id: 'object-swallowed',
-    call: '119',
     signs: [/자석|네오디뮴|수정토|워터비즈|개구리알|물구슬|magnet|water ?bead|orbeez|gel (?:bead|ball)/, SWALLOWED],
-    steps: {
-      ko: [
-        '증상이 없어도 지금 응급실로 가거나 119에 전화하세요. 장이 막히거나 뚫릴 수 있어요.',
-        NO_VOMIT.ko,
-        '남은 제품과 포장을 가져가세요.',
-      ],
-      en: [
-        'Go to an emergency room or call 119 now, even with no symptoms. It can block or pierce the gut.',
-        NO_VOMIT.en,
-        'Take the rest of the product and its pack.',
-      ],
-    },
   },
   {
     id: 'allergy',
-    call: '119',
     signs: [
       /(?:입술|목|혀|얼굴|눈).{0,8}(?:붓|부[어었엇풀]|퉁퉁)|아나필|(?:lips?|throat|tongue|face|eyes).{0,24}(?:swell|swollen|closing|puff|tight)|swollen (?:lips?|throat|tongue|face)|anaphyla/,
     ],
-    steps: {
-      ko: [
-        '지금 119에 전화하세요.',
-        '처방받은 에피네프린 자가주사기가 있다면 사용하세요.',
-        '먹거나 바른 제품을 보관하세요.',
-      ],
-      en: ['Call 119 now.', 'Use an adrenaline injector if one was prescribed.', 'Keep what they ate or used.'],
-    },
   },
   {
     id: 'gas',
-    call: '119',
     signs: [
       /[가까개]스.{0,3}(?:냄새|[새샌샘]|누출)|smells? (?:of |like )?gas|gas (?:smell|leak|is leak)|(?:일산화탄소|\bco|monoxide).{0,16}(?:울[려리]|going off|beep)|(?=.*(?:보일러|난로|히터|연탄|번개탄|숯|boiler|heater|stove|charcoal))(?=.*(?:어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토할|dizzy|headache|nause|light ?headed|feel(?:ing)? sick))/,
     ],
-    steps: {
-      ko: [
-        '모두 바로 바깥 공기가 있는 곳으로 나가세요.',
-        '불을 켜거나 전기 스위치를 건드리지 마세요.',
-        '밖에서 119에 전화하세요.',
-      ],
-      en: ['Get everyone into fresh air now.', 'Light nothing and touch no switch.', 'Call 119 from outside.'],
-    },
   },
   {
     id: 'poison',
-    call: '119',
     signs: [
       /세제|세정제|락스|표백제|유연제|살충제|농약|부동액|워셔액|소독제|방향제|디퓨저|제습제|아세톤|니코틴|액상|쥐약|화학|(?:약|수면제|타이레놀|해열제|진통제).{0,8}(?:한통|한병|한꺼번|많이|잔뜩|여러|몽땅|과다|\d\d알)|(?:할머니|할아버지|엄마|아빠|어른|내|제)[가-힣]{0,3}약을?|detergent|bleach|laundry pod|tide pod|dishwasher (?:tab|pod)|cleaner|cleaning|pesticide|antifreeze|chemical|poison|sanitizer|vape (?:juice|liquid)|(?:too many|bottle of|bunch of|handful of|grandma.{0,3}|my) .{0,14}(?:pills|tablets|tylenol|meds)/,
       SWALLOWED,
     ],
-    steps: {
-      ko: ['지금 119에 전화해 무엇을 얼마나 먹었는지 알려 주세요.', NO_VOMIT.ko, '용기나 포장을 챙겨 두세요.'],
-      en: ['Call 119 now, and say what was taken and how much.', NO_VOMIT.en, 'Keep the container.'],
-    },
   },
   {
     id: 'formula-illness',
-    call: '119',
     signs: [
       /분유|formula/,
       /토[해하했를]|구토|설사|열이?[나높]|고열|처[져지졌]|늘어[져지졌]|혈변|아[파프]|vomit|throwing up|diarrh|fever|limp|floppy|letharg|\bsick\b|\bill\b/,
     ],
-    steps: {
-      ko: [
-        '아기가 축 처지거나 숨쉬기 힘들어하면 지금 119에 전화하세요.',
-        '그렇지 않아도 바로 진료를 받으세요.',
-        '그 분유는 그만 먹이고 통째로 보관하세요.',
-      ],
-      en: [
-        'If the baby is limp or struggling to breathe, call 119 now.',
-        'Otherwise see a doctor now.',
-        'Stop using that tin, and keep it.',
-      ],
-    },
   },
   {
     id: 'life',
-    call: '119',
     signs: [
       /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차]|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|파래[졌져]|새파[래랗]|반응이?없|안깨|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|(?<!카드를?|돈을?)삼[켰켯켓]|삼킨[거것]|chok(?:ing|ed|es)(?! hazard| risk)|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|won ?t stop bleeding|swal+owed/,
     ],
-    steps: {
-      ko: ['지금 119에 전화하고 스피커폰을 켜세요.', '상담원의 안내를 그대로 따르세요.', '곁을 떠나지 마세요.'],
-      en: ['Call 119 now and put it on speaker.', 'Do as the dispatcher says.', 'Stay with them.'],
-    },
   },
   {
     id: 'car',
-    call: '119',
     signs: [
       /브레이크.{0,5}(?:안[들듣먹밟잡돼되]|먹통|밀[려리])|(?:차|본넷|보닛|엔진룸?)에?서.{0,4}(?:연기|불)|급발진.{0,3}(?:중|해요)|brakes? (?:are |is |just |have )?(?:not work|aren ?t work|don ?t work|won ?t|fail(?:ed|ing)|gone|stopped)|no brakes|(?:car|engine|hood|bonnet).{0,16}(?:smoking|on fire)|smoke.{0,24}(?:car|engine|hood|bonnet)/,
     ],
-    steps: {
-      ko: ['되도록 안전한 곳에 차를 세우세요.', '모두 내려 차에서 멀리 떨어지세요.', '119에 전화하세요.'],
-      en: ['Stop as safely as you can.', 'Get everyone out and well clear of the car.', 'Call 119.'],
-    },
   },
   {
     id: 'fire',
-    call: '119',
     signs: [
       /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|불이?(?:났|낫|붙|나요|나고|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|타고있|스파크|터[졌졋]|폭발[했함]|쉭|치익|smoking|smoke (?:is |s )?(?:coming|pouring|from|everywhere)|on fire|caught fire|catching fire|flames|hissing|sparking|burning|exploded/,
     ],
-    steps: {
-      ko: [
-        '먼저 멀리 피하세요. 만지거나 옮기지 마세요.',
-        '119에 전화하세요.',
-        '주변 사람에게 알리고, 연기를 마시지 마세요.',
-      ],
-      en: ['Get away first. Do not touch or move it.', 'Call 119.', 'Warn others, and keep out of the smoke.'],
-    },
   },
   {
     id: 'battery-swollen',
-    call: '119',
     signs: [
       DEVICE,
       /부[풀푼]|빵빵|볼록|불룩|배불|뜨[겁거]|swollen|swell|bulg|puff|(?:very|really|too|super|extremely) hot/,
     ],
-    steps: {
-      ko: [
-        '사용과 충전을 바로 멈추세요. 누르거나 구멍을 내거나 택배로 보내지 마세요.',
-        '만질 수 있다면 불에 탈 물건이 없는 곳에 두세요.',
-        '연기나 불꽃이 나면 피한 뒤 119에 전화하세요.',
-      ],
-      en: [
-        'Stop using and charging it. Do not press, pierce or post it.',
-        'If you can handle it, put it away from anything that burns.',
-        'If it smokes or burns, get away and call 119.',
-      ],
-    },
   },
   {
     id: 'scam',
-    call: '112',
     signs: [
       /피싱|사기[꾼범]|검찰|검사라|금감원|금융감독원이|경찰이라|수사관|사칭|대환대출|안전계좌|scam|phishing|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/,
       /보[냈냇내낸]|송금|이체|입금|당[했한]|[깔설][았치]|알려[줬주]|\bsent\b|wired|transfer|\bpaid\b|gave|installed|scammed/,
     ],
-    steps: {
-      ko: [
-        '지금 112와 거래 은행에 전화해 지급정지를 요청하세요.',
-        '상대가 시킨 앱을 설치했다면 다른 전화기로 거세요.',
-        '돈을 더 보내지 말고 이체 내역과 대화를 보관하세요.',
-      ],
-      en: [
-        'Call 112 and your bank now, and ask for a payment freeze (지급정지).',
-        'If they had you install an app, call from another phone.',
-        'Send nothing more, and keep the transfer record and the messages.',
-      ],
-    },
   },
   {
     id: 'threat',
-    call: '112',
     signs: [
       /협박|위협|안나[가간]|나가[지질]않|버티고|못나가게|안보내[줘주]|문을?[막잠]|가[뒀둬두]|때[리릴]|가만안|죽[이인]겠|threat|(?:won ?t|will not|refus\w+ to|not) leav|won ?t let (?:me|us|her|him) (?:leave|go|out)|blocking the|locked (?:me|us)/,
       /판매|영업|업자|사장|직원|기사|사람|아저씨|남자|집|협박|위협|계약|sales|seller|\bman\b|guy|\bhe\b|\bshe\b|they|staff|someone|threat/,
     ],
-    steps: {
-      ko: [
-        '지금 112에 전화하세요.',
-        '서명하거나 돈을 낼 필요가 없어요.',
-        '할 수 있으면 사람들이 있는 곳으로 피하세요.',
-      ],
-      en: [
-        'Call 112 now.',
-        'You do not have to sign or pay anything.',
-        'If you can, get to where there are other people.',
-      ],
-    },
   },
 ];
 
@@ -256,5 +117,5 @@ export function findEmergency(typed: string): Emergency | undefined {
   const rule = RULES.find(({ signs }) => signs.every((sign) => sign.test(text)));
   if (!rule || (rule.id !== 'crisis' && rule.id !== 'battery-swollen' && NOT_NOW.test(text) && !NOW.test(text)))
     return undefined;
-  return { id: rule.id, call: rule.call, steps: rule.steps };
+  return { id: rule.id, ...FIRST_STEPS[rule.id] };
 }

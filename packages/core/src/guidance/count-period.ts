@@ -26,5 +26,6 @@ export function countPeriod(start: Day, length: Length): PeriodEnd {
   const sendBy = lastDayOf(start, length);
   let limit = sendBy;
   while (knowsHolidaysOf(sendBy) && isDayOff(limit)) limit = addDays(limit, 1);
-  return { sendBy, limit, holidaysKnown: knowsHolidaysOf(limit) };
+  const holidaysKnown = knowsHolidaysOf(limit);
+  return { sendBy, limit: holidaysKnown ? limit : sendBy, holidaysKnown };
 }

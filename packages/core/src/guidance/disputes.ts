@@ -17,6 +17,7 @@ export const DISPUTES = [
   'lease',
   'fraud',
   'other',
+  'not-consumer',
 ] as const;
 
 export type Dispute = (typeof DISPUTES)[number];

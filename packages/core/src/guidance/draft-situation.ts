@@ -1,5 +1,6 @@
 import { readDraft } from '../redress/read-draft.ts';
 import type { Draft } from '../redress/stored-request.ts';
+import { MAX_AMOUNT } from '../redress/vocabulary.ts';
 import type { Day } from '../values/day.ts';
 import { valueIn } from '../values/reading.ts';
 import type { Dispute } from './disputes.ts';
@@ -21,6 +22,7 @@ const SELLER_OF_BODY: Record<string, Seller> = { crossborder: 'abroad' };
 /** What a draft says of the situation: the answers that started it, under whatever has been typed since. */
 export function situationOfDraft(draft: Draft, bodyId: string, today: Day): Situation {
   const { purchaseDate, deliveryDate, amount } = readDraft(draft, today);
+  const price = valueIn(amount);
   return {
     ...draft.answers,
     dispute: draft.answers?.dispute ?? DISPUTE_OF_BODY[bodyId],
@@ -30,6 +32,6 @@ export function situationOfDraft(draft: Draft, bodyId: string, today: Day): Situ
     product: draft.product.trim().slice(0, 200) || undefined,
     contracted: valueIn(purchaseDate),
     received: valueIn(deliveryDate),
-    amount: valueIn(amount),
+    amount: price !== undefined && price <= MAX_AMOUNT ? price : undefined,
   };
 }

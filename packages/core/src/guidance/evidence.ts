@@ -76,6 +76,7 @@ const BY_DISPUTE: Record<Dispute, EvidenceId[]> = {
   lease: ['movePhotos', 'termination'],
   fraud: ['transfer', 'chat', 'post'],
   other: [],
+  'not-consumer': [],
 };
 
 const ABOUT_GOODS: (Dispute | undefined)[] = [undefined, 'cancel', 'not-delivered', 'defect'];

@@ -11,7 +11,7 @@ export const CONTRACTS = ['prepaid-plan', 'multi-level', 'distributor', 'insuran
 export type Contract = (typeof CONTRACTS)[number];
 
 /** A danger that needs its own first steps, before any talk of money. */
-export const DANGERS = ['now', 'battery'] as const;
+export const DANGERS = ['battery'] as const;
 export const FRAUDS = ['phishing', 'shopping', 'hacking'] as const;
 
 const whole = (max: number) => v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
@@ -29,6 +29,8 @@ export const SituationSchema = v.object({
   contract: v.optional(v.picklist(CONTRACTS)),
   /** The other side is the post office, as a carrier or as a bank or insurer. */
   postOffice: v.optional(v.boolean()),
+  /** An insurer has refused or cut a claim. */
+  claim: v.optional(v.boolean()),
   /** A car delivered new in the last two years, whose defect keeps coming back. */
   newCar: v.optional(v.boolean()),
   product: v.optional(v.pipe(v.string(), v.maxLength(200))),
@@ -46,6 +48,8 @@ export const SituationSchema = v.object({
   usedDays: v.optional(whole(MAX_TERM_DAYS)),
   /** The consumer is a parent or another relative of the person who answers. */
   forParent: v.optional(v.boolean()),
+  /** The ids of the evidence that has been ticked off. */
+  gathered: v.optional(v.array(v.string())),
 });
 
 export type Situation = v.InferOutput<typeof SituationSchema>;

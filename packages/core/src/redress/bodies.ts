@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Bilingual } from '../values/language.ts';
+import { both } from '../values/language.ts';
 
 const BilingualSchema = v.object({ ko: v.string(), en: v.string() });
 const Phone = v.pipe(v.string(), v.regex(/^\d+(?:-\d+)*$/));
@@ -33,8 +33,6 @@ export const FACTS_CHECKED_ON = '2026-06-08';
 export const GENERAL_BODY_ID = 'kca';
 
 export const INTERPRETER_PHONE = '043-880-5400';
-
-const both = (ko: string, en: string): Bilingual => ({ ko, en });
 
 export const BODIES: readonly Body[] = [
   {

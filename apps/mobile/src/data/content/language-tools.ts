@@ -4,6 +4,8 @@ export { findEmergency } from '@consumer-safety/core/assistant/emergencies';
 export { planAnswer } from '@consumer-safety/core/assistant/plan';
 export { nameMatcher } from '@consumer-safety/core/check/match-name';
 export { ownedMatcher } from '@consumer-safety/core/check/match-owned';
+export { outcomeOf } from '@consumer-safety/core/guidance/case-outcome';
+export { findSimilarCases } from '@consumer-safety/core/guidance/similar-cases';
 export { GUIDES } from '@consumer-safety/core/guides/guides';
 export { labelItem } from '@consumer-safety/core/lexicon/label';
 export { localSearch } from '@consumer-safety/core/search/local-search';

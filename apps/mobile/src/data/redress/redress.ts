@@ -5,6 +5,7 @@ import { Tracking } from '@consumer-safety/core/redress/tracking';
 import { defineStrings } from '../../i18n/strings.ts';
 import { keptFiles } from '../../platform/kept-files';
 import { notifications } from '../../platform/notifications';
+import { forgetGuidance } from '../guidance/reminders.ts';
 import { syncConnections } from './directory.ts';
 import { ports } from './ports.ts';
 
@@ -68,5 +69,6 @@ export async function deleteAllRequests(): Promise<number> {
     if (request.status === 'queued' && (await queue.cancel(request.localId))?.status !== 'draft') kept++;
     else await deleteRequest(request);
   }
+  await forgetGuidance();
   return kept;
 }

@@ -1,4 +1,4 @@
-import type { Emergency } from '@consumer-safety/core/assistant/emergencies';
+import type { FirstSteps } from '@consumer-safety/core/assistant/first-steps';
 import type { Language } from '@consumer-safety/core/values/language';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ export function EmergencyCard({
   emergency: { call, steps },
   language,
 }: {
-  emergency: Emergency;
+  emergency: FirstSteps;
   language: Language;
 }): ReactNode {
   return (

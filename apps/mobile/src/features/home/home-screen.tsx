@@ -15,6 +15,7 @@ import { Text } from '../../ui/text.tsx';
 import { MARGIN, RADIUS, themedStyles, useStyles } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { ItemListView } from '../content/item-list.tsx';
+import { HomeGuidance } from '../guidance/home-guidance.tsx';
 import { AlertCards } from '../products/alert-cards.tsx';
 import { strings } from './strings.ts';
 import { Tiles } from './tiles.tsx';
@@ -42,6 +43,7 @@ function Header({ tailored }: { tailored: boolean }): ReactNode {
           </Column>
           <Icon glyph={ScanBarcode} size={36} color="onAccent" />
         </Touchable>
+        <HomeGuidance />
       </Column>
       <Tiles />
       <Band />

@@ -1,4 +1,5 @@
-import { type Body, GENERAL_BODY_ID, INTERPRETER_PHONE } from '@consumer-safety/core/redress/bodies';
+import type { Office } from '@consumer-safety/core/guidance/offices';
+import { GENERAL_BODY_ID, INTERPRETER_PHONE } from '@consumer-safety/core/redress/bodies';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
@@ -10,10 +11,10 @@ import { MenuRow } from '../../ui/menu-row.tsx';
 import { strings } from './strings.ts';
 
 /** The official ways to reach a body. */
-export function BodyContacts({ body }: { body: Body }): ReactNode {
+export function BodyContacts({ body }: { body: Office }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const { phone } = body;
+  const { phone, site } = body;
   return (
     <Column>
       {phone && (
@@ -34,13 +35,15 @@ export function BodyContacts({ body }: { body: Body }): ReactNode {
           onPress={() => openLink(`tel:${INTERPRETER_PHONE}`)}
         />
       )}
-      <MenuRow
-        glyph={ExternalLink}
-        tone="accent"
-        label={t('openSite')}
-        detail={body.site.replace('https://', '')}
-        onPress={() => openLink(body.site)}
-      />
+      {site && (
+        <MenuRow
+          glyph={ExternalLink}
+          tone="accent"
+          label={t('openSite')}
+          detail={site.replace('https://', '')}
+          onPress={() => openLink(site)}
+        />
+      )}
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import { MenuRow } from '../../ui/menu-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { GuidanceRows } from '../guidance/guidance-rows.tsx';
 import { BodyContacts } from './body-contacts.tsx';
 import { strings } from './strings.ts';
 
@@ -26,6 +27,7 @@ export function RedressScreen(): ReactNode {
           {t('headline')}
         </Text>
         <Column>
+          <GuidanceRows />
           <MenuRow
             glyph={FilePen}
             tone="accent"

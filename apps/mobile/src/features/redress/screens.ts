@@ -1,3 +1,7 @@
+export { AdviceScreen } from '../guidance/advice-screen.tsx';
+export { DeadlineScreen } from '../guidance/deadline-screen.tsx';
+export { GuideScreen } from '../guidance/guide-screen.tsx';
+export { GymRefundScreen } from '../guidance/gym-refund-screen.tsx';
 export { AddCaseScreen } from './add-case-screen.tsx';
 export { FormScreen } from './form/form-screen.tsx';
 export { LetterScreen } from './letter/letter-screen.tsx';

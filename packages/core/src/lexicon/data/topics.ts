@@ -20,14 +20,15 @@ export const TOPICS = `
 유효기간,유효 기간,만료,소멸시효|expiry,expired,validity
 품질보증,보증기간|warranty
 헬스장,헬스,휘트니스,피트니스,체력단련,스포츠센터|gym,fitness center
-필라테스,요가|pilates,yoga
+필라테스|pilates
+요가|yoga
 개인 트레이닝,피티|personal training
 골프장,골프연습장|golf course
 수영장|swimming lessons
 세탁소,세탁,드라이클리닝|laundry,dry cleaning,dry cleaner
 의류,옷,세탁물|clothes,clothing
 이사,이삿짐,포장이사,이사화물|moving company,movers,house move
-택배,배송,운송물|parcel,delivery,courier
+택배,배송,운송물|delivery,parcel,courier
 항공권,비행기표,항공사,항공기,항공편|flight,airline,plane ticket
 수하물,위탁수하물|baggage
 여행사,패키지여행,여행|travel agency,package tour
@@ -41,7 +42,7 @@ export const TOPICS = `
 직구,해외직구,구매대행,배송대행|overseas purchase,buying agent
 홈쇼핑|home shopping
 중고거래,중고 거래|second-hand
-방문판매,방문 판매|door-to-door
+방문판매,방문 판매,홍보관|door-to-door,doorstep sale
 전화권유,텔레마케팅|telemarketing
 다단계|multi-level marketing
 정기결제,자동결제,구독|subscription
@@ -50,7 +51,7 @@ export const TOPICS = `
 신용카드|credit card
 부정사용,도용|unauthorised use,identity theft
 보험,보험금|insurance
-실손보험,실비보험|medical insurance
+실손보험,실비보험,실손,실비|medical insurance
 자동차보험|car insurance
 대출|loan
 유사투자자문,주식리딩방,리딩방|investment advice
@@ -64,7 +65,7 @@ export const TOPICS = `
 학습지|workbook subscription
 유학,어학연수|study abroad
 공연,콘서트|concert
-게임,아이템|online game
+게임,아이템|game,online game
 통신요금,이동통신,통신사|phone bill,mobile carrier
 초고속인터넷,인터넷 약정|broadband
 소액결제|micropayment
@@ -85,4 +86,9 @@ export const TOPICS = `
 보증금,전세|deposit
 미성년자|minor
 식중독|food poisoning
+회원권|membership
+고지의무|duty of disclosure
+보이스피싱,전화사기,메신저피싱|voice phishing
+스미싱|smishing
+단순 변심,변심|change of mind
 `;

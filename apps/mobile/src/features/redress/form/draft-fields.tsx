@@ -30,14 +30,15 @@ type TextName =
 interface DraftFieldsProps {
   draft: Draft;
   fields: Fields;
+  deadline: ReactNode;
   attachments: ReactNode;
   onChange(change: Partial<Draft>): void;
 }
 
-export function DraftFields({ draft, fields, attachments, onChange }: DraftFieldsProps): ReactNode {
+export function DraftFields({ draft, fields, deadline, attachments, onChange }: DraftFieldsProps): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const [forAnother, setForAnother] = useState(draft.onBehalfOf !== '');
+  const [forAnother, setForAnother] = useState(draft.onBehalfOf !== '' || draft.answers?.forParent === true);
   const readings = readDraft(draft, today());
 
   const text = (name: TextName): TextFieldProps => ({
@@ -93,6 +94,7 @@ export function DraftFields({ draft, fields, attachments, onChange }: DraftField
           value={draft.payment}
           onChange={(payment) => onChange({ payment })}
         />
+        {deadline}
       </Section>
       <Section title={t('story')} gap={16}>
         <TextField

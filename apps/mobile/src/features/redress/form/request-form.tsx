@@ -1,3 +1,4 @@
+import { situationOfDraft } from '@consumer-safety/core/guidance/draft-situation';
 import { MAX_ATTACHMENTS } from '@consumer-safety/core/redress/attachment';
 import { bodyOrGeneral } from '@consumer-safety/core/redress/bodies';
 import { proofOf } from '@consumer-safety/core/redress/passcode';
@@ -18,6 +19,8 @@ import { ConfirmSheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { toast } from '../../../ui/toast.tsx';
+import { EvidenceChecklist } from '../../guidance/evidence-checklist.tsx';
+import { FormDeadline } from '../../guidance/form-deadline.tsx';
 import { BodyContacts } from '../body-contacts.tsx';
 import { DeleteRequest } from '../delete-request.tsx';
 import { SavedMark } from '../saved-mark.tsx';
@@ -37,6 +40,7 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
   const editor = useDraft(request);
   const { draft, attachments, bodyId } = editor.value;
   const body = bodyOrGeneral(bodyId);
+  const situation = situationOfDraft(draft, body.id, today());
   const connected = connections?.connected.includes(body.id) ?? false;
 
   // Neither is ever saved with the draft. A consent holds for one recipient, so another body or mode clears it.
@@ -71,6 +75,12 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
       toast(t('submitFailed'));
       setBusy(false);
     }
+  }
+
+  async function writeWithdrawal(): Promise<void> {
+    editor.edit(() => ({}));
+    await editor.save();
+    navigator.push('Letter', { kind: 'withdrawal', request: request.localId });
   }
 
   function check(): unknown {
@@ -113,18 +123,27 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
           draft={draft}
           fields={fields}
           onChange={(change) => editor.edit((value) => ({ draft: { ...value.draft, ...change } }))}
+          deadline={<FormDeadline answers={situation} onLetter={writeWithdrawal} />}
           attachments={
-            <Section title={t('attachments')}>
-              <Text variant="detail" color="muted">
-                {t('attachmentsHint')}
-              </Text>
-              <AttachmentPicker
-                attachments={attachments}
-                limit={MAX_ATTACHMENTS}
-                onBusy={setBusy}
-                onChange={(change) => editor.edit((value) => ({ attachments: change(value.attachments) }))}
+            <>
+              <EvidenceChecklist
+                answers={situation}
+                onChange={(gathered) =>
+                  editor.edit(({ draft: now }) => ({ draft: { ...now, answers: { ...now.answers, gathered } } }))
+                }
               />
-            </Section>
+              <Section title={t('attachments')}>
+                <Text variant="detail" color="muted">
+                  {t('attachmentsHint')}
+                </Text>
+                <AttachmentPicker
+                  attachments={attachments}
+                  limit={MAX_ATTACHMENTS}
+                  onBusy={setBusy}
+                  onChange={(change) => editor.edit((value) => ({ attachments: change(value.attachments) }))}
+                />
+              </Section>
+            </>
           }
         />
         <BodyChoice body={body} onChange={(id) => editor.edit(() => ({ bodyId: id }))} />

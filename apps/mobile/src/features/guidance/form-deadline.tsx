@@ -1,0 +1,33 @@
+import type { Situation } from '@consumer-safety/core/guidance/situation';
+import { withdrawalFor } from '@consumer-safety/core/guidance/withdrawal';
+import type { ReactNode } from 'react';
+import { today } from '../../data/today.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { DeadlinePanel } from './deadline-panel.tsx';
+import { strings } from './strings.ts';
+
+/** The deadline inside the request form, from the moment that a channel and a date give one. */
+export function FormDeadline({ answers: typed, onLetter }: { answers: Situation; onLetter(): unknown }): ReactNode {
+  const t = strings.useT();
+  const navigator = useNavigator();
+  // Nothing arrives before it is bought, so counting from the purchase can only err on the early side.
+  const answers = { ...typed, received: typed.received ?? typed.contracted };
+  const { lead, periods } = withdrawalFor(answers, today());
+  const wantsOut = answers.dispute === undefined || answers.dispute === 'cancel';
+  if (!lead || (answers.dispute === 'not-delivered' && !typed.received)) return null;
+  if (!wantsOut && periods.every(({ state }) => state === 'passed')) return null;
+  return (
+    <DeadlinePanel period={lead} answers={answers} note={typed.received ? undefined : t('fromPurchase')}>
+      {lead.state !== 'passed' && answers.dispute !== 'finance' && (
+        <Button small kind="plain" label={t('withdrawal')} onPress={onLetter} />
+      )}
+      <Button
+        small
+        kind="plain"
+        label={t('details')}
+        onPress={() => navigator.push('Deadline', { unlisted: { answers } })}
+      />
+    </DeadlinePanel>
+  );
+}

@@ -1,0 +1,157 @@
+import { FIRST_STEPS } from '@consumer-safety/core/assistant/first-steps';
+import { nextQuestion, type QuestionId } from '@consumer-safety/core/guidance/next-question';
+import { type ChoiceQuestionId, QUESTIONS } from '@consumer-safety/core/guidance/questions';
+import type { Situation } from '@consumer-safety/core/guidance/situation';
+import type { Day } from '@consumer-safety/core/values/day';
+import { type ReactNode, useState } from 'react';
+import { currentSituation } from '../../data/guidance/situation.ts';
+import { useLanguage } from '../../i18n/strings.ts';
+import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { MenuRow } from '../../ui/menu-row.tsx';
+import { Page, Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { EmergencyCard } from '../assistant/emergency-card.tsx';
+import { DayField } from './day-field.tsx';
+import { glyphOf } from './option-glyphs.ts';
+import { strings } from './strings.ts';
+
+type OnAnswer = (sets: Situation, next?: QuestionId) => unknown;
+
+const FIRST_OF_ALL: Partial<Record<ChoiceQuestionId, keyof typeof FIRST_STEPS>> = {
+  danger: 'danger',
+  battery: 'battery-swollen',
+};
+
+function Question({ title, detail }: { title: string; detail?: string }): ReactNode {
+  return (
+    <Column gap={6}>
+      <Text variant="display" level={2}>
+        {title}
+      </Text>
+      {detail && <Text color="muted">{detail}</Text>}
+    </Column>
+  );
+}
+
+function Choose({ id, onAnswer }: { id: ChoiceQuestionId; onAnswer: OnAnswer }): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  const navigator = useNavigator();
+  const { title, options } = QUESTIONS[id];
+  const urgent = FIRST_OF_ALL[id];
+  const only = options.length === 1 ? options[0] : undefined;
+  return (
+    <Screen
+      title={t('title')}
+      footer={only && <Button label={only.label[language]} onPress={() => onAnswer(only.sets, only.next)} />}
+    >
+      <Page>
+        {urgent && <EmergencyCard emergency={FIRST_STEPS[urgent]} language={language} />}
+        <Question title={title[language]} detail={id === 'start' ? t('staysHere') : undefined} />
+        <Column gap={6}>
+          {!only &&
+            options.map(({ id: option, label, detail, sets, next }) => (
+              <MenuRow
+                key={option}
+                glyph={glyphOf(option)}
+                tone={option === 'danger' || option === 'fraud' ? 'danger' : 'accent'}
+                label={label[language]}
+                detail={detail?.[language]}
+                onPress={() => onAnswer(sets, next)}
+              />
+            ))}
+        </Column>
+        {id === 'start' && (
+          <Button small kind="plain" label={t('straightToForm')} onPress={() => navigator.push('RequestForm')} />
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+function AskDay({
+  id,
+  papers,
+  onAnswer,
+}: {
+  id: 'received' | 'contracted';
+  papers: boolean;
+  onAnswer: OnAnswer;
+}): ReactNode {
+  const t = strings.useT();
+  const [day, setDay] = useState<Day>();
+  const next = (): unknown => day && onAnswer({ [id]: day });
+  const title = id === 'contracted' ? 'askContracted' : papers ? 'askPapers' : 'askReceived';
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          <Button label={t('next')} disabled={!day} onPress={next} />
+          <Button small kind="plain" label={t('notSure')} onPress={() => onAnswer({})} />
+        </>
+      }
+    >
+      <Page>
+        <Question title={t(title)} detail={title === 'askReceived' ? t('askReceivedDetail') : undefined} />
+        <DayField label={t(id)} onChange={setDay} onSubmit={next} />
+      </Page>
+    </Screen>
+  );
+}
+
+function AskProduct({ onAnswer }: { onAnswer: OnAnswer }): ReactNode {
+  const t = strings.useT();
+  const [text, setText] = useState('');
+  const product = text.trim() || undefined;
+  const next = (): unknown => onAnswer({ product });
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button kind={product ? 'main' : 'tinted'} label={t(product ? 'next' : 'skip')} onPress={next} />}
+    >
+      <Page>
+        <Question title={t('askProduct')} detail={t('askProductDetail')} />
+        <TextField
+          label={t('product')}
+          hint={t('productHint')}
+          maxLength={200}
+          returnKeyType="next"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={next}
+        />
+      </Page>
+    </Screen>
+  );
+}
+
+/** One question a screen, so that Back takes back one answer. */
+export function GuideScreen({ route }: Partial<ScreenProps<'Guide'>>): ReactNode {
+  const navigator = useNavigator();
+  const { question = 'start', answers: before = {}, asked: earlier = [] } = route?.params?.unlisted ?? {};
+
+  async function onAnswer(sets: Situation, narrower?: QuestionId): Promise<void> {
+    const answers = { ...before, ...sets };
+    const asked = [...earlier, question];
+    const next = narrower ?? nextQuestion(answers, asked);
+    if (next) return navigator.push('Guide', { unlisted: { question: next, answers, asked } });
+    // Saved for a reloaded page. A full disk must not keep anyone from the advice.
+    await currentSituation.update(() => answers).catch(() => undefined);
+    navigator.push('Advice', { unlisted: { answers } });
+  }
+
+  if (question === 'product') return <AskProduct onAnswer={onAnswer} />;
+  if (question === 'received' || question === 'contracted')
+    return (
+      <AskDay
+        id={question}
+        papers={before.contract !== undefined && before.contract !== 'multi-level'}
+        onAnswer={onAnswer}
+      />
+    );
+  return <Choose id={question} onAnswer={onAnswer} />;
+}
