@@ -15,12 +15,15 @@ import { intakeAddresses } from './redress/intake-addresses.ts';
 import { startStandInIntake } from './redress/stand-in.ts';
 import { addCheckRoutes } from './routes/check.ts';
 import { addContentRoutes } from './routes/content.ts';
+import { addOfflineRoutes } from './routes/offline.ts';
 import { addPictureRoute } from './routes/pictures.ts';
 import { addRedressRoutes } from './routes/redress.ts';
 import { addSearchRoute } from './routes/search.ts';
 import { addWebApp } from './routes/web-app.ts';
 import { chooseContent } from './services/content.ts';
 import { readProductFacts } from './services/product-facts.ts';
+import { sourceMetrics } from './services/source-metrics.ts';
+import { sourceStatuses } from './services/source-statuses.ts';
 import type { ContentStore } from './store/content-store.ts';
 import { openStore } from './store/open-store.ts';
 
@@ -49,7 +52,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   // Made ahead, so that the first misspelt search does not wait for it. If the store closes first, no one needs it.
   store.index().catch(() => undefined);
 
-  const app = await createHttpService(env, { shared });
+  const app = await createHttpService(env, {
+    shared,
+    metrics: async () => sourceMetrics(await sourceStatuses(store, roster)),
+  });
   app.addHook('onClose', () => store.close());
   // No call relies on a cookie, so any page may read the API, such as the app under its development server.
   await app.register(cors, { exposedHeaders: ['retry-after'] });
@@ -61,6 +67,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
   addContentRoutes(api, content, mode, roster);
+  addOfflineRoutes(api, content, roster);
   addPictureRoute(api, content, pictures);
   const registries = mode === 'demo' ? [standInRegistry(today)] : [];
   addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), roster, now });

@@ -1,5 +1,4 @@
 import { CheckReplySchema, CheckRequestSchema } from '@consumer-safety/core/api/check';
-import { RecallChangesRequestSchema, RecallChangesSchema } from '@consumer-safety/core/api/recall-changes';
 import {
   localProductFacts,
   type ProductFactsFile,
@@ -10,7 +9,6 @@ import type { Api } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
 import { type CheckServices, check } from '../services/check.ts';
 import type { Content } from '../services/content.ts';
-import { recallChanges } from '../services/recall-changes.ts';
 
 export function addCheckRoutes(
   api: Api,
@@ -26,24 +24,13 @@ export function addCheckRoutes(
       query: CheckRequestSchema,
       reply: CheckReplySchema,
     },
-    async ({ query, reply }) => {
+    async ({ query }) => {
       const code = readCode(query.code);
       if (code.kind === 'vehicle') throw badParameter('code', 'a plate or VIN can be looked up only at www.car.go.kr');
       if (code.kind === 'nothing')
         throw badParameter('code', 'must be a barcode, a certificate number or a product name');
-      reply.header('cache-control', 'no-store');
       return check((await content()).store, code, services);
     },
-  );
-
-  api.route(
-    {
-      path: '/recalls/changes',
-      summary: 'New and amended recalls, for the index on a phone',
-      query: RecallChangesRequestSchema,
-      reply: RecallChangesSchema,
-    },
-    async ({ query }) => recallChanges((await content()).store, rest.roster, query.since, query.only === 'index'),
   );
 
   api.route(

@@ -1,25 +1,26 @@
 import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
 import { ItemReplySchema } from '@consumer-safety/core/api/items';
 import { Refusal } from '@consumer-safety/core/api/refusal';
-import { SnapshotReplySchema } from '@consumer-safety/core/api/snapshot';
 import { SourcesReplySchema } from '@consumer-safety/core/api/sources';
 import { withOtherNotices } from '@consumer-safety/core/content/same-recall';
 import { labelItem } from '@consumer-safety/core/lexicon/label';
 import type { Api } from '@consumer-safety/service/api';
+import { PreparedReplies } from '@consumer-safety/service/prepared-replies';
+import type { InferOutput } from 'valibot';
 import type { Roster } from '../aggregator/roster.ts';
 import type { Content } from '../services/content.ts';
-import { snapshotOf } from '../services/snapshot.ts';
 import { sourceStatuses } from '../services/source-statuses.ts';
+import { serveFromStore } from './serve-from-store.ts';
+
+const PREPARED_ITEM_BYTES = 4 * 1024 * 1024;
 
 export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode, roster: Roster): void {
-  api.route(
-    { path: '/health', summary: 'The mode and the store, once ready', reply: HealthReplySchema },
-    async ({ reply }) => {
-      const { store, sample } = await content();
-      reply.header('cache-control', 'no-store');
-      return { mode, storeId: store.storeId, sample };
-    },
-  );
+  const prepared = new PreparedReplies(PREPARED_ITEM_BYTES);
+
+  api.route({ path: '/health', summary: 'The mode and the store, once ready', reply: HealthReplySchema }, async () => {
+    const { store, sample } = await content();
+    return { mode, storeId: store.storeId, sample };
+  });
 
   api.route(
     {
@@ -28,22 +29,15 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
       reply: ItemReplySchema,
       errors: { 404: 'No record has this id.' },
     },
-    async ({ params }) => {
+    async ({ params: { id = '' }, reply }) => {
       const { store } = await content();
-      const item = await store.get(params.id ?? '');
-      if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
-      const whole = item.type === 'recall' ? withOtherNotices(item, await store.noticesOf(item)) : item;
-      return { ...whole, ...labelItem(item) };
+      return serveFromStore(prepared, reply, store, id, async () => {
+        const item = await store.get(id);
+        if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
+        const whole = item.type === 'recall' ? withOtherNotices(item, await store.noticesOf(item)) : item;
+        return { ...whole, ...labelItem(item) } satisfies InferOutput<typeof ItemReplySchema>;
+      });
     },
-  );
-
-  api.route(
-    {
-      path: '/snapshot',
-      summary: 'The newest whole records of every kind, for reading offline',
-      reply: SnapshotReplySchema,
-    },
-    async () => snapshotOf((await content()).store),
   );
 
   api.route(

@@ -1,11 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import { type RecallChanges, toColumns } from '@consumer-safety/core/api/recall-changes';
-import { belongsInIndex, toEntry } from '@consumer-safety/core/check/recall-entry';
+import { belongsInIndex, type RecallEntry, toEntry } from '@consumer-safety/core/check/recall-entry';
 import type { Roster } from '../aggregator/roster.ts';
 import type { ContentStore } from '../store/content-store.ts';
 import { recallSources } from './source-statuses.ts';
 
-// Small enough that neither this server nor a slow phone stalls on one page.
+// Small enough that a slow phone does not stall on one page.
 const RECORDS_PER_PAGE = 4000;
+// Other requests get their turn between reads.
+const RECORDS_PER_READ = 200;
 
 export async function recallChanges(
   store: ContentStore,
@@ -15,20 +18,21 @@ export async function recallChanges(
 ): Promise<RecallChanges> {
   // Read first, so that the sources never claim to be newer than the records that go with them.
   const sources = await recallSources(store, roster);
-  const changes = await store.changesSince(since, RECORDS_PER_PAGE);
-  return {
-    storeId: store.storeId,
-    revision: changes.at(-1)?.revision ?? since,
-    more: changes.length === RECORDS_PER_PAGE,
-    sources,
-    recalls: toColumns(
-      changes.flatMap(({ item }) =>
-        item.type === 'recall' && (!onlyIndex || belongsInIndex(item))
-          ? toEntry(item, onlyIndex ? 'index' : 'news')
-          : [],
-      ),
-    ),
-  };
+  const entries: RecallEntry[] = [];
+  let [revision, more] = [since, true];
+  for (let read = 0; more && read < RECORDS_PER_PAGE; read += RECORDS_PER_READ) {
+    if (read > 0) await setImmediate();
+    const changes = await store.changesSince(revision, RECORDS_PER_READ);
+    for (const { item } of changes) {
+      if (item.type === 'recall' && (!onlyIndex || belongsInIndex(item)))
+        entries.push(toEntry(item, onlyIndex ? 'index' : 'news'));
+    }
+    revision = changes.at(-1)?.revision ?? revision;
+    more = changes.length === RECORDS_PER_READ;
+  }
+  // A recall that was amended between two reads was met twice, and the later one holds.
+  const latest = new Map(entries.map((entry) => [entry.id, entry]));
+  return { storeId: store.storeId, revision, more, sources, recalls: toColumns([...latest.values()]) };
 }
 
 /** The whole recall index, as the pages of a first load. */

@@ -3,8 +3,9 @@ import type { Source } from '@consumer-safety/connectors/kit/source';
 import type { SourceStatus, SyncStatus } from '@consumer-safety/core/api/sources';
 import { GUIDES_SOURCE_ID, SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
 import { type Roster, setupOf } from '../aggregator/roster.ts';
-import { NEVER_SYNCED, SYNC_STATE, type SyncState } from '../aggregator/sync-state.ts';
+import { NEVER_SYNCED } from '../aggregator/sync-state.ts';
 import type { ContentStore, SourceTotals } from '../store/content-store.ts';
+import { syncStatesOf } from './sync-states.ts';
 
 const HOUR_MS = 3_600_000;
 
@@ -49,7 +50,7 @@ function syncStatus(source: Source, { env }: Roster, state = NEVER_SYNCED): Sync
 }
 
 async function statusesOf(store: ContentStore, roster: Roster, totals: SourceTotals[]): Promise<SourceStatus[]> {
-  const states = await store.notes.all<SyncState>(SYNC_STATE);
+  const states = await syncStatesOf(store);
   const describe = ({ id, publisher, homepage, licence }: Description, live?: Live): SourceStatus => {
     const { records = 0, newestAt = null, updatedAt = null } = totals.find(({ sourceId }) => sourceId === id) ?? {};
     const fresh = freshness(live, { records, updatedAt }, roster.now());
