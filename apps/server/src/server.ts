@@ -1,4 +1,3 @@
-import { standInRegistry } from '@consumer-safety/connectors/registries/stand-in';
 import type { Mode } from '@consumer-safety/core/api/health';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { Api } from '@consumer-safety/service/api';
@@ -10,6 +9,7 @@ import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
 import { loadRoster } from './aggregator/roster.ts';
+import { lookupsFor } from './lookups/lookups-for.ts';
 import { Pictures } from './pictures/pictures.ts';
 import { intakeAddresses } from './redress/intake-addresses.ts';
 import { startStandInIntake } from './redress/stand-in.ts';
@@ -69,8 +69,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   addContentRoutes(api, content, mode, roster);
   addOfflineRoutes(api, content, roster);
   addPictureRoute(api, content, pictures);
-  const registries = mode === 'demo' ? [standInRegistry(today)] : [];
-  addCheckRoutes(api, content, { registries, facts: await readProductFacts(dataDir, mode), roster, now });
+  const lookups = lookupsFor(app, mode, { store, env, now });
+  addCheckRoutes(api, content, { ...lookups, factsFile: await readProductFacts(dataDir, mode), roster, now });
   await addRedressRoutes(api, addresses ?? (await startStandInIntake(app, dataDir)), mode === 'demo');
   await addWebApp(app, webDir);
   return app;

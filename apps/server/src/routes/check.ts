@@ -13,9 +13,9 @@ import type { Content } from '../services/content.ts';
 export function addCheckRoutes(
   api: Api,
   content: () => Promise<Content>,
-  { facts, ...rest }: Omit<CheckServices, 'facts'> & { facts: ProductFactsFile },
+  { factsFile, ...rest }: CheckServices & { factsFile: ProductFactsFile },
 ): void {
-  const services = { ...rest, facts: localProductFacts(facts) };
+  const services = { ...rest, facts: [localProductFacts(factsFile), ...rest.facts] };
 
   api.route(
     {
@@ -35,6 +35,6 @@ export function addCheckRoutes(
 
   api.route(
     { path: '/product-facts', summary: 'Product facts by barcode', reply: ProductFactsFileSchema },
-    async () => facts,
+    async () => factsFile,
   );
 }

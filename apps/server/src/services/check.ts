@@ -1,6 +1,5 @@
 import type { Registry } from '@consumer-safety/connectors/registries/registry';
-import type { Certification, CheckReply } from '@consumer-safety/core/api/check';
-import { statusOn } from '@consumer-safety/core/check/certification';
+import type { CheckReply } from '@consumer-safety/core/api/check';
 import { keysOfCode, matchCodes, outcomeOf } from '@consumer-safety/core/check/match-code';
 import type { ProductFactsProvider } from '@consumer-safety/core/check/product-facts';
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
@@ -8,33 +7,22 @@ import type { Recall } from '@consumer-safety/core/content/item';
 import { hasFacet } from '@consumer-safety/core/search/match';
 import { spanOf } from '@consumer-safety/core/search/position';
 import { search } from '@consumer-safety/core/search/search';
-import { dayInSeoul } from '@consumer-safety/core/values/day';
 import type { Roster } from '../aggregator/roster.ts';
 import type { ContentStore, StoredHit } from '../store/content-store.ts';
+import { certificationOf, type InTime } from './certification.ts';
 import { recallSources } from './source-statuses.ts';
 
 const MAX_CODE_HITS = 500;
 const MAX_NAME_HITS = 10;
+/** How long registries and product facts may hold back the recalls. The app gives up on the whole reply at five seconds. */
+const PATIENCE_MS = 2000;
 
 export interface CheckServices {
   registries: Registry[];
-  facts: ProductFactsProvider;
+  /** The first that knows a product counts. */
+  facts: ProductFactsProvider[];
   roster: Roster;
   now(): number;
-}
-
-async function certificationOf(code: CodeReading, { registries, now }: CheckServices): Promise<Certification> {
-  const registry = registries.find((each) => each.takes(code));
-  if (!registry) return { status: code.kind === 'certificate' ? 'unavailable' : 'needs_number' };
-  const asked = { registry: registry.name, practice: registry.practice, checkedAt: new Date(now()).toISOString() };
-  try {
-    const certificate = await registry.lookUp(code);
-    return certificate
-      ? { ...certificate, status: statusOn(dayInSeoul(now()), certificate), ...asked }
-      : { status: 'not_found', ...asked };
-  } catch {
-    return { status: 'unavailable', ...asked };
-  }
 }
 
 async function recallsOf(store: ContentStore, hits: StoredHit[]): Promise<Recall[]> {
@@ -63,12 +51,31 @@ async function hitsFor(store: ContentStore, codes: CodeReading[]): Promise<Check
   return matchCodes(codes, [...new Map(notices.flat().map((notice) => [notice.id, notice])).values()]);
 }
 
+async function factsOf(
+  code: CodeReading,
+  providers: ProductFactsProvider[],
+  inTime: InTime,
+): Promise<CheckReply['product']> {
+  const gtins = code.kind === 'barcode' ? code.gtins : [];
+  const answers = providers.flatMap((provider) => gtins.map((gtin) => inTime(provider.find(gtin))));
+  for (const answer of answers) {
+    const facts = await answer;
+    if (facts) return facts;
+  }
+  return null;
+}
+
 export async function check(store: ContentStore, code: CodeReading, services: CheckServices): Promise<CheckReply> {
-  const [certification, facts, sources] = await Promise.all([
-    certificationOf(code, services),
-    Promise.all((code.kind === 'barcode' ? code.gtins : []).map((gtin) => services.facts.find(gtin))),
+  let timer: NodeJS.Timeout | undefined;
+  const deadline = new Promise<undefined>((resolve) => {
+    timer = setTimeout(resolve, PATIENCE_MS, undefined);
+  });
+  const inTime: InTime = (promise) => Promise.race([promise.catch(() => undefined), deadline]);
+  const [certification, product, sources] = await Promise.all([
+    certificationOf(code, services.registries, inTime, services.now()),
+    factsOf(code, services.facts, inTime),
     recallSources(store, services.roster),
-  ]);
+  ]).finally(() => clearTimeout(timer));
   // A recall names its certificate, so a barcode that leads to one is checked under both.
   const codes: CodeReading[] =
     code.kind === 'barcode' && 'number' in certification
@@ -78,6 +85,6 @@ export async function check(store: ContentStore, code: CodeReading, services: Ch
   return {
     recalls: { outcome: outcomeOf(items, sources.length > 0), items, sources },
     certification,
-    product: facts.find(Boolean) ?? null,
+    product,
   };
 }

@@ -1,12 +1,12 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import { SourceFailure } from '../kit/failure.ts';
 import type { Page, Run } from '../kit/live.ts';
-import { numberedPages, type Progress } from '../kit/numbered-pages.ts';
+import { type NumberedList, numberedPages, type Progress } from '../kit/numbered-pages.ts';
 import type { Row } from '../kit/row.ts';
 import { type Bytes, UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
 import { type ErrorCodes, portalError } from './error-codes.ts';
-import { countIn, gather, isLastPage, type Listing, recordsOf } from './listing.ts';
+import { countIn, gather, lastPageTest, type Listing, recordsOf } from './listing.ts';
 
 export const CONSUMER24_HOST = 'www.consumer.go.kr';
 export const CONSUMER24_API = `https://${CONSUMER24_HOST}/openapi`;
@@ -59,13 +59,14 @@ export async function* consumer24Pages(
   let failed = false;
 
   function pagesOf({ id, keyName, walkEveryDays }: Consumer24List): AsyncGenerator<Page<Progress>> {
-    const fetch: Parameters<typeof numberedPages>[0]['fetch'] = async (pageNo) => {
+    const isLast = lastPageTest(CONSUMER24_PAGE_SIZE);
+    const fetch: NumberedList['fetch'] = async (pageNo) => {
       // There is no date filter, since one would drop the third of the rows that have no date.
       const query = { serviceKey: run.key(keyName), cntntsId: id, pageNo, cntPerPage: CONSUMER24_PAGE_SIZE };
       const listing = await readConsumer24(await run.http.get(`${CONSUMER24_API}/${path}`, { query }));
       return {
         rows: recordsOf(listing.rows, toRecord),
-        last: isLastPage(listing, pageNo, CONSUMER24_PAGE_SIZE),
+        last: isLast(listing, pageNo),
         list: pageNo === 1 ? { name: id, total: listing.total ?? listing.rows.length } : undefined,
       };
     };

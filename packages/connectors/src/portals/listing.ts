@@ -25,19 +25,26 @@ export function recordsOf(rows: Rows, toRecord: (row: Row) => ContentItem): RowR
   return rows.map(([position, fields]) => toResult(position, () => toRecord(new Row(fields))));
 }
 
-/** Whether a page, numbered from 1, ends its list. It holds also where a service sends fewer rows than were asked for. */
-export function isLastPage({ rows, total }: Listing, page: number, size: number): boolean {
-  const before = (page - 1) * size;
-  if (rows.length === 0 && before < (total ?? 0)) {
-    throw new UnreadableInput(`it counts ${total} rows, and page ${page} has none in the known shape`);
-  }
-  if (rows.length === 0 || total === undefined) return rows.length < size;
-  return before + rows.length === total || page * rows.length >= total;
+/**
+ * Tells whether a page ends its list. Pages are numbered from 1, and the first comes first, since a service may send
+ * fewer rows than were asked for and only that page shows how many.
+ */
+export function lastPageTest(asked: number): (listing: Listing, page: number) => boolean {
+  let size = asked;
+  return ({ rows, total }, page) => {
+    if (rows.length === 0 && (page - 1) * asked < (total ?? 0)) {
+      throw new UnreadableInput(`it counts ${total} rows, and page ${page} has none in the known shape`);
+    }
+    if (rows.length === 0 || total === undefined) return rows.length < asked;
+    if (page === 1) size = rows.length;
+    return page * size >= total;
+  };
 }
 
 /** Every row of a list that is short, in no dependable order, or of use only as a whole. */
 export async function wholeList(size: number, fetch: (page: number) => Promise<Listing>): Promise<Rows> {
   const rows: Rows = [];
+  const isLast = lastPageTest(size);
   let previous: string | undefined;
   for (let page = 1; ; page++) {
     const listing = await fetch(page);
@@ -45,6 +52,6 @@ export async function wholeList(size: number, fetch: (page: number) => Promise<L
     if (content === previous) throw new UnreadableInput(`it ignores the page number: page ${page} repeats the last`);
     previous = content;
     for (const [position, fields] of listing.rows) rows.push([`page ${page}, ${position}`, fields]);
-    if (isLastPage(listing, page, size)) return rows;
+    if (isLast(listing, page)) return rows;
   }
 }

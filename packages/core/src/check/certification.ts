@@ -12,6 +12,8 @@ export const CertificateSchema = v.object({
   validUntil: v.optional(DaySchema),
   /** The state in the registry's own words. */
   stateText: v.optional(v.string()),
+  /** No record has the number asked for. This one differs from it in its closing letters, so the status is unknown. */
+  sibling: v.optional(v.boolean()),
 });
 
 export type Certificate = v.InferOutput<typeof CertificateSchema>;

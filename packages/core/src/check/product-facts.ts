@@ -8,6 +8,8 @@ export const ProductFactsSchema = v.object({
   imageUrl: v.optional(v.string()),
   /** Who the facts are from, and as of when. */
   source: v.optional(v.string()),
+  /** The source's own page, which its licence may require a link to. */
+  sourceUrl: v.optional(v.pipe(v.string(), v.regex(/^https:\/\/\S+$/, 'must be an https address'))),
   updatedAt: v.optional(v.string()),
 });
 

@@ -38,6 +38,7 @@ export function CertificationAnswer({ certification }: { certification: Certific
           {t(`${status}Note`)}
         </Text>
       )}
+      {record?.sibling && <Notice tone="caution" text={t('siblingRecord')} />}
       <Facts
         facts={[
           [t('number'), record?.number],
@@ -45,7 +46,7 @@ export function CertificationAnswer({ certification }: { certification: Certific
           [t('holder'), record?.holder],
           [t('product'), record?.productName],
           [t('validUntil'), record?.validUntil && formatDay(record.validUntil, language)],
-          [t('stateText'), status !== 'expired' && record?.stateText],
+          [t('stateText'), record?.stateText],
           [t('source'), dotted(registry, checkedAt && formatInstant(checkedAt, language))],
         ]}
       />

@@ -1,11 +1,13 @@
 import { SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type Checkable, textOf, useCheck } from '../../data/check/use-check.ts';
 import { common } from '../../i18n/common.ts';
 import { useNavigator } from '../../navigation/routes.ts';
+import { openLink } from '../../platform/open-link.ts';
 import { Button } from '../../ui/button.tsx';
 import { Facts } from '../../ui/facts.tsx';
 import { Section } from '../../ui/layout.tsx';
@@ -31,6 +33,7 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
     : 'number' in certification
       ? certification.productName
       : undefined;
+  const sourceUrl = product?.sourceUrl;
   const owned = code.kind === 'name' ? { name: code.text } : { name, code: textOf(code) };
   return (
     <>
@@ -57,6 +60,16 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
               [t('source'), dotted(product.source, product.updatedAt)],
             ]}
           />
+          {sourceUrl && (
+            <Button
+              small
+              kind="quiet"
+              role="link"
+              glyph={ExternalLink}
+              label={t('openFactsSource')}
+              onPress={() => openLink(sourceUrl)}
+            />
+          )}
         </Section>
       )}
       <Button

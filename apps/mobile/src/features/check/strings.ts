@@ -118,6 +118,10 @@ export const strings = defineStrings('check', {
     '인증 조회 기관에 연결되지 않았어요. 제품안전정보센터에서 직접 조회할 수 있어요.',
     'No registry could be reached. You can look it up at Safety Korea.',
   ],
+  siblingRecord: [
+    '이 번호와 똑같은 기록은 없어요. 아래는 끝 글자가 다른 번호의 기록이니, 제품의 번호를 끝까지 확인해 주세요.',
+    'No record has exactly this number. The one below ends in other letters, so check the whole number on the label.',
+  ],
   openRegistry: ['제품안전정보센터 열기', 'Open Safety Korea'],
   practiceRegistry: ['연습용 조회예요. 실제 인증 기록이 아니에요.', 'Practice: this is not a real registry.'],
   number: ['인증번호', 'Number'],
@@ -128,6 +132,7 @@ export const strings = defineStrings('check', {
   stateText: ['기관의 표기', 'Registry says'],
   source: ['출처', 'Source'],
   facts: ['제품 정보', 'Product facts'],
+  openFactsSource: ['출처와 이용 조건 보기', 'View the source and its licence'],
   brand: ['브랜드', 'Brand'],
   save: ['내 제품에 저장하고 알림 받기', 'Save to My products for alerts'],
 });

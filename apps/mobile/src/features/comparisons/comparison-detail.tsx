@@ -4,6 +4,7 @@ import { formatDay } from '../../i18n/format.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { Facts } from '../../ui/facts.tsx';
 import { LongText } from '../../ui/long-text.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { ComparisonTable } from './comparison-table.tsx';
 import { strings } from './strings.ts';
 
@@ -20,7 +21,7 @@ export function ComparisonDetail({ comparison }: { comparison: Comparison }): Re
         ]}
       />
       {comparison.body !== '' && <LongText text={comparison.body} />}
-      <ComparisonTable comparison={comparison} />
+      {comparison.rows.length > 0 ? <ComparisonTable comparison={comparison} /> : <Notice text={t('noTable')} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ export const strings = defineStrings('comparisons', {
   ascending: ['낮은 순', 'Lowest first'],
   descending: ['높은 순', 'Highest first'],
   noValue: ['자료 없음', 'No data'],
+  noTable: ['제품별 결과표는 발표 기관의 원문에 있어요.', "The table of results is in the publisher's original."],
   bars: [
     '막대는 값의 크기예요. 길다고 더 좋다는 뜻은 아니에요.',
     'A bar shows the size of a value. Longer does not mean better.',

@@ -10,7 +10,7 @@ import { Row } from '../../kit/row.ts';
 import { type Bytes, type RowResult, type Source, UnreadableInput } from '../../kit/source.ts';
 import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
 import { portalError } from '../../portals/error-codes.ts';
-import { countIn, gather, isLastPage, type Listing, type Rows, recordsOf } from '../../portals/listing.ts';
+import { countIn, gather, lastPageTest, type Listing, type Rows, recordsOf } from '../../portals/listing.ts';
 
 const ID = 'kr-ecolife';
 const HOST = 'ecolife.mcee.go.kr';
@@ -89,6 +89,7 @@ const live: Live<Progress> = {
   everyMinutes: 360,
   quota: { perDay: 5000, gapMs: 300 },
   pages(run) {
+    const isLast = lastPageTest(PAGE_SIZE);
     async function fetch(page: number): Promise<{ rows: RowResult[]; last: boolean; failure?: Error }> {
       const listing = await ask(run, { ServiceName: 'violtProductList', PageNum: page });
       const rows: RowResult[] = [];
@@ -105,7 +106,7 @@ const live: Live<Progress> = {
         }
       }
       const list = page === 1 ? { list: { name: ID, total: listing.total } } : {};
-      return { rows, last: isLastPage(listing, page, PAGE_SIZE), failure, ...list };
+      return { rows, last: isLast(listing, page), failure, ...list };
     }
     // The order of the list is not documented, so all of it is read every day.
     return numberedPages({ fetch, walkEveryDays: 1 }, run.checkpoint, run.now());

@@ -75,6 +75,8 @@ const live: Live<Progress> = {
       for (const [id, 상품명] of products) {
         if (kinds.get(id) !== kind) continue;
         for (const { goodPrice = '', entpId = '' } of await pricesOf(run, id, survey)) {
+          // No price was found in this shop.
+          if (goodPrice === '0') continue;
           const fields = { 상품명, 조사일: survey, 판매가격: goodPrice, 판매업소: shops.get(entpId) ?? '' };
           lines.push({ position: `product ${id} in shop ${entpId}`, fields });
         }
