@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import * as portal from '@consumer-safety/connectors/testing/korean-portals';
+import { NO_REAL_DATA, shared } from '@consumer-safety/connectors/testing/real-data';
+import { HANG, replayServer } from '@consumer-safety/connectors/testing/replay';
 import { checkDigit } from '@consumer-safety/core/values/barcode';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import * as portal from '../../../../packages/connectors/src/testing/korean-portals.ts';
-import { NO_REAL_DATA, shared } from '../../../../packages/connectors/src/testing/real-data.ts';
-import { HANG, replayServer } from '../../../../packages/connectors/src/testing/replay.ts';
 import { createServer } from '../server.ts';
 import { openStore } from '../store/open-store.ts';
 import { LOOKUP_KEY, lookupServices } from '../testing/lookup-services.ts';
@@ -18,7 +18,7 @@ const BARCODE = '8801234567893';
 const KC = { SAFETY_KOREA_KEY: LOOKUP_KEY };
 const MIRROR = { CONSUMER24_MARK_KEY_03: LOOKUP_KEY };
 const C005 = { FOOD_SAFETY_KEY_C005: LOOKUP_KEY };
-const RECALLED = recall({ id: 'recalled', certNumbers: [NUMBER], barcodes: [`0${BARCODE}`] });
+const RECALLED = recall('recalled', { certNumbers: [NUMBER], barcodes: [`0${BARCODE}`] });
 
 const kcRow = (certState, certNum = NUMBER) => ({ certNum, certState, productName: '완구', modelName: '도담 블록' });
 const barcodeNumber = (n) => `4000000${10_000 + n}${checkDigit(`4000000${10_000 + n}`)}`;
@@ -59,20 +59,34 @@ describe('SafetyKorea', () => {
       부적합: 'unknown',
       '-': 'unknown',
     };
-    const kc = Object.keys(states).map((state, index) => kcRow(state, `CB999R001-${String(index + 1).padStart(4, '0')}`));
+    const kc = Object.keys(states).map((state, index) =>
+      kcRow(state, `CB999R001-${String(index + 1).padStart(4, '0')}`),
+    );
     const { check, certification } = await live({ kc }, KC);
     for (const { certNum, certState } of kc) {
       const { status, stateText = '-', validUntil } = await certification(certNum);
       expect([status, stateText, validUntil]).toEqual([states[certState], certState, undefined]);
     }
-    expect(await check(NUMBER)).toMatchObject({ certification: { status: 'certified' }, recalls: { outcome: 'match' } });
+    expect(await check(NUMBER)).toMatchObject({
+      certification: { status: 'certified' },
+      recalls: { outcome: 'match' },
+    });
   });
 
   test('prefers the exact number, and never certifies one by its sibling', async () => {
-    const kc = [kcRow('적합', `${NUMBER}A`), kcRow('안전인증취소'), kcRow('적합', 'HU999001-24001A'), kcRow('적합', 'HU999002-24001')];
+    const kc = [
+      kcRow('적합', `${NUMBER}A`),
+      kcRow('안전인증취소'),
+      kcRow('적합', 'HU999001-24001A'),
+      kcRow('적합', 'HU999002-24001'),
+    ];
     const { certification } = await live({ kc }, KC);
     expect(await certification('cb999r001 0001')).toMatchObject({ status: 'revoked', number: NUMBER });
-    expect(await certification('HU999001-24001')).toMatchObject({ status: 'unknown', sibling: true, number: 'HU999001-24001A' });
+    expect(await certification('HU999001-24001')).toMatchObject({
+      status: 'unknown',
+      sibling: true,
+      number: 'HU999001-24001A',
+    });
     expect((await certification('HU999002-2400')).status).toBe('not_found');
   });
 
@@ -112,7 +126,7 @@ describe('SafetyKorea', () => {
   });
 
   test('a slow registry does not hold back the recall, and its answer is there on the next try', async () => {
-    let release;
+    let release = () => {};
     const held = new Promise((resolve) => {
       release = resolve;
     });
@@ -142,18 +156,32 @@ describe('소비자24', () => {
   });
 
   test('answers when SafetyKorea fails, but its lack of a record proves nothing', async () => {
-    const { certification } = await live({ marks: { '03': [row('정지', '')] } }, { SAFETY_KOREA_KEY: 'wrong', ...MIRROR });
+    const { certification } = await live(
+      { marks: { '03': [row('정지', '')] } },
+      { SAFETY_KOREA_KEY: 'wrong', ...MIRROR },
+    );
     expect(await certification(NUMBER)).toMatchObject({ status: 'suspended', registry: '소비자24 (Consumer24)' });
     expect((await certification('CB999R001-0002')).status).toBe('unavailable');
   });
 
   test('finds other marks by a bare number, or by the name before it', async () => {
     const marks = {
-      10: [row('유효', '20231231', '2030-1-0123'), row('유효', '20291231', '2030-1-0123'), row('유효', '어느 해 3월', '2030-1-0124')],
+      10: [
+        row('유효', '20231231', '2030-1-0123'),
+        row('유효', '20291231', '2030-1-0123'),
+        row('유효', '어느 해 3월', '2030-1-0124'),
+      ],
       15: [row('유효', '20261014', '19999998'), row('', '20291231', '제777호')],
     };
-    const { certification, requests } = await live({ marks }, { CONSUMER24_MARK_KEY_10: LOOKUP_KEY, CONSUMER24_MARK_KEY_15: LOOKUP_KEY });
-    expect(await certification('haccp 제2030-1-0123호')).toMatchObject({ status: 'certified', type: 'HACCP', validUntil: '2029-12-31' });
+    const { certification, requests } = await live(
+      { marks },
+      { CONSUMER24_MARK_KEY_10: LOOKUP_KEY, CONSUMER24_MARK_KEY_15: LOOKUP_KEY },
+    );
+    expect(await certification('haccp 제2030-1-0123호')).toMatchObject({
+      status: 'certified',
+      type: 'HACCP',
+      validUntil: '2029-12-31',
+    });
     expect(requests).toHaveLength(1);
     expect((await certification('해썹 2030-1-0124')).status).toBe('unknown');
     expect((await certification('해썹 2030-1-012')).status).toBe('not_found');
@@ -164,7 +192,10 @@ describe('소비자24', () => {
   });
 
   test('a number that may be on a later page is not "not found"', async () => {
-    const { certification } = await live(() => ({ body: portal.consumer24Reply([row('적합', '', 'HU999002-24001')], 500) }), MIRROR);
+    const { certification } = await live(
+      () => ({ body: portal.consumer24Reply([row('적합', '', 'HU999002-24001')], 500) }),
+      MIRROR,
+    );
     expect((await certification(NUMBER)).status).toBe('unavailable');
   });
 });
@@ -177,7 +208,11 @@ describe('전파연구원', () => {
 
   test("needs no key, keeps the number's case, and certifies only what the agency says is certified", async () => {
     const { certification } = await live({ radio });
-    expect(await certification(RADIO)).toMatchObject({ status: 'certified', holder: '도담전자', productName: 'DD 1 · DD1A DD1B' });
+    expect(await certification(RADIO)).toMatchObject({
+      status: 'certified',
+      holder: '도담전자',
+      productName: 'DD 1 · DD1A DD1B',
+    });
     expect((await certification('KCC-REM-ABC-OLD')).status).toBe('unknown');
     expect((await certification('R-C-abc-None')).status).toBe('not_found');
     expect((await certification(NUMBER)).status).toBe('unavailable');
@@ -189,9 +224,12 @@ describe('전파연구원', () => {
     expect((await certification(RADIO)).status).toBe('revoked');
   });
 
-  test.each([{ status: 400, body: '<html>too fast</html>' }, { body: '<r><resultCode>0098</resultCode></r>' }, { body: '<r/>' }])(
-    '%j is "could not check"',
-    async (reply) => expect((await (await live(() => reply)).certification(RADIO)).status).toBe('unavailable'),
+  test.each([
+    { status: 400, body: '<html>too fast</html>' },
+    { body: '<r><resultCode>0098</resultCode></r>' },
+    { body: '<r/>' },
+  ])('%j is "could not check"', async (reply) =>
+    expect((await (await live(() => reply)).certification(RADIO)).status).toBe('unavailable'),
   );
 });
 
@@ -216,8 +254,17 @@ describe('product facts', () => {
 
   test.skipIf(NO_REAL_DATA)('reads the real replies of Open Food Facts', async () => {
     const real = (code) => readFileSync(shared(`data/replies/openfoodfacts/${code}.json`));
-    const { check } = await live(({ url }) => ({ body: real(url.pathname.split('/').at(-1).replace(/^\d{12}$/, '0$&')) }));
-    for (const code of '0737628064502 0812133010036 3560070976867 4000539770708 5449000179661 8992696419766 9300650658615'.split(' ')) {
+    const { check } = await live(({ url }) => ({
+      body: real(
+        url.pathname
+          .split('/')
+          .at(-1)
+          .replace(/^\d{12}$/, '0$&'),
+      ),
+    }));
+    for (const code of '0737628064502 0812133010036 3560070976867 4000539770708 5449000179661 8992696419766 9300650658615'.split(
+      ' ',
+    )) {
       const { product_name: name, product_name_ko: korean } = JSON.parse(real(code)).product;
       expect((await check(code)).product.name).toBe((korean || name).trim());
     }
@@ -231,7 +278,8 @@ describe('product facts', () => {
     [{ json: { result: 'found' } }, 2],
   ])('%j gives no facts and no error, and only a real miss is kept', async (reply, asked) => {
     const { check, requests } = await live(() => reply);
-    for (const _ of [1, 2]) expect(await check(BARCODE)).toMatchObject({ product: null, recalls: { outcome: 'match' } });
+    for (const _ of [1, 2])
+      expect(await check(BARCODE)).toMatchObject({ product: null, recalls: { outcome: 'match' } });
     expect(requests).toHaveLength(asked);
   });
 
@@ -241,7 +289,10 @@ describe('product facts', () => {
     onTestFinished(() => other.close());
     const crowd = (from) =>
       Promise.all(
-        Array.from({ length: 20 }, (_, n) => [check(barcodeNumber(from + n), 0), other.inject(`/check?code=${barcodeNumber(from + 20 + n)}`)]).flat(),
+        Array.from({ length: 20 }, (_, n) => [
+          check(barcodeNumber(from + n), 0),
+          other.inject(`/check?code=${barcodeNumber(from + 20 + n)}`),
+        ]).flat(),
       );
     await crowd(0);
     await vi.waitFor(() => expect(requests).toHaveLength(15));
@@ -253,11 +304,18 @@ describe('product facts', () => {
     await vi.waitFor(() => expect(requests).toHaveLength(30));
   });
 
-  test("C005 comes first for a Korean barcode, by its newest report that is still made, whatever its count says", async () => {
+  test('C005 comes first for a Korean barcode, by its newest report that is still made, whatever its count says', async () => {
     const food = (PRDLST_NM, PRMS_DT, END_DT) => ({ BAR_CD: BARCODE, BSSH_NM: '들녘식품', PRDLST_NM, PRMS_DT, END_DT });
-    const foods = [food('옛 과자', '20100101', ''), food('쌀과자', '20200101', ''), food('단종 과자', '20250101', '20260101')];
+    const foods = [
+      food('옛 과자', '20100101', ''),
+      food('쌀과자', '20200101', ''),
+      food('단종 과자', '20250101', '20260101'),
+    ];
     const { check, requests } = await live({ foods, products: { [BARCODE]: product } }, C005);
-    expect((await check(BARCODE)).product).toMatchObject({ name: '쌀과자', source: expect.stringContaining('식품안전나라') });
+    expect((await check(BARCODE)).product).toMatchObject({
+      name: '쌀과자',
+      source: expect.stringContaining('식품안전나라'),
+    });
     await check(barcodeNumber(1));
     expect(requests.filter(({ url }) => url.pathname.includes('C005'))).toHaveLength(1);
   });
@@ -265,13 +323,19 @@ describe('product facts', () => {
   test('while C005 is closed it is left alone, and Open Food Facts answers', async () => {
     const services = lookupServices({ products: { [BARCODE]: product } });
     const closed = { json: portal.foodSafetyError('C005', 'ERROR-503') };
-    const { check, requests } = await live((request) => (request.url.pathname.includes('C005') ? closed : services(request)), C005);
+    const { check, requests } = await live(
+      (request) => (request.url.pathname.includes('C005') ? closed : services(request)),
+      C005,
+    );
     for (const wait of [0, HOUR]) expect((await check(BARCODE, wait)).product.name).toBe('Rice snack');
     expect(requests).toHaveLength(2);
   });
 
   test('a hanging service does not hold back the recall', async () => {
-    expect(await (await live(() => HANG, C005)).check(BARCODE)).toMatchObject({ product: null, recalls: { outcome: 'match' } });
+    expect(await (await live(() => HANG, C005)).check(BARCODE)).toMatchObject({
+      product: null,
+      recalls: { outcome: 'match' },
+    });
   });
 });
 
@@ -280,7 +344,15 @@ describe('what leaves the server, and what it keeps', () => {
 
   test('names, wrong digits, in-store codes and chemical notification numbers go nowhere', async () => {
     const { check, requests } = await live({}, ALL);
-    for (const code of ['완구', '도담 블록 1200', '%', '8801234567890', '2001234567893', 'DB99-12-1409', '해썹 010-1234-5678']) {
+    for (const code of [
+      '완구',
+      '도담 블록 1200',
+      '완구%',
+      '8801234567890',
+      '2001234567893',
+      'DB99-12-1409',
+      '해썹 010-1234-5678',
+    ]) {
       expect((await check(code)).certification.status).toBe('needs_number');
     }
     expect(requests).toEqual([]);
@@ -291,7 +363,7 @@ describe('what leaves the server, and what it keeps', () => {
     ['standard', ALL],
     ['live', { ...ALL, LOOKUPS: 'none' }],
     ['live', { SOURCES: 'none' }],
-  ])('%s mode with %j asks nobody', async (mode, settings) => {
+  ])('%s mode asks nobody (case %#)', async (mode, settings) => {
     const { check, requests } = await live({}, settings, mode);
     for (const code of [NUMBER, RADIO, BARCODE]) await check(code);
     expect(requests).toEqual([]);

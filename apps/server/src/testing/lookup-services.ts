@@ -1,4 +1,4 @@
-import * as portal from '../../../../packages/connectors/src/testing/korean-portals.ts';
+import * as portal from '@consumer-safety/connectors/testing/korean-portals';
 
 export const LOOKUP_KEY = 'L00kupK3y-0f-the-test';
 
@@ -14,7 +14,9 @@ export function lookupServices({ kc = [], marks = {}, radio = [], foods = [], pr
     }
     if (url.pathname.startsWith('/openapi/crtfcs/')) {
       if (query.serviceKey !== LOOKUP_KEY) return { body: portal.consumer24Error('50') };
-      return { body: portal.consumer24Reply((marks[last] ?? []).filter(({ crtfcNo }) => crtfcNo.includes(query.crtfcNo))) };
+      return {
+        body: portal.consumer24Reply((marks[last] ?? []).filter(({ crtfcNo }) => crtfcNo.includes(query.crtfcNo))),
+      };
     }
     if (url.pathname.startsWith('/openapi/service/')) {
       const { authYn, ...record } = radio.find(({ mtlCefNo }) => mtlCefNo === query.mtlCefNo) ?? {};
@@ -23,8 +25,14 @@ export function lookupServices({ kc = [], marks = {}, radio = [], foods = [], pr
     }
     if (url.pathname.startsWith('/api/v2/product/')) {
       const product = products[last];
-      return product ? { json: { code: last.padStart(13, '0'), status: 1, product } } : { status: 404, json: { status: 0 } };
+      return product
+        ? { json: { code: last.padStart(13, '0'), status: 1, product } }
+        : { status: 404, json: { status: 0 } };
     }
-    return portal.foodSafetyService('C005', foods.filter(({ BAR_CD }) => last === `BAR_CD=${BAR_CD}`), LOOKUP_KEY)(request);
+    return portal.foodSafetyService(
+      'C005',
+      foods.filter(({ BAR_CD }) => last === `BAR_CD=${BAR_CD}`),
+      LOOKUP_KEY,
+    )(request);
   };
 }

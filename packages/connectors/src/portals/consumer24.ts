@@ -6,7 +6,7 @@ import type { Row } from '../kit/row.ts';
 import { type Bytes, UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
 import { type ErrorCodes, portalError } from './error-codes.ts';
-import { countIn, gather, lastPageTest, type Listing, recordsOf } from './listing.ts';
+import { countIn, gather, type Listing, lastPageTest, recordsOf } from './listing.ts';
 
 export const CONSUMER24_HOST = 'www.consumer.go.kr';
 export const CONSUMER24_API = `https://${CONSUMER24_HOST}/openapi`;

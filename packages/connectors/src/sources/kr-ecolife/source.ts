@@ -10,7 +10,7 @@ import { Row } from '../../kit/row.ts';
 import { type Bytes, type RowResult, type Source, UnreadableInput } from '../../kit/source.ts';
 import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
 import { portalError } from '../../portals/error-codes.ts';
-import { countIn, gather, lastPageTest, type Listing, type Rows, recordsOf } from '../../portals/listing.ts';
+import { countIn, gather, type Listing, lastPageTest, type Rows, recordsOf } from '../../portals/listing.ts';
 
 const ID = 'kr-ecolife';
 const HOST = 'ecolife.mcee.go.kr';
