@@ -4,6 +4,9 @@ import { Worker } from 'node:worker_threads';
 import type { ContentStore } from '../store/content-store.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
 
+// A request's objects die young, so V8's default of four times this room buys no speed.
+const resourceLimits = { maxYoungGenerationSizeMb: 12 };
+
 function heard(worker: Worker, kind: FromThread['kind']): Promise<void> {
   return new Promise((resolve) => worker.on('message', (message: FromThread) => message.kind === kind && resolve()));
 }
@@ -17,7 +20,7 @@ export class ServingThreads {
   readonly #workers: Worker[];
 
   constructor(script: URL, count: number, workerData: ThreadData, store: ContentStore) {
-    this.#workers = Array.from({ length: count }, () => new Worker(script, { workerData }));
+    this.#workers = Array.from({ length: count }, () => new Worker(script, { workerData, resourceLimits }));
     for (const worker of this.#workers) {
       worker.on('message', async (message: FromThread) => {
         if (message.kind !== 'segment') return;

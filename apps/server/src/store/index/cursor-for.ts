@@ -55,8 +55,7 @@ function phraseCursor(segment: Segment, { tokens, open }: Phrase, fields: number
     if (id === ABSENT) return undefined;
     ids.push(id);
   }
-  const { postings, postingStarts } = segment;
-  const parts = ids.map((id) => new TokenCursor(postings, postingStarts[id]!, postingStarts[id + 1]!, fields));
+  const parts = ids.map((id) => new TokenCursor(segment.postings, id, fields));
   if (parts.length < 2) return parts[0];
   return new AllCursor(
     parts,

@@ -1,6 +1,7 @@
-import { FIELD_BITS } from './segment.ts';
+import { FIELD_BITS, FIELD_MASK, MAX_RECORDS, SKIP_BITS, STEP_BITS } from './postings.ts';
+import type { Postings } from './segment.ts';
 
-export const END = 1 << 26;
+export const END = MAX_RECORDS;
 
 /** Walks the records of one segment that may meet a condition. Records must be asked about in rising order. */
 export interface Cursor {
@@ -15,53 +16,60 @@ export interface Cursor {
 /** The records that have a token in one of some fields. */
 export class TokenCursor implements Cursor {
   readonly cost: number;
-  readonly #postings: Int32Array;
+  readonly #postings: Uint16Array;
+  readonly #skips: Int32Array;
   readonly #end: number;
   readonly #fields: number;
+  /** The next posting to read. */
   #at: number;
   #current = -1;
 
-  constructor(postings: Int32Array, start: number, end: number, fields: number) {
-    this.cost = end - start;
+  constructor({ postings, postingSkips, postingStarts }: Postings, token: number, fields: number) {
     this.#postings = postings;
-    this.#end = end;
+    this.#skips = postingSkips;
+    this.#at = postingStarts[token]!;
+    this.#end = postingStarts[token + 1]!;
     this.#fields = fields;
-    this.#at = start;
+    this.cost = this.#end - this.#at;
   }
 
   seek(record: number): number {
     if (this.#current >= record) return this.#current;
+    this.#skipTowards(record);
     const postings = this.#postings;
     const end = this.#end;
     const fields = this.#fields;
-    let at = this.#skipTo(record);
-    while (at < end && (postings[at]! & fields) === 0) at++;
-    this.#at = at;
-    this.#current = at < end ? postings[at]! >> FIELD_BITS : END;
-    return this.#current;
+    let current = this.#current;
+    for (let at = this.#at; at < end; ) {
+      const posting = postings[at++]!;
+      current += (posting >> FIELD_BITS) << (posting & FIELD_MASK ? 0 : STEP_BITS);
+      if (current < record || (posting & fields) === 0) continue;
+      this.#at = at;
+      this.#current = current;
+      return current;
+    }
+    this.#current = END;
+    return END;
   }
 
   accepts(record: number): boolean {
     return this.seek(record) === record;
   }
 
-  /** Gallops, since the record is usually near. */
-  #skipTo(record: number): number {
-    const postings = this.#postings;
-    const wanted = record << FIELD_BITS;
-    let low = this.#at;
-    let high = low;
-    for (let step = 1; high < this.#end && postings[high]! < wanted; step *= 2) {
-      low = high + 1;
-      high += step;
+  /** Moves to the last skip that is short of the record. It gallops, since the record is usually near. */
+  #skipTowards(record: number): void {
+    const skips = this.#skips;
+    const lastSkip = (this.#end - 1) >> SKIP_BITS;
+    const start = this.#at >> SKIP_BITS;
+    let skip = start;
+    let stride = 1;
+    for (; skip + stride <= lastSkip && skips[skip + stride]! < record; stride *= 2) skip += stride;
+    for (stride >>= 1; stride > 0; stride >>= 1) {
+      if (skip + stride <= lastSkip && skips[skip + stride]! < record) skip += stride;
     }
-    high = Math.min(high, this.#end);
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (postings[middle]! < wanted) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    if (skip === start) return;
+    this.#at = skip << SKIP_BITS;
+    this.#current = skips[skip]!;
   }
 }
 

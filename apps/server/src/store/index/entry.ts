@@ -23,8 +23,8 @@ function rowHead(row: ListRow): string {
     modelOrLot: _,
     ...shared
   } = row;
-  let head = JSON.stringify(shared).slice(0, -1);
-  for (const [name, value] of Object.entries({ id, publishedAt, productLabel, hazardLabel })) {
+  let head = `${JSON.stringify(shared).slice(0, -1)},"id":${JSON.stringify(id).replace(/^"(?:[^:]*:)?/, `$&${CUT}`)}`;
+  for (const [name, value] of Object.entries({ publishedAt, productLabel, hazardLabel })) {
     if (value !== undefined) head += `${CUT},"${name}":${JSON.stringify(value)}`;
   }
   for (const [name, text] of Object.entries({ title, productName, maker, hazard, summary })) {

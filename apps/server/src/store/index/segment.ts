@@ -9,9 +9,6 @@ export const WORDS = FIELDS.length;
 /** A record's texts in `listing`: the head and tail of its list row, and if it has several models, those as written and as compared. */
 export const LISTING_TEXTS = 4;
 
-/** A posting is a record's number, and below it one bit for each field that has the token. */
-export const FIELD_BITS = FIELDS.length;
-
 /** A Hangul syllable with this after it is the token under which everything that begins with the syllable is posted. */
 export const OPEN_MARK = '*';
 
@@ -21,7 +18,8 @@ const LAYOUT = {
   positions: Float64Array,
   /** The positions in older segments that no longer count. */
   removed: Float64Array,
-  postings: Int32Array,
+  postings: Uint16Array,
+  postingSkips: Int32Array,
   postingStarts: Uint32Array,
   tokenBytes: Uint8Array,
   tokenStarts: Uint32Array,
@@ -35,6 +33,8 @@ const LAYOUT = {
 };
 
 export type SegmentArrays = { [Name in keyof typeof LAYOUT]: (typeof LAYOUT)[Name]['prototype'] };
+
+export type Postings = Pick<SegmentArrays, 'postings' | 'postingSkips' | 'postingStarts'>;
 
 const NAMES = Object.keys(LAYOUT) as (keyof SegmentArrays)[];
 const ALIGNMENT = 8;
@@ -64,16 +64,14 @@ export function arraysIn(buffer: SharedArrayBuffer): SegmentArrays {
 export class Segment {
   readonly positions: Float64Array;
   readonly removed: Float64Array;
-  readonly postings: Int32Array;
-  readonly postingStarts: Uint32Array;
+  readonly postings: Postings;
   readonly tokens: CodedTexts;
   readonly listing: CodedTexts;
 
   constructor(arrays: SegmentArrays) {
     this.positions = arrays.positions;
     this.removed = arrays.removed;
-    this.postings = arrays.postings;
-    this.postingStarts = arrays.postingStarts;
+    this.postings = arrays;
     const tokens = new Dictionary(arrays.tokenBytes, arrays.tokenStarts, arrays.tokenSlots);
     this.tokens = new CodedTexts(tokens, arrays.tokenUnits, arrays.tokenTextStarts);
     const pieces = new Dictionary(arrays.pieceBytes, arrays.pieceStarts);
