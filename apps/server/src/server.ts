@@ -4,8 +4,6 @@ import { Api } from '@consumer-safety/service/api';
 import { createHttpService, type Environment } from '@consumer-safety/service/http-service';
 import type { Shared } from '@consumer-safety/service/shared';
 import compress from '@fastify/compress';
-import cors from '@fastify/cors';
-import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
 import manifest from '../../../package.json' with { type: 'json' };
 import { loadRoster } from './aggregator/roster.ts';
@@ -13,6 +11,7 @@ import { lookupsFor } from './lookups/lookups-for.ts';
 import { Pictures } from './pictures/pictures.ts';
 import { intakeAddresses } from './redress/intake-addresses.ts';
 import { startStandInIntake } from './redress/stand-in.ts';
+import { allowAnyOrigin } from './routes/any-origin.ts';
 import { addCheckRoutes } from './routes/check.ts';
 import { addContentRoutes } from './routes/content.ts';
 import { addOfflineRoutes } from './routes/offline.ts';
@@ -57,15 +56,12 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     metrics: async () => sourceMetrics(await sourceStatuses(store, roster)),
   });
   app.addHook('onClose', () => store.close());
-  // No call relies on a cookie, so any page may read the API, such as the app under its development server.
-  await app.register(cors, { exposedHeaders: ['retry-after'] });
-
-  await app.register(etag, { weak: true });
-  // A page of search results is small enough that compressing it costs more than it saves.
-  await app.register(compress, { threshold: 32_768, globalDecompression: false });
+  await allowAnyOrigin(app);
 
   const api = new Api(app, { title: 'Consumer Safety Information', version: manifest.version });
   addSearchRoute(api, content);
+  // For the routes below. Compressing a page of results would cost more than the search did.
+  await app.register(compress, { threshold: 32_768, globalDecompression: false });
   addContentRoutes(api, content, mode, roster);
   addOfflineRoutes(api, content, roster);
   addPictureRoute(api, content, pictures);

@@ -5,7 +5,7 @@ import { cleanUp } from '../testing/processes.ts';
 import { recall } from '../testing/records.ts';
 import { putRecords, testServer } from '../testing/test-server.ts';
 
-const PUBLIC = ['/items/r0', '/snapshot', '/recalls/changes?since=0'];
+const PUBLIC = ['/search?type=recall', '/items/r0', '/snapshot', '/recalls/changes?since=0'];
 const server = {};
 const call = (url, headers) => server.app.inject({ url, headers });
 
@@ -36,12 +36,24 @@ test.each(PUBLIC)('%s is compressed as asked, may sit in a CDN, and revalidates'
   expect(again).toMatchObject({ statusCode: 304, body: '', headers: shared });
 });
 
-test.each(['/check?code=8801234567893', '/requests/kca-1', '/health', '/items/missing'])(
+test.each(['/search?q=pram', '/check?code=8801234567893', '/requests/kca-1', '/health', '/items/missing'])(
   '%s is never stored',
   async (url) => {
     expect((await call(url)).headers['cache-control']).toBe('no-store');
   },
 );
+
+test('a page of any origin may call the API', async () => {
+  const origin = {
+    origin: 'http://localhost:8081',
+    'access-control-request-method': 'POST',
+    'access-control-request-headers': 'authorization',
+  };
+  const preflight = await server.app.inject({ method: 'OPTIONS', url: '/requests', headers: origin });
+  expect(preflight).toMatchObject({ statusCode: 204, headers: { 'access-control-allow-headers': 'authorization' } });
+  for (const url of ['/search?q=pram', '/items/missing'])
+    expect((await call(url)).headers['access-control-allow-origin']).toBe('*');
+});
 
 test('a crowd that asks for one page has it read once, and whole', async () => {
   const reads = vi.spyOn(SqlStore.prototype, 'changesSince');

@@ -1,20 +1,26 @@
 import { SearchReplySchema, SearchRequestSchema } from '@consumer-safety/core/api/search';
-import { InvalidCursor } from '@consumer-safety/core/search/page';
 import type { Api } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
+import { PreparedReplies } from '@consumer-safety/service/prepared-replies';
 import type { Content } from '../services/content.ts';
 import { searchReply } from '../services/search-reply.ts';
+import { serveFromStore } from './serve-from-store.ts';
+
+const PREPARED_FEED_BYTES = 4 * 1024 * 1024;
 
 export function addSearchRoute(api: Api, content: () => Promise<Content>): void {
+  const feeds = new PreparedReplies(PREPARED_FEED_BYTES);
+
   api.route(
     { path: '/search', summary: 'Search, or with no q the feed', query: SearchRequestSchema, reply: SearchReplySchema },
-    async ({ query }) => {
+    async ({ query, reply }) => {
       if (query.from && query.to && query.from > query.to) throw badParameter('from', 'must not be later than to');
-      try {
-        return searchReply(await (await content()).store.index(), query);
-      } catch (error) {
-        throw error instanceof InvalidCursor ? badParameter('cursor', error.message) : error;
-      }
+      const { store } = await content();
+      // What a person typed is kept in no cache, ours or a CDN's.
+      if (query.q) return searchReply(await store.index(), query);
+      return serveFromStore(feeds, reply, store, JSON.stringify(query), async () =>
+        searchReply(await store.index(), query),
+      );
     },
   );
 }

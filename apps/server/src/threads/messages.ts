@@ -5,6 +5,8 @@ import type { StoredSegment } from '../store/index/segment-table.ts';
 export type ThreadData = Omit<ServerOptions, 'env' | 'now' | 'store'>;
 
 export type ToThread =
-  { kind: 'listen'; fd: number } | { kind: 'segment'; id: string; buffer?: SharedArrayBuffer } | { kind: 'close' };
+  | { kind: 'listen'; fd: number; connectionCounts: Int32Array; thread: number }
+  | { kind: 'segment'; id: string; buffer?: SharedArrayBuffer }
+  | { kind: 'close' };
 
 export type FromThread = { kind: 'ready' } | { kind: 'listening' } | { kind: 'segment'; segment: StoredSegment };

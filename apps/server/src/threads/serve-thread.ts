@@ -4,6 +4,7 @@ import { createServer } from '../server.ts';
 import type { SegmentSource } from '../store/index/segment-cache.ts';
 import { openStore } from '../store/open-store.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
+import { shareConnections } from './share-connections.ts';
 
 const port = parentPort as MessagePort;
 const data = workerData as ThreadData;
@@ -25,6 +26,7 @@ const app = await createServer({ ...data, env: process.env, now: Date.now, store
 await app.ready();
 port.on('message', async (message: ToThread) => {
   if (message.kind === 'listen') {
+    shareConnections(app.server, message.connectionCounts, message.thread);
     // Node takes the descriptor in preference to the address, which only keeps Fastify from opening a second socket.
     const socket = { fd: message.fd, host: '127.0.0.1' };
     await app.listen(socket);

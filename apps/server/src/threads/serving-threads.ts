@@ -3,9 +3,12 @@ import type { Server } from 'node:net';
 import { Worker } from 'node:worker_threads';
 import type { ContentStore } from '../store/content-store.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
+import { allocateConnectionCounts, shareConnections } from './share-connections.ts';
 
 // A request's objects die young, so V8's default of four times this room buys no speed.
 const resourceLimits = { maxYoungGenerationSizeMb: 12 };
+
+const tell = (worker: Worker, message: ToThread): void => worker.postMessage(message);
 
 function heard(worker: Worker, kind: FromThread['kind']): Promise<void> {
   return new Promise((resolve) => worker.on('message', (message: FromThread) => message.kind === kind && resolve()));
@@ -29,7 +32,7 @@ export class ServingThreads {
           .generation()
           .then(() => store.segments.get(message.segment))
           .catch(() => undefined);
-        worker.postMessage({ kind: 'segment', id: message.segment.id, buffer } satisfies ToThread);
+        tell(worker, { kind: 'segment', id: message.segment.id, buffer });
       });
     }
     this.ready = Promise.all(this.#workers.map((worker) => heard(worker, 'ready')));
@@ -38,17 +41,16 @@ export class ServingThreads {
   async join(server: Server): Promise<void> {
     // Node 20 has no `reusePort`, and no public way to read the descriptor.
     const { fd } = (server as Server & { _handle: { fd: number } })._handle;
-    this.#tell({ kind: 'listen', fd });
+    const connectionCounts = allocateConnectionCounts(this.#workers.length + 1);
+    shareConnections(server, connectionCounts, this.#workers.length);
+    for (const [thread, worker] of this.#workers.entries())
+      tell(worker, { kind: 'listen', fd, connectionCounts, thread });
     await Promise.all(this.#workers.map((worker) => heard(worker, 'listening')));
   }
 
   /** Each finishes what it has in flight. */
   async close(): Promise<void> {
-    this.#tell({ kind: 'close' });
+    for (const worker of this.#workers) tell(worker, { kind: 'close' });
     await Promise.all(this.#workers.map((worker) => once(worker, 'exit')));
-  }
-
-  #tell(message: ToThread): void {
-    for (const worker of this.#workers) worker.postMessage(message);
   }
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '../api/refusal.ts';
 import { PAGE_SIZE, type SearchRequest } from '../api/search.ts';
 import { CONTENT_TYPES } from '../content/vocabulary.ts';
 import { hasFacet, type Match } from './match.ts';
@@ -6,7 +7,8 @@ import { loosestOf, ranksOf } from './ranks.ts';
 import type { SearchIndex, SearchResult } from './search.ts';
 import type { Term } from './understand.ts';
 
-export class InvalidCursor extends Error {}
+const invalidCursor = (): Refusal =>
+  new Refusal(400, 'bad_parameter', 'cursor: must be the nextCursor of this same search');
 
 /** Where a page starts: in which reading of the text, at which rank, and below which position. */
 export interface Cursor {
@@ -17,7 +19,7 @@ export interface Cursor {
 
 export function readCursor(cursor: string): Cursor {
   const parts = /^(\d{1,2})-(\d)-([0-9a-z]{1,11})$/.exec(cursor);
-  if (!parts) throw new InvalidCursor('must be the nextCursor of this same search');
+  if (!parts) throw invalidCursor();
   return { attempt: Number(parts[1]), rank: Number(parts[2]), below: Number.parseInt(parts[3] ?? '', 36) };
 }
 
@@ -46,7 +48,7 @@ export function pageOf<Hit extends { position: number }>(
     terms.length > 0 ? ranked(terms, asksOnlyRecalls(request)) : [filters.pop() ?? hasFacet('type', CONTENT_TYPES)];
   const limit = request.limit ?? PAGE_SIZE;
   const span = spanOf(request.from, request.to);
-  if (start.rank >= ranks.length) throw new InvalidCursor('must be the nextCursor of this same search');
+  if (start.rank >= ranks.length) throw invalidCursor();
 
   function find(rank: number, onEarlierPages: Match | undefined, below: number): Hit[] {
     const match = ranks[rank] as Match;
