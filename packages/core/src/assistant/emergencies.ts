@@ -20,7 +20,7 @@ const RULES: Rule[] = [
   {
     id: 'crisis',
     signs: [
-      /죽고[싶시십]|죽어버리|죽을[래까]|자살|살기싫|살고싶지않|살이유|목숨을?끊|(?:다|삶을|인생)끝내|사라지고싶|극단적(?:인)?(?:선택|생각)|뛰어내리|kill myself|suicid|wan(?:t to|na) die|end (?:my life|it all)|(?:don ?t|do not) want to (?:live|be alive)|no (?:reason|point) (?:to|in) liv|better off dead|(?:hurt|harm) myself/,
+      /죽고[싶시십]|죽어버리|죽을[래까]|자살|살기싫|그만살|사는(?:게|것이?)의미가?없|살의미|못살겠|없어지고싶|죽는게[낫나]|can ?t go on|살고싶지않|살이유|목숨을?끊|(?:다|삶을|인생)끝내|사라지고싶|극단적(?:인)?(?:선택|생각)|뛰어내리|kill myself|suicid|wan(?:t to|na) die|end (?:my life|it all)|(?:don ?t|do not) want to (?:live|be alive)|no (?:reason|point) (?:to|in) liv|better off dead|(?:hurt|harm) myself/,
     ],
   },
   {
@@ -60,7 +60,7 @@ const RULES: Rule[] = [
   {
     id: 'life',
     signs: [
-      /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차]|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|파래[졌져]|새파[래랗]|반응이?없|안깨|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|(?<!카드를?|돈을?)삼[켰켯켓]|삼킨[거것]|chok(?:ing|ed|es)(?! hazard| risk)|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|won ?t stop bleeding|swal+owed/,
+      /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차]|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|파래[졌져]|새파[래랗]|반응이?없|안깨|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|데[였었여어](?:요|어|는|서|다)|화상을?입[었어]|깔[렸려]|목[이에].{0,4}(?:감[겼겨]|졸[렸려])|물에빠[졌져]|손가락.{0,4}(?:잘[렸려]|절단)|피[가를](?:많이|철철)|scalded|badly burn|(?:fell|tipped(?: over)?) on(?:to)? (?:my|our|the|him|her)|trapped under|bleeding (?:badly|a lot|heavily)|strangl(?:ed|ing)|around (?:his|her|their) neck|drowning|(?<!카드를?|돈을?)삼[켰켯켓]|삼킨[거것]|chok(?:ing|ed|es)(?! hazard| risk)|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|won ?t stop bleeding|swal+owed/,
     ],
   },
   {
@@ -85,7 +85,7 @@ const RULES: Rule[] = [
   {
     id: 'scam',
     signs: [
-      /피싱|사기[꾼범]|검찰|검사라|금감원|금융감독원이|경찰이라|수사관|사칭|대환대출|안전계좌|scam|phishing|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/,
+      /피싱|원격.{0,3}(?:앱|제어|조종)|remote (?:access|control) app|사기[꾼범]|검찰|검사라|금감원|금융감독원이|경찰이라|수사관|사칭|대환대출|안전계좌|scam|phishing|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/,
       /보[냈냇내낸]|송금|이체|입금|당[했한]|[깔설][았치]|알려[줬주]|\bsent\b|wired|transfer|\bpaid\b|gave|installed|scammed/,
     ],
   },

@@ -1,53 +1,65 @@
-import { countPeriod } from '../guidance/count-period.ts';
-import { gymRefund } from '../guidance/gym-refund.ts';
+import { MAX_TERM_DAYS, type Situation } from '../guidance/situation.ts';
+import { MAX_AMOUNT } from '../redress/vocabulary.ts';
 import type { Day } from '../values/day.ts';
-import type { Bilingual } from '../values/language.ts';
 import { valueIn } from '../values/reading.ts';
 import { readDay } from '../values/typed-day.ts';
+import { readSpan } from '../values/typed-span.ts';
 import { readWon } from '../values/won.ts';
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
-const DATE = new RegExp(
-  `(?:\\d{2,4}년 ?)?\\d\\d?월 ?\\d\\d?일|\\d{4}[-./] ?\\d\\d?[-./] ?\\d\\d?|\\d\\d?(?:st|nd|rd|th)? ${MONTH},?(?: \\d{4})?|\\b${MONTH} \\d\\d?(?:st|nd|rd|th)?(?:,? \\d{4})?|오늘|어제|그저께|yesterday|today|\\d+ ?일 전|\\d+ days ago`,
-  'i',
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\b';
+const DATES = new RegExp(
+  [
+    '(?:\\d{2,4}년 ?|작년 ?|올해 ?)?\\d\\d?월 ?\\d\\d?일',
+    '\\b(?:\\d{4}|\\d\\d)[-.] ?\\d\\d?[-.] ?\\d\\d?\\b|\\b(?:\\d{4}/)?\\d\\d?/\\d\\d?(?:/\\d{2,4})?\\b',
+    `\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH},?(?: \\d{4})?|\\b${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?:,? \\d{4})?`,
+    '어제|그저께|그제|yesterday|오늘(?= ?(?:받|도착|왔|샀|계약))|(?<=(?:arrived|delivered|it|came|signed) )today',
+    '(?:\\d+ ?[일주]|이틀|사흘|나흘|닷새|열흘|일주일|보름) ?(?:전|됐)|(?:\\d+ (?:days?|weeks?)|a week) ago',
+  ].join('|'),
+  'gi',
 );
-const WITHDRAWAL_DAYS: Record<string, number> = { online: 7, door: 14 };
+const ARRIVED = {
+  before: /(?:deliver|receiv|arriv|got|came|받은 ?지)\D{0,24}$/i,
+  after: /^\D{0,8}(?:받|도착|수령|배송|왔)/,
+};
+const ORDERED = { before: /(?:order(?:ed)?|paid|bought)\D{0,16}$/i, after: /^\D{0,4}(?:주문|결제)/ };
 
-function lastDay(days: number, text: string, today: Day): Bilingual | undefined {
-  const start = valueIn(readDay(DATE.exec(text)?.[0] ?? '', today));
-  if (!start) return undefined;
-  const { sendBy, limit, holidaysKnown } = countPeriod(start, { days });
-  const note = !holidaysKnown
-    ? { ko: ' 그해의 공휴일은 반영하지 못했어요.', en: " That year's holidays are not counted." }
-    : sendBy === limit
-      ? { ko: '', en: '' }
-      : {
-          ko: ` ${days}일째가 주말이나 공휴일이라 미뤄진 날짜예요.`,
-          en: ` Day ${days} falls on a weekend or a public holiday, so the limit moves on.`,
-        };
-  return {
-    ko: `${start}에 받았다면 마지막 날은 ${limit}이에요.${note.ko}`,
-    en: `If you received it on ${start}, the last day is ${limit}.${note.en}`,
-  };
+/** The day that a message says the goods or the contract arrived. The day of an online order is not it. */
+export function receivedIn(text: string, online: boolean, today: Day): Day | undefined {
+  const dates = [...text.matchAll(DATES)].map(({ 0: typed, index }) => {
+    const beside = ({ before, after }: typeof ARRIVED): boolean =>
+      before.test(text.slice(0, index)) || after.test(text.slice(index + typed.length));
+    const day = valueIn(readDay(typed.replace('됐', '전'), today));
+    return { day, arrived: beside(ARRIVED), ordered: beside(ORDERED) };
+  });
+  const arrival = dates.find(({ arrived, ordered }) => arrived && !ordered) ?? dates.findLast(({ arrived }) => arrived);
+  const only = dates.length === 1 && !(online && dates[0]?.ordered) ? dates[0] : undefined;
+  return (arrival ?? only)?.day;
 }
 
-function gymEstimate(text: string): Bilingual | undefined {
-  const paid = valueIn(readWon(/[\d,.]+ ?[만천]? ?(?:\d+천)? ?(?:원|won)|\d+만/.exec(text)?.[0] ?? ''));
-  const [, count, unit] = /(\d+) ?-?(년|개월|year|month)/.exec(text) ?? [];
-  const usedDays = Number(/(\d+) ?(?:일|days)/.exec(text)?.[1]);
-  if (!paid || !Number(count) || !usedDays) return undefined;
-  const { used, penalty, refund } = gymRefund(
-    paid,
-    Math.round(Number(count) * (/년|year/.test(unit ?? '') ? 365 : 365 / 12)),
-    usedDays,
-  );
-  const sum = `${[paid, used, penalty].map((won) => won.toLocaleString('en-US')).join(' − ')} = ${refund.toLocaleString('en-US')}`;
-  return { ko: `예상 환급액은 ${sum}원이에요. 어림한 금액이에요.`, en: `As an estimate only: ${sum} won.` };
+const SUMS = /₩ ?[\d,]+|\d[\d,.]* ?(?:[만천백] ?)*(?:\d+천 ?)?(?:원|won|krw)|\d+ ?만(?: ?\d천)?/gi;
+const SPANS = /(?:\d+|[한두세네] ?(?=달))[ -]?(?:년|개월|달|주|일|years?|months?|weeks?|days?)/gi;
+const USED =
+  /^ ?(?:정도|밖에|만|간|동안|째|을|를)? ?(?:안 ?)?(?:다[녔니닌]|이용|사용|썼|쓰|지났|나[갔가]|했|됐|in\b|used)/;
+
+/** A price, where a message has exactly one sum and it is not monthly. */
+export function amountIn(text: string): number | undefined {
+  const [sum, ...others] = text.match(SUMS) ?? [];
+  if (!sum || others.length > 0 || /(?<![개\d])월 ?\d+ ?만|매[달월]|달에|a month|per month|monthly/i.test(text))
+    return undefined;
+  const amount = valueIn(readWon(sum));
+  return amount && amount <= MAX_AMOUNT ? amount : undefined;
 }
 
-/** The date or the sum that the question's own figures give, for the answers that have one. */
-export function figureFor(helpId: string, text: string, today: Day): Bilingual | undefined {
-  const days = WITHDRAWAL_DAYS[helpId];
-  if (days) return lastDay(days, text, today);
-  return helpId === 'gym' ? gymEstimate(text) : undefined;
+/** A membership's length and the time used, where a message says plainly which is which. */
+export function termIn(text: string): Pick<Situation, 'totalDays' | 'usedDays'> {
+  const undated = text.replace(DATES, '').replace(/\d+ ?개월 ?할부/g, '');
+  const spans = [...undated.matchAll(SPANS)].map(({ 0: typed, index }) => ({
+    days: valueIn(readSpan(typed)),
+    used:
+      USED.test(undated.slice(index + typed.length)) ||
+      /(?:used|went|attended|after|been going)(?: it)?(?: for)?(?: only)? $/i.test(undated.slice(0, index)),
+  }));
+  const [totalDays, usedDays] = [false, true].map((used) => spans.find((span) => span.used === used)?.days);
+  const plain = spans.length === 2 && totalDays && usedDays && usedDays <= totalDays && totalDays <= MAX_TERM_DAYS;
+  return plain ? { totalDays, usedDays } : {};
 }

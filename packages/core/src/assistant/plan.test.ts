@@ -50,7 +50,7 @@ test.each([
 });
 
 test('a follow-up narrows the last search', () => {
-  expect(plan('해외는?', { q: '분유' }).answer.search).toMatchObject({ q: '분유', scope: 'overseas' });
+  expect(plan('해외는?', plan('분유').answer).answer.search).toMatchObject({ q: '분유', scope: 'overseas' });
 });
 
 test('a long message about nothing that we know sends nothing', () => {

@@ -31,7 +31,7 @@ const BY_DISPUTE: Partial<Record<Dispute, CaseKind>> = {
   defect: { searches: ['하자 환급'], signs: [DEFECT, /구[입매]|제품|보증/], closer: [/환급|환불|교환/] },
   injury: {
     searches: ['폭발', '화재', '상해', '화상'],
-    signs: [/폭발|화재|화상|상해|부상|다[쳐쳤친]/, /제품|사용|구[입매]|제조/],
+    signs: [/폭발|화재|화상(?![품영담])|상해|부상|다[쳐쳤친]/, /제품|사용|구[입매]|제조/],
     closer: [/제품|사용/, /배상|보상|피해/],
   },
   food: {

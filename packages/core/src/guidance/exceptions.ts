@@ -19,21 +19,21 @@ const LATER_STARTS: Rule[] = [
   [
     ALL,
     both(
-      '계약서를 받지 못했거나, 계약서에 주소가 없거나, 판매자가 이사했다면 주소를 알았거나 알 수 있었던 날부터 세요.',
+      '계약서를 받지 못했거나, 계약서에 주소가 없거나, 판매자가 이사했다면 주소를 알았거나 알 수 있었던 날부터 계산해요.',
       'If you got no contract, it had no address, or the seller moved, the period starts when you knew or could know the address.',
     ),
   ],
   [
     ['door', 'instalments'],
     both(
-      '계약서에 철회 안내가 없었다면 철회할 수 있다는 것을 알았거나 알 수 있었던 날부터 세요.',
+      '계약서에 철회 안내가 없었다면 철회할 수 있다는 것을 알았거나 알 수 있었던 날부터 계산해요.',
       'If the contract left out the right to withdraw, it starts when you knew or could know of that right.',
     ),
   ],
   [
     ALL,
     both(
-      '판매자가 철회를 방해했다면 방해가 끝난 날부터 세요.',
+      '판매자가 철회를 방해했다면 방해가 끝난 날부터 계산해요.',
       'If the seller obstructed your withdrawal, it starts when the obstruction ended.',
     ),
   ],

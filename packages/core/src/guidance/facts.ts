@@ -1,4 +1,5 @@
-import { type Fact, fact, law, practice } from './law.ts';
+import type { Bilingual, Language } from '../values/language.ts';
+import { cite, type Fact, fact, law, practice } from './law.ts';
 
 /** What the app says of the law beyond the periods. Each is general information, with what it rests on. */
 export const FACTS = {
@@ -24,7 +25,7 @@ export const FACTS = {
   ),
   'not-started': fact(
     law('ecommerce', '17'),
-    '철회 기간은 물건을 받은 날부터 세요. 받기 전에도 철회를 알릴 수 있어요.',
+    '철회 기간은 물건을 받은 날부터 계산해요. 받기 전에도 철회를 알릴 수 있어요.',
     'The withdrawal period runs from delivery, and you can give notice before then.',
   ),
   shop: fact(
@@ -59,13 +60,13 @@ export const FACTS = {
   ),
   'counts-on-arrival': fact(
     law('civil', '111'),
-    '해지는 상대에게 도착한 날부터 효력이 생겨요. 날짜가 남게 글로 알리세요.',
-    'Ending a contract counts from the day the notice arrives, so give it dated and in writing.',
+    '해지는 상대에게 도착한 날부터 효력이 생겨요. 지금 날짜가 남게 글로 알리세요.',
+    'Ending a contract counts from the day the notice arrives, so give it now, dated and in writing.',
   ),
   'stop-instalments': fact(
     law('instalments', '16'),
-    '물건이나 서비스를 받지 못했거나 계약을 해지했다면, 카드사에 서면으로 알리고 남은 할부금을 내지 않을 수 있어요(할부항변권). 가격이 20만 원(카드가 아니면 10만 원) 이상이어야 하고, 이미 낸 할부금은 해당되지 않아요. 알리지 않고 연체하지는 마세요.',
-    'If you were not supplied or the contract has ended, you can give the card company written notice and stop the instalments (할부항변권). The price must be ₩200,000 or more (₩100,000 with another lender), and it covers only what you have not yet paid. Do not stop paying without notice.',
+    '물건이나 서비스를 받지 못했거나 계약을 해지했다면, 카드사에 서면으로 알리고 남은 할부금을 내지 않을 수 있어요(할부항변권). 3회 이상 나눠 내고 가격이 20만 원(카드가 아니면 10만 원) 이상이어야 하며, 이미 낸 할부금은 해당되지 않아요. 알리지 않고 연체하지는 마세요.',
+    'If you were not supplied or the contract has ended, you can give the card company written notice and stop the instalments (할부항변권). There must be three or more payments and a price of ₩200,000 or more (₩100,000 with another lender), and it covers only what you have not yet paid. Do not stop paying without notice.',
   ),
   'gym-yardstick': fact(
     practice('1372 소비자상담센터가 안내하는 기준', 'The yardstick that the 1372 consumer line gives'),
@@ -89,8 +90,18 @@ export const FACTS = {
   ),
   'new-car': fact(
     law('vehicles', '47-2'),
-    '인도 후 1년, 2만 km 안에 중대한 하자는 2번, 그 밖의 하자는 3번 고치고도 재발하거나 수리가 모두 30일을 넘은 경우예요. 중대한 하자는 1번, 그 밖의 하자는 2번 고친 뒤 재발했을 때 제작사에 꼭 통보하세요.',
-    'It covers a defect that, within a year and 20,000 km, recurs after two repairs (three if it is not major), or repairs of over 30 days in all. You must notify the maker when it recurs after the first repair (the second if it is not major).',
+    '인도 후 1년, 20,000km 안에 중대한 하자는 2번, 그 밖의 하자는 3번 고치고도 재발하거나 수리가 모두 30일을 넘으면 교환이나 환불을 요구할 수 있어요. 중대한 하자는 1번, 그 밖의 하자는 2번 고친 뒤 재발했을 때 제작사에 하자재발 통보를 꼭 하세요.',
+    'An exchange or refund can be demanded for a defect that, within a year and 20,000 km, recurs after two repairs (three if it is not major), or repairs of over 30 days in all. You must notify the maker (하자재발 통보) when it recurs after the first repair (the second if it is not major).',
+  ),
+  'recall-repair': fact(
+    law('vehicles', '31-2'),
+    '리콜 발표 1년 전부터(결함 조사가 더 먼저 시작됐다면 그때부터) 내 돈으로 고친 비용은 제작사에 보상을 청구할 수 있어요.',
+    'The maker repays a repair that you paid for from a year before the recall was announced, or from the start of the investigation if earlier.',
+  ),
+  'small-claims': fact(
+    practice('소액사건심판규칙 제1조의2', 'Small Claims Rules, article 1-2'),
+    '3,000만 원 이하의 청구는 소액사건으로 재판받을 수 있어요.',
+    'A claim of up to ₩30,000,000 can go to court as a small claim.',
   ),
   minor: fact(
     law('civil', '5'),
@@ -125,3 +136,11 @@ export const FACTS = {
 } satisfies Record<string, Fact>;
 
 export type FactId = keyof typeof FACTS;
+
+/** A fact as running text, with its article where it has one. */
+export function stated(id: FactId): Bilingual {
+  const { text, source } = FACTS[id];
+  const inLanguage = (language: Language): string =>
+    'act' in source ? `${text[language]} (${cite(source, language)})` : text[language];
+  return { ko: inLanguage('ko'), en: inLanguage('en') };
+}

@@ -1,4 +1,4 @@
-import { type Day, weekdayOf } from '../values/day.ts';
+import { addDays, type Day, weekdayOf } from '../values/day.ts';
 
 /** Public holidays other than Sundays, substitute days included. A one-off holiday declared later is missing. */
 const HOLIDAYS: Record<string, string> = {
@@ -13,4 +13,9 @@ export function knowsHolidaysOf(day: Day): boolean {
 
 export function isDayOff(day: Day): boolean {
   return weekdayOf(day) % 6 === 0 || (HOLIDAYS[day.slice(0, 4)]?.includes(day.slice(5)) ?? false);
+}
+
+/** This day or, where it is a day off, the last before it on which a post office is open. */
+export function workingDayBy(day: Day): Day {
+  return isDayOff(day) ? workingDayBy(addDays(day, -1)) : day;
 }

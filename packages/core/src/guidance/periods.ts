@@ -16,7 +16,7 @@ export const PeriodRuleSchema = v.object({
 export type PeriodRule = v.InferOutput<typeof PeriodRuleSchema>;
 
 const FROM_THE_LATER = both(
-  '계약서를 받은 날부터, 물건이 더 늦게 왔다면 그날부터 세요.',
+  '계약서를 받은 날부터, 물건이 더 늦게 왔다면 그날부터 계산해요.',
   'Counted from the day the contract arrived, or the goods if they came later.',
 );
 
@@ -78,7 +78,7 @@ export const PERIODS = {
     length: { months: 3 },
     from: 'contracted',
     terms: both(
-      '계약한 날부터 세요. 서면으로 알려요.',
+      '계약한 날부터 계산해요. 서면으로 알려요.',
       'Counted from the day of the contract. Give notice in writing.',
     ),
     source: law('doorToDoor', '17'),
@@ -88,7 +88,7 @@ export const PERIODS = {
     length: { days: 14 },
     from: 'received',
     terms: both(
-      '계약서를 받은 날부터 세요. 서면으로 알려요. 계약서를 받지 못했다면 계약일부터 3개월이에요.',
+      '계약서를 받은 날부터 계산해요. 서면으로 알려요. 계약서를 받지 못했다면 계약일부터 3개월이에요.',
       'Counted from the day the contract arrived. Give notice in writing. If you got no contract, it is 3 months from signing.',
     ),
     source: law('instalments', '24'),
@@ -118,7 +118,7 @@ export const PERIODS = {
     length: { days: 14 },
     from: 'received',
     terms: both(
-      '계약 서류를 받은 날부터, 대출금이 더 늦게 나왔다면 그날부터 세요. 원금과 이자, 비용도 갚아야 해요.',
+      '계약 서류를 받은 날부터, 대출금이 더 늦게 나왔다면 그날부터 계산해요. 원금과 이자, 비용도 갚아야 해요.',
       'Counted from the day the papers arrived, or the money if later. The principal, interest and costs must be repaid too.',
     ),
     source: law('finance', '46'),
@@ -128,7 +128,7 @@ export const PERIODS = {
     length: { days: 7 },
     from: 'received',
     terms: both(
-      '계약 서류를 받은 날부터 세요. 법령이 정한 상품만 해당돼요.',
+      '계약 서류를 받은 날부터 계산해요. 법령이 정한 상품만 해당돼요.',
       'Counted from the day the papers arrived. Only products that the decree lists are covered.',
     ),
     source: law('finance', '46'),

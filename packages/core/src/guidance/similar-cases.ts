@@ -22,19 +22,30 @@ export interface SimilarCase {
 
 /** Topics that say what is wanted or what went wrong, and so are no use for telling one purchase from another. */
 const NOT_A_THING =
-  /^topic-(?:refund|terminate|cancel|withdrawal|penalty|exchange|repair|compensation|defect|instalment|credit-card|online-shop|door-to-door|telemarketing|overseas-purchase|closed-down|second-hand|unreachable)$/;
+  /^topic-(?:refund|terminate|cancel|withdrawal|penalty|exchange|repair|compensation|defect|instalment|credit-card|online-shop|door-to-door|telemarketing|overseas-purchase|closed-down|second-hand|unreachable|delivery|damaged|lost|delay|change-of-mind|side-effect|minor|membership|home-shopping)$/;
 
-function conceptsIn(text: string): Concept[] {
-  const concepts = understand(text)
-    .terms.flatMap((term) => (term.concepts.length === 0 && isHangul(term.text) ? splitAtNames(term.text) : term))
-    .flatMap((term) => term.concepts.find(({ kind }) => kind === 'product' || kind === 'topic') ?? []);
-  return [...new Set(concepts)];
+interface Named {
+  concept: Concept;
+  /** The words that named it. */
+  text: string;
 }
 
-/** The things that a text names, of those in the lexicon. Nothing else of the text leaves the phone. */
-export function thingsIn(text: string): Concept[] {
-  return conceptsIn(text)
-    .filter(({ id }) => !NOT_A_THING.test(id))
+function namedIn(text: string): Named[] {
+  const named = understand(text)
+    .terms.flatMap((term) => (term.concepts.length === 0 && isHangul(term.text) ? splitAtNames(term.text) : term))
+    .flatMap((term) => {
+      const concept = term.concepts.find(({ kind }) => kind === 'product' || kind === 'topic');
+      return concept ? { concept, text: term.text } : [];
+    });
+  return named.filter(({ concept }, index) => named.findIndex((each) => each.concept === concept) === index);
+}
+
+const conceptsIn = (text: string): Concept[] => namedIn(text).map(({ concept }) => concept);
+
+/** The things that a text names, of those in the lexicon. */
+export function thingsIn(text: string): Named[] {
+  return namedIn(text)
+    .filter(({ concept }) => !NOT_A_THING.test(concept.id))
     .slice(0, MAX_TERMS);
 }
 
@@ -74,7 +85,8 @@ function isRepeat(a: ListRow, b: ListRow): boolean {
 export async function findSimilarCases(situation: Situation, provider: SearchProvider): Promise<SimilarCase[]> {
   const kind = caseKindOf(situation);
   if (!kind) return [];
-  const things = thingsIn(situation.product ?? '');
+  // Only the lexicon's own names leave the phone, never the person's words.
+  const things = thingsIn(situation.product ?? '').map(({ concept }) => concept);
   const topic = kind.searches[0]?.split(' ')[0] ?? '';
   const names = things.map(({ label }) => label.ko);
   const searches = new Set([...names.map((name) => `${name} ${topic}`.trim()), ...names, ...kind.searches]);

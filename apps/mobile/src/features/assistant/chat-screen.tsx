@@ -43,7 +43,7 @@ export function ChatScreen(): ReactNode {
     if (typed.trim() === '') return;
     const { planAnswer } = await loadLanguageTools();
     const previous = turns.at(-1)?.plan.answer;
-    const plan = planAnswer(typed, language, today(), previous?.kind === 'search' ? previous.search : undefined);
+    const plan = planAnswer(typed, language, today(), previous);
     const at = Date.now();
     setTyped('');
     setFresh((all) => [...all, { at, plan }]);

@@ -13,6 +13,7 @@ import { ErrorState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MARGIN } from '../../ui/theme.ts';
 import { ItemRow } from '../content/item-row.tsx';
+import { SimilarCases } from '../guidance/similar-cases.tsx';
 import { SearchedSources } from '../search/searched-sources.tsx';
 import { Actions } from './actions.tsx';
 import { EmergencyCard } from './emergency-card.tsx';
@@ -53,7 +54,7 @@ function Links({
           {ofRecalls && !list.offline && <SearchedSources />}
         </Bubble>
       ) : (
-        <Bubble text={say(aside ? 'similar' : ofRecalls ? 'recall' : 'other')} />
+        <Bubble text={say(ofRecalls ? 'recall' : 'other')} />
       )}
       <View style={{ marginHorizontal: -MARGIN }}>
         {list.rows.slice(0, request.limit).map((row) => (
@@ -84,11 +85,22 @@ export function Reply({ plan: { answer, language, readAs, hadPersonal } }: { pla
       )}
       {answer.kind === 'help' && <Bubble text={answer.text} />}
       {answer.kind === 'help' && <Actions actions={answer.actions} language={language} />}
+      {answer.kind === 'advice' && (
+        <>
+          <Bubble text={answer.text}>
+            <Text variant="caption" color="muted">
+              {say('general')}
+            </Text>
+          </Bubble>
+          <Actions actions={answer.actions} language={language} answers={answer.situation} />
+          {answer.actions.includes('advice') && <SimilarCases answers={answer.situation} language={language} />}
+        </>
+      )}
       {'search' in answer && answer.search && (
         <Links request={answer.search} language={language} aside={answer.kind === 'help'} />
       )}
       {answer.kind === 'unknown' && <Bubble text={say('unknown')} />}
-      {answer.kind === 'unknown' && <Actions actions={['search']} language={language} />}
+      {answer.kind === 'unknown' && <Actions actions={['search', 'guide', 'tel:1372']} language={language} />}
     </Column>
   );
 }

@@ -13,7 +13,13 @@ export const strings = defineStrings('assistant', {
   form: ['피해 신청', 'File complaint'],
   requests: ['신청 조회', 'Track request'],
   search: ['검색하기', 'Search'],
-  redress: ['환불 도움 받기', 'Help with a refund'],
+  guide: ['환불 도움 받기', 'Help with a refund'],
+  advice: ['할 일 보기', 'See what to do'],
+  deadline: ['기한 계산하기', 'Count the deadline'],
+  gym: ['환급액 계산하기', 'Estimate the refund'],
+  letter: ['통지서 쓰기', 'Write a letter'],
+  refundLetter: ['환불 요구서 쓰기', 'Write a refund letter'],
+  general: ['일반적인 정보이고 법률 판단이 아니에요.', 'General information, not a ruling.'],
   call: ['{{phone}} 전화하기', 'Call {{phone}}'],
   emergency: ['먼저 이렇게 하세요', 'Do this first'],
   personal: [
@@ -29,7 +35,6 @@ export const strings = defineStrings('assistant', {
     'These notices match "{{q}}". Compare the model, serial number, lot and date with yours.',
   ],
   other: ['"{{q}}" 관련 자료예요.', 'Here is what I have on "{{q}}".'],
-  similar: ['비슷한 사례예요. 결과는 사건마다 달라요.', 'These cases are similar. Outcomes differ from case to case.'],
   noRecall: [
     '아래 출처에서는 "{{q}}" 공고를 찾지 못했어요. 문제가 없다는 뜻은 아니니 다른 이름이나 바코드로도 확인해 보세요.',
     'I found no notice for "{{q}}" in the sources below. That is not an all-clear: try another name, or the barcode.',

@@ -15,7 +15,7 @@ export function turnsOf(messages: Message[], plan: typeof planAnswer, language: 
     const previous = turns.at(-1)?.plan.answer;
     turns.push({
       at,
-      plan: plan(text, language, dayInSeoul(at), previous?.kind === 'search' ? previous.search : undefined),
+      plan: plan(text, language, dayInSeoul(at), previous),
     });
   }
   return turns;

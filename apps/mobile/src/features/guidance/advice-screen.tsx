@@ -12,12 +12,13 @@ import { useLanguage } from '../../i18n/strings.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { openLink } from '../../platform/open-link.ts';
 import { Button } from '../../ui/button.tsx';
-import { Column, Section } from '../../ui/layout.tsx';
+import { Band, Column, Section } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
 import { LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { MARGIN } from '../../ui/theme.ts';
 import { toastFailure } from '../../ui/toast.tsx';
 import { EmergencyCard } from '../assistant/emergency-card.tsx';
 import { AdviceDeadline } from './advice-deadline.tsx';
@@ -37,6 +38,14 @@ const HEADLINES = {
   instalments: 'firstInstalments',
   body: 'firstBody',
 } as const;
+
+function Divider(): ReactNode {
+  return (
+    <Column style={{ marginHorizontal: -MARGIN }}>
+      <Band />
+    </Column>
+  );
+}
 
 function Advice({ initial }: { initial: Situation }): ReactNode {
   const t = strings.useT();
@@ -94,6 +103,7 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
             <GymEstimate answers={answers} onChange={answer} />
           </Section>
         )}
+        {first !== 'body' && <Divider />}
         {first !== 'body' && (
           <BodySection right={advice} lead={t('ifRefused')}>
             <MenuRow
@@ -106,6 +116,7 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
           </BodySection>
         )}
         {takesRequests && <Notice text={FACTS['one-body'].text[language]} />}
+        <Divider />
         <EvidenceChecklist answers={answers} onChange={(gathered) => answer({ gathered })} />
         <SimilarCases answers={answers} language={language} />
         <GeneralInformation />

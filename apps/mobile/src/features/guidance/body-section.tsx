@@ -36,6 +36,11 @@ export function BodySection({
           </Text>
         </Column>
       )}
+      {language === 'en' && (
+        <Text selectable variant="detail" color="muted">
+          {body.name.ko}
+        </Text>
+      )}
       <Text>{reason[language]}</Text>
       <Column>
         {children}

@@ -1,9 +1,11 @@
 import { laterStartsOf } from '@consumer-safety/core/guidance/exceptions';
+import { workingDayBy } from '@consumer-safety/core/guidance/holidays';
 import { PERIODS } from '@consumer-safety/core/guidance/periods';
 import type { Situation } from '@consumer-safety/core/guidance/situation';
-import type { Period } from '@consumer-safety/core/guidance/withdrawal';
+import { isMismatch, type Period, withdrawalFor } from '@consumer-safety/core/guidance/withdrawal';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { today } from '../../data/today.ts';
 import { formatDayOfWeek } from '../../i18n/format.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { openLink } from '../../platform/open-link.ts';
@@ -17,6 +19,16 @@ export function usePeriodName({ id }: Period): string {
   const { name, length } = PERIODS[id];
   const [unit, count] = 'days' in length ? (['days', length.days] as const) : (['months', length.months] as const);
   return strings.useT()(unit, { name: name[useLanguage()], length: count });
+}
+
+function LaterPeriod({ period }: { period: Period }): ReactNode {
+  const day = formatDayOfWeek(period.sendBy, useLanguage());
+  const name = usePeriodName(period);
+  return (
+    <Text variant="detail" strong>
+      {strings.useT()('alsoUntil', { name, day })}
+    </Text>
+  );
 }
 
 interface DeadlinePanelProps {
@@ -37,6 +49,9 @@ export function DeadlinePanel({ period, answers, note, children }: DeadlinePanel
   const left = t(daysLeft === 0 ? 'lastDay' : daysLeft === 1 ? 'oneDayLeft' : 'daysLeft', { days: daysLeft });
   const shift = !holidaysKnown ? t('holidaysUnknown') : sendBy !== limit && t('moved');
   const limitIs = holidaysKnown && t('limitIs', { day: formatDayOfWeek(limit, language) });
+  const posting = workingDayBy(sendBy);
+  const postBy = posting < sendBy && posting >= today() && t('postBy', { day: formatDayOfWeek(posting, language) });
+  const later = withdrawalFor(answers, today()).periods.filter((each) => each.sendBy > sendBy && !isMismatch(each.id));
   const pressing = passed || state === 'extended' || daysLeft <= 1;
   const stillPossible = laterStartsOf(period.id).length > 0 ? 'passedDetail' : 'passedPlain';
   return (
@@ -52,7 +67,10 @@ export function DeadlinePanel({ period, answers, note, children }: DeadlinePanel
               ? t('sendNow')
               : t('sendByHeadline', { day: formatDayOfWeek(sendBy, language) })}
         </Text>
-        <Text variant="detail">{[limitIs, shift, note].filter(Boolean).join(' ')}</Text>
+        <Text variant="detail">{[limitIs, shift, postBy, note].filter(Boolean).join(' ')}</Text>
+        {later.map((each) => (
+          <LaterPeriod key={each.id} period={each} />
+        ))}
         <Text variant="detail">{t(passed ? stillPossible : 'notWithdrawal')}</Text>
       </Column>
       <Row wrap gap={0} style={{ marginLeft: -14 }}>

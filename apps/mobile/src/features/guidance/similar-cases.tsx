@@ -20,6 +20,7 @@ const strings = defineStrings('similarCases', {
   title: ['비슷한 사례', 'Similar cases'],
   caveat: ['결과는 사건마다 달라요.', 'Published in Korean. Outcomes differ from case to case.'],
   order: ['조정 결과', 'Decision'],
+  result: ['처리 결과', 'Outcome'],
   answer: ['기관의 답변', 'The body’s answer'],
   awarded: ['사업자가 {{sum}} 지급', 'the business to pay {{sum}}'],
   failed: ['비슷한 사례를 불러오지 못했어요.', 'Similar cases could not be loaded.'],
@@ -46,7 +47,7 @@ function CaseRow({ found: { row, about }, language }: { found: SimilarCase; lang
         {headlineOf(row, language)}
       </Text>
       {outcome && (
-        <Text variant="detail" numberOfLines={4}>
+        <Text variant="detail">
           <Text variant="detail" strong>
             {strings.t(outcome.kind, undefined, language)}:{' '}
           </Text>

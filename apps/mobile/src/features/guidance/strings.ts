@@ -101,6 +101,8 @@ export const strings = defineStrings('guidance', {
     '마지막 날이 주말이나 공휴일이라 미뤄졌어요.',
     'The last day is a weekend or a public holiday, so the limit moves on.',
   ],
+  postBy: ['우체국에서 보내려면 {{day}}까지 가는 것이 좋아요.', 'For the post office, aim for {{day}}.'],
+  alsoUntil: ['{{name}} 기간은 {{day}}까지 남아 있어요.', 'A longer period runs to {{day}}: {{name}}.'],
   holidaysUnknown: [
     '그해의 공휴일은 알지 못해 미루지 않은 날짜예요. 이날이 주말이나 공휴일이면 기한은 더 늦어요.',
     'We do not have that year’s holidays, so this day is not moved. If it is a weekend or a holiday, the limit is later.',
