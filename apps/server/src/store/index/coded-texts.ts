@@ -2,7 +2,7 @@ import { Dictionary, withRoom } from './dictionary.ts';
 import { Output } from './output.ts';
 
 // A dictionary number takes one 16-bit unit or, as in UTF-16, a pair whose halves cannot be mistaken for anything
-// else. A run of numbers can therefore be found by comparing units. Common words come early, and so take one.
+// else. A run of numbers can therefore be found by comparing units.
 const FIRST_HIGH = 0xc000;
 const FIRST_LOW = 0xe000;
 const HALF_BITS = 13;
@@ -70,29 +70,35 @@ export class CodedTexts {
       let end = this.#reserve((to - starts[text]!) * 2);
       for (let at = starts[text]!; at < to; at += widthAt(units, at)) {
         const id = idAt(units, at);
-        renumbered[id] ||=
-          this.dictionary.intern(dictionary.bytes, dictionary.starts[id]!, dictionary.starts[id + 1]!) + 1;
+        renumbered[id] ||= this.dictionary.internFrom(dictionary, id) + 1;
         end = putId(this.units, end, renumbered[id]! - 1);
       }
       this.starts[++this.count] = end;
     };
   }
 
-  /** The texts of these records, each of which has `perRecord`, in this order and with no room to spare. */
+  /**
+   * The texts of these records, each of which has `perRecord`, in this order. Pieces are numbered again, the commonest
+   * first, so that those take one unit and lie together in the processor's cache.
+   */
   select(records: number[], perRecord: number): CodedTexts {
-    const starts = new Uint32Array(records.length * perRecord + 1);
-    let count = 0;
+    const { dictionary, units, starts } = this;
+    const counts = new Uint32Array(dictionary.size);
+    let length = 0;
     for (const record of records) {
-      for (let text = record * perRecord; text < (record + 1) * perRecord; text++, count++) {
-        starts[count + 1] = starts[count]! + this.starts[text + 1]! - this.starts[text]!;
-      }
+      const to = starts[(record + 1) * perRecord]!;
+      for (let at = starts[record * perRecord]!; at < to; at += widthAt(units, at), length++)
+        counts[idAt(units, at)]!++;
     }
-    const units = new Uint16Array(starts[count]!);
-    for (const [index, record] of records.entries()) {
-      const own = this.units.subarray(this.starts[record * perRecord], this.starts[(record + 1) * perRecord]);
-      units.set(own, starts[index * perRecord]);
-    }
-    return new CodedTexts(this.dictionary, units, starts);
+    const common = new Dictionary();
+    const recurring = Array.from(counts.keys()).filter((id) => counts[id]! > 1);
+    for (const id of recurring.sort((a, b) => counts[b]! - counts[a]!)) common.internFrom(dictionary, id);
+
+    const selected = new CodedTexts(common, new Uint16Array(2 * length));
+    const copy = selected.copierFrom(this);
+    for (const record of records) for (let text = 0; text < perRecord; text++) copy(record * perRecord + text);
+    const end = selected.starts[selected.count]!;
+    return new CodedTexts(common, selected.units.subarray(0, end), selected.starts.subarray(0, selected.count + 1));
   }
 
   isEmpty(text: number): boolean {

@@ -49,6 +49,10 @@ export class Dictionary {
     return id;
   }
 
+  internFrom(other: Dictionary, id: number): number {
+    return this.intern(other.bytes, other.starts[id]!, other.starts[id + 1]!);
+  }
+
   text(id: number): string {
     const start = this.starts[id]!;
     return Buffer.from(this.bytes.buffer, this.bytes.byteOffset + start, this.starts[id + 1]! - start).toString();
