@@ -1,4 +1,4 @@
-import { addDays, type Day, dayInSeoul } from '@consumer-safety/core/values/day';
+import { addDays, type Day, dayInSeoul, daysBetween } from '@consumer-safety/core/values/day';
 import { SourceFailure } from './failure.ts';
 import type { Page, Run } from './live.ts';
 import { historyYears } from './settings.ts';
@@ -37,6 +37,17 @@ export interface DatedList {
 }
 
 const later = (one: Day, other: Day): Day => (one > other ? one : other);
+
+/** The later half first. Undefined for a single day. */
+export function halves({ from, before }: Window): [Window, Window] | undefined {
+  const middle = addDays(from, Math.floor(daysBetween(from, before) / 2));
+  return middle === from
+    ? undefined
+    : [
+        { from: middle, before },
+        { from, before: middle },
+      ];
+}
 
 function* newestFirst({ from, before }: Window, days: number): Generator<Window> {
   for (let end = before; end > from; end = addDays(end, -days))

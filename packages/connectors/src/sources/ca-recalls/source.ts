@@ -3,8 +3,9 @@ import { Barcodes } from '../../kit/barcodes.ts';
 import { jsonRows } from '../../kit/json-rows.ts';
 import { joinPresent, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
-import type { Source } from '../../kit/source.ts';
+import type { Bytes, RowResult, Source } from '../../kit/source.ts';
 import { categoryOf, isCancelled, noticeKindOf, severityOf } from './classify.ts';
+import { canadaLive } from './live.ts';
 
 const ID = 'ca-recalls';
 const BODIES: Record<string, string> = { TC: 'Transport Canada', CFIA: 'Canadian Food Inspection Agency' };
@@ -51,6 +52,12 @@ function toRecall(row: Row): Recall {
   };
 }
 
+async function* read(bytes: Bytes): AsyncGenerator<RowResult> {
+  for await (const [position, fields] of jsonRows(bytes, { path: [] })) {
+    yield toResult(position, () => toRecall(new Row(fields)));
+  }
+}
+
 export const caRecalls: Source = {
   id: ID,
   publisher: { ko: '캐나다 보건부', en: 'Health Canada' },
@@ -59,9 +66,6 @@ export const caRecalls: Source = {
     ko: 'Contains information licensed under the Open Government Licence – Canada',
     en: 'Contains information licensed under the Open Government Licence – Canada',
   },
-  async *read(bytes) {
-    for await (const [position, fields] of jsonRows(bytes, { path: [] })) {
-      yield toResult(position, () => toRecall(new Row(fields)));
-    }
-  },
+  read,
+  live: canadaLive(read),
 };

@@ -1,25 +1,9 @@
-import type { Bytes, Source } from '../../kit/source.ts';
+import { peek } from '../../kit/peek.ts';
+import type { Source } from '../../kit/source.ts';
 import { readJsonLines } from './json-lines.ts';
 import { readSpreadsheet } from './spreadsheet.ts';
 
 const ID = 'content';
-const HEAD_BYTES = 4096;
-
-/** The first bytes, and the input again from its start. */
-async function peek(bytes: Bytes): Promise<[head: Buffer, whole: Bytes]> {
-  const rest = bytes[Symbol.asyncIterator]();
-  let head = Buffer.alloc(0);
-  while (head.length < HEAD_BYTES) {
-    const next = await rest.next();
-    if (next.done) break;
-    head = Buffer.concat([head, next.value]);
-  }
-  async function* whole(): Bytes {
-    yield head;
-    yield* { [Symbol.asyncIterator]: () => rest };
-  }
-  return [head.subarray(0, HEAD_BYTES), whole()];
-}
 
 /** In CSV a quotation mark inside a cell is doubled, so no line of it starts as a JSON object does. */
 function isJson(head: Buffer): boolean {

@@ -3,16 +3,14 @@ import type { NoticeKind, RecallCategory } from '@consumer-safety/core/content/v
 import type { Day } from '@consumer-safety/core/values/day';
 import { Barcodes } from '../../kit/barcodes.ts';
 import { joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
-import { Row, yearFirstDay } from '../../kit/row.ts';
-import { type Source, UnreadableInput } from '../../kit/source.ts';
+import { Row } from '../../kit/row.ts';
+import { type Bytes, type RowResult, type Source, UnreadableInput } from '../../kit/source.ts';
 import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
+import { dayFirst } from './day-first.ts';
+import { safetyGateLive } from './live.ts';
 
 const ID = 'eu-safety-gate';
 const CATEGORIES: Record<string, RecallCategory> = { Cosmetics: 'cosmetics', 'Motor vehicles': 'vehicles' };
-
-function dayFirst(text = ''): Day | null {
-  return yearFirstDay(text.replace(/^(\d\d?)\/(\d\d?)\/(\d{4})/, '$3-$2-$1'));
-}
 
 /** The field has lost its line breaks, so each measure runs straight into the next label. */
 function measuresOf(text = ''): string[] {
@@ -79,29 +77,32 @@ function toRecall(row: Row, reportDay: Day): Recall {
   };
 }
 
+async function* read(bytes: Bytes): AsyncGenerator<RowResult> {
+  const report: XmlFields = {};
+  const listed = new Set<string>();
+  let withdrawn: string[] | undefined;
+  for await (const [position, fields] of xmlRows(bytes, {
+    root: 'Safety-Gate',
+    row: 'notifications',
+    envelope: report,
+  })) {
+    const reportDay = dayFirst(report.report_date);
+    if (!reportDay) throw new UnreadableInput('its report_date is missing, or is not a date written day/month/year');
+    yield toResult(position, () => {
+      const recall = toRecall(new Row(fields), reportDay);
+      listed.add(recall.id);
+      withdrawn ??= withdrawnIds(report.report_addendum);
+      return withdrawn.includes(recall.id) ? { ...recall, withdrawn: true } : recall;
+    });
+  }
+  for (const id of withdrawnIds(report.report_addendum)) if (!listed.has(id)) yield { withdraws: id };
+}
+
 export const euSafetyGate: Source = {
   id: ID,
   publisher: { ko: '유럽연합 Safety Gate', en: 'European Commission, Safety Gate' },
   homepage: 'https://ec.europa.eu/safety-gate-alerts',
   licence: { ko: '© European Union, CC BY 4.0 (사진 제외)', en: '© European Union, CC BY 4.0 (photos excluded)' },
-  async *read(bytes) {
-    const report: XmlFields = {};
-    const listed = new Set<string>();
-    let withdrawn: string[] | undefined;
-    for await (const [position, fields] of xmlRows(bytes, {
-      root: 'Safety-Gate',
-      row: 'notifications',
-      envelope: report,
-    })) {
-      const reportDay = dayFirst(report.report_date);
-      if (!reportDay) throw new UnreadableInput('its report_date is missing, or is not a date written day/month/year');
-      yield toResult(position, () => {
-        const recall = toRecall(new Row(fields), reportDay);
-        listed.add(recall.id);
-        withdrawn ??= withdrawnIds(report.report_addendum);
-        return withdrawn.includes(recall.id) ? { ...recall, withdrawn: true } : recall;
-      });
-    }
-    for (const id of withdrawnIds(report.report_addendum)) if (!listed.has(id)) yield { withdraws: id };
-  },
+  read,
+  live: safetyGateLive(read),
 };

@@ -1,9 +1,11 @@
 import type { Recall } from '@consumer-safety/core/content/item';
 import { Barcodes } from '../../kit/barcodes.ts';
+import { SourceFailure } from '../../kit/failure.ts';
 import { jsonRows, valueAt } from '../../kit/json-rows.ts';
 import { joinPresent, labelled, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
-import { type Source, UnreadableInput } from '../../kit/source.ts';
+import type { Bytes, RowResult, Source } from '../../kit/source.ts';
+import { cpscLive } from './live.ts';
 
 const ID = 'us-cpsc';
 
@@ -48,6 +50,16 @@ function toRecall(row: Row): Recall {
   };
 }
 
+async function* read(bytes: Bytes): AsyncGenerator<RowResult> {
+  for await (const [position, fields] of jsonRows(bytes, { path: [] })) {
+    // The service reports its own failure as one fake recall.
+    if (valueAt(fields, 'RecallID') === 0) {
+      throw new SourceFailure('publisher', `it is an error from the CPSC: ${valueAt(fields, 'Title')}`);
+    }
+    yield toResult(position, () => toRecall(new Row(fields)));
+  }
+}
+
 export const usCpsc: Source = {
   id: ID,
   publisher: { ko: '미국 소비자제품안전위원회(CPSC)', en: 'US Consumer Product Safety Commission' },
@@ -56,13 +68,6 @@ export const usCpsc: Source = {
     ko: '퍼블릭 도메인. CPSC가 이 앱을 보증하지는 않아요',
     en: 'Public domain. The CPSC does not endorse this app',
   },
-  async *read(bytes) {
-    for await (const [position, fields] of jsonRows(bytes, { path: [] })) {
-      // The service reports its own failure as one fake recall.
-      if (valueAt(fields, 'RecallID') === 0) {
-        throw new UnreadableInput(`it is an error from the CPSC: ${valueAt(fields, 'Title')}`);
-      }
-      yield toResult(position, () => toRecall(new Row(fields)));
-    }
-  },
+  read,
+  live: cpscLive(read),
 };

@@ -2,10 +2,12 @@ import type { Recall } from '@consumer-safety/core/content/item';
 import { shorten } from '@consumer-safety/core/content/shorten';
 import type { RecallCategory, Severity } from '@consumer-safety/core/content/vocabulary';
 import { Barcodes } from '../../kit/barcodes.ts';
+import { SourceFailure } from '../../kit/failure.ts';
 import { jsonRows, valueAt } from '../../kit/json-rows.ts';
 import { contentKey, joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
 import { Row, yearFirstDay } from '../../kit/row.ts';
-import { RefusedRow, type Source, UnreadableInput } from '../../kit/source.ts';
+import { type Bytes, RefusedRow, type RowResult, type Source } from '../../kit/source.ts';
+import { openFdaLive } from './live.ts';
 
 const ID = 'us-fda';
 const TITLE_LENGTH = 120;
@@ -18,18 +20,22 @@ const CATEGORIES: Record<string, RecallCategory> = {
 };
 const SEVERITIES: Record<string, Severity> = { 'Class I': 'high', 'Class II': 'medium', 'Class III': 'low' };
 
+/** A new row can lack its number for some weeks. */
+function provisionalIdOf(row: Row): string {
+  return recordId(ID, `${row.required('event_id')}-${contentKey(row.required('product_description'))}`);
+}
+
 function toRecall(row: Row): Recall {
   const description = row.required('product_description');
   const category = CATEGORIES[row.required('product_type')];
   if (!category) throw new RefusedRow(`product_type "${row.text('product_type')}" is not known`);
-  // A new row can lack its number for some weeks.
-  const key = row.text('recall_number')?.toUpperCase() ?? `${row.required('event_id')}-${contentKey(description)}`;
+  const number = row.text('recall_number')?.toUpperCase();
   const publishedAt = row.day('report_date');
   const started = yearFirstDay(row.text('recall_initiation_date') ?? '');
   const [drug] = row.rows('openfda');
   const lots = joinPresent(' ', row.spaced('code_info'), row.spaced('more_code_info'));
   return {
-    id: recordId(ID, key),
+    id: number ? recordId(ID, number) : provisionalIdOf(row),
     sourceId: ID,
     type: 'recall',
     title: shorten(description.replace(/\s+/g, ' '), TITLE_LENGTH),
@@ -66,7 +72,22 @@ function toRecall(row: Row): Recall {
 function readEnvelope(document: unknown): boolean {
   const code = valueAt(document, 'error', 'code');
   if (code === undefined || code === 'NOT_FOUND') return code === 'NOT_FOUND';
-  throw new UnreadableInput(`it is an error from openFDA: ${code} ${valueAt(document, 'error', 'message') ?? ''}`);
+  throw new SourceFailure(
+    'publisher',
+    `it is an error from openFDA: ${code} ${valueAt(document, 'error', 'message') ?? ''}`,
+  );
+}
+
+async function* read(bytes: Bytes): AsyncGenerator<RowResult> {
+  for await (const [position, fields] of jsonRows(bytes, { path: ['results'], readEnvelope })) {
+    let provisionalId: string | undefined;
+    const result = toResult(position, () => {
+      const row = new Row(fields);
+      if (row.text('recall_number') && row.text('event_id')) provisionalId = provisionalIdOf(row);
+      return toRecall(row);
+    });
+    yield 'item' in result ? { ...result, provisionalId } : result;
+  }
 }
 
 export const usFda: Source = {
@@ -74,9 +95,6 @@ export const usFda: Source = {
   publisher: { ko: '미국 식품의약국(FDA)', en: 'US Food and Drug Administration' },
   homepage: 'https://open.fda.gov',
   licence: { ko: 'CC0. FDA가 이 앱을 보증하지는 않아요', en: 'CC0. The FDA does not endorse this app' },
-  async *read(bytes) {
-    for await (const [position, fields] of jsonRows(bytes, { path: ['results'], readEnvelope })) {
-      yield toResult(position, () => toRecall(new Row(fields)));
-    }
-  },
+  read,
+  live: openFdaLive(read),
 };
