@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import { indexVersion } from '@consumer-safety/core/search/document';
-import { positionOf } from '@consumer-safety/core/search/position';
+import { positionOfItem } from '@consumer-safety/core/search/position';
 import type { Sql } from '@consumer-safety/service/database';
 import type { Notes, WriteOutcome, Writer } from './content-store.ts';
 import { entryOf } from './index/entry.ts';
@@ -12,7 +12,7 @@ import { notesIn } from './notes.ts';
 import { allRecords, recordWithId, type StoredRecord, storedRecord } from './records.ts';
 import { copiesOf, listedCopies, sharedKeys, storedRepeatKey } from './repeats.ts';
 
-const positionOfRecord = ({ arrival, item }: StoredRecord): number => positionOf(item.publishedAt, arrival);
+const positionOfRecord = ({ arrival, item }: StoredRecord): number => positionOfItem(item, arrival);
 
 /** Changes records within one transaction. `finish` brings what derives from them up to date. */
 export class SqlWriter implements Writer {

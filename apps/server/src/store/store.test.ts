@@ -50,6 +50,13 @@ describeEachEngine('the content store', (freshEnv) => {
     expect(visited).toEqual(['a', 'b']);
   });
 
+  test('an undated record lists last, or under the day on which a sync first saw it', async () => {
+    const store = await (await opener())();
+    const seen = recall('seen', { publishedAt: null, firstSeenAt: '2026-03-02' });
+    await put(store, [seen, recall('old', { publishedAt: '2026-03-01' }), recall('undated', { publishedAt: null })]);
+    expect(await idsFor(store, {})).toEqual(['seen', 'old', 'undated']);
+  });
+
   test('a failed write leaves nothing, its notes included', async () => {
     const store = await (await opener())();
     const failed = store.write(async (writer) => {

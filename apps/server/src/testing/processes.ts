@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
+const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('main.ts', import.meta.url))];
+export const BUILT = [fileURLToPath(new URL('../../../../bin/consumer-safety.js', import.meta.url))];
 const children = new Set();
 const folders = [];
 
@@ -15,8 +16,8 @@ export function tempDir() {
   return folders.at(-1);
 }
 
-export function launch(args, env = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: { ...process.env, ...env } });
+export function launch(args, env = {}, program = FROM_SOURCE) {
+  const child = spawn(process.execPath, [...program, ...args], { env: { ...process.env, ...env } });
   children.add(child);
   child.on('exit', () => children.delete(child));
   return child;
@@ -35,8 +36,12 @@ export async function kill(child) {
 }
 
 /** Starts `serve` or `intake serve` on a free port, and resolves once it has printed its address. */
-export function start(args, env = {}) {
-  const child = launch(args.includes('--port') ? args : [...args, '--port', '0'], { RATE_LIMIT: 'off', ...env });
+export function start(args, env = {}, program = FROM_SOURCE) {
+  const child = launch(
+    args.includes('--port') ? args : [...args, '--port', '0'],
+    { RATE_LIMIT: 'off', ...env },
+    program,
+  );
   let log = '';
   return new Promise((resolve, reject) => {
     const read = (chunk) => {

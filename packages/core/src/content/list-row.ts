@@ -9,7 +9,7 @@ import { CATEGORIES, CONTENT_TYPES } from './vocabulary.ts';
 
 /** What a list shows of a record of any type. Long texts are cut short. */
 export const ListRowSchema = v.object({
-  ...v.pick(RecallSchema, ['id', 'sourceId', 'title', 'sourceBody', 'publishedAt', 'language']).entries,
+  ...v.pick(RecallSchema, ['id', 'sourceId', 'title', 'sourceBody', 'publishedAt', 'firstSeenAt', 'language']).entries,
   type: v.picklist(CONTENT_TYPES),
   category: v.picklist(CATEGORIES),
   ...v.partial(
@@ -52,9 +52,9 @@ export function otherBodies(item: ContentItem, others: ContentItem[]): string[] 
 }
 
 export function toListRow(item: ContentItem, labels: Labels = {}): ListRow {
-  const { id, sourceId, type, category, sourceBody, publishedAt, language } = item;
+  const { id, sourceId, type, category, sourceBody, publishedAt, firstSeenAt, language } = item;
   const title = shorten(item.title, NAME_LENGTH);
-  const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, language };
+  const row: ListRow = { id, sourceId, type, title, category, sourceBody, publishedAt, firstSeenAt, language };
   switch (item.type) {
     case 'recall':
       // Assigned, because spreading here is a twentieth of an import's time.

@@ -6,7 +6,7 @@ import { labelItem } from '../lexicon/label.ts';
 import { jointDocumentOf } from './document.ts';
 import { matches } from './evaluate.ts';
 import type { Field } from './match.ts';
-import { positionOf } from './position.ts';
+import { positionOfItem } from './position.ts';
 import { type SearchIndex, search } from './search.ts';
 import { Vocabulary, vocabularyWords } from './vocabulary.ts';
 import { comparableModels, wantedModel, withModelFirst } from './wanted-model.ts';
@@ -24,7 +24,7 @@ export function localSearch(items: readonly ContentItem[]): SearchProvider {
   const groups = groupNotices(items.filter((item) => item.type === 'recall')).map(inListingOrder);
   const listed = new Map<ContentItem | undefined, ContentItem[]>(groups.map(([first, ...others]) => [first, others]));
   const entries: Entry[] = items
-    .map((item, arrival) => ({ item, others: listed.get(item) ?? [], position: positionOf(item.publishedAt, arrival) }))
+    .map((item, arrival) => ({ item, others: listed.get(item) ?? [], position: positionOfItem(item, arrival) }))
     .filter(({ item }) => item.type !== 'recall' || listed.has(item))
     .sort((a, b) => b.position - a.position);
   let vocabulary: Vocabulary | undefined;

@@ -6,10 +6,11 @@ import { formatDay } from '../../i18n/format.ts';
 import { strings } from './strings.ts';
 
 export function dateOf(
-  { publishedAt, checkedAt }: Pick<ListRow, 'publishedAt' | 'checkedAt'>,
+  { publishedAt, firstSeenAt, checkedAt }: Pick<ListRow, 'publishedAt' | 'firstSeenAt' | 'checkedAt'>,
   language: Language,
 ): string {
   if (publishedAt) return formatDay(publishedAt, language);
+  if (firstSeenAt) return strings.t('firstSeenOn', { day: formatDay(firstSeenAt, language) });
   return checkedAt ? strings.t('checkedOn', { day: formatDay(checkedAt, language) }) : strings.t('noDate');
 }
 

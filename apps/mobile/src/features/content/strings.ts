@@ -10,6 +10,7 @@ export const strings = defineStrings('content', {
   offlineNever: ['오프라인 – 아직 받아 둔 정보가 없어요', 'Offline – nothing has been downloaded yet'],
   outOfDate: ['저장한 지 하루가 지나 최신 정보가 아닐 수 있어요.', 'Saved over a day ago, so this may be out of date.'],
   unreachable: ['서버에 연결하지 못해 저장된 정보를 보여 드려요.', 'Could not reach the server. Showing saved items.'],
+  firstSeenOn: ['{{day}} 처음 확인', 'First seen {{day}}'],
   noDate: ['날짜 없음', 'No date'],
   checkedOn: ['{{day}} 확인', 'Checked {{day}}'],
   ownGuide: ['소비자 안전 앱', 'Consumer Safety app'],
