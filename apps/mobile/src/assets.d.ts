@@ -3,3 +3,8 @@ declare module '*.wasm' {
   const address: string;
   export default address;
 }
+
+declare module '*.ttf' {
+  const address: string;
+  export default address;
+}

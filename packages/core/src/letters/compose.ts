@@ -1,5 +1,5 @@
 import type { Day } from '../values/day.ts';
-import type { Bilingual } from '../values/language.ts';
+import type { Bilingual, Language } from '../values/language.ts';
 import { type Reading, valueIn } from '../values/reading.ts';
 import { readDay } from '../values/typed-day.ts';
 import { readWon } from '../values/won.ts';
@@ -138,17 +138,20 @@ export function composeLetter(letter: Letter, today: Day): ComposedLetter {
 export const BLANK = '______________';
 export const SIGN_HERE = '(서명 또는 날인)';
 
-export function numbered(paragraphs: Paragraph[]): [number: string, text: string][] {
-  return paragraphs.filter(({ text }) => text).map(({ text }, index) => [`${index + 1}.`, text]);
+export function numbered(paragraphs: Paragraph[], language: Language = 'ko'): [number: string, text: string][] {
+  return paragraphs
+    .filter(({ text }) => text)
+    .map(({ text, meaning, edited }, index) => [`${index + 1}.`, (language === 'en' && !edited && meaning) || text]);
 }
 
-/** The Korean letter, for a message or an e-mail. */
-export function letterText({ title, groups, paragraphs, date, signature }: ComposedLetter): string {
-  const textOf = ({ label, value }: Line): string => `${label.ko}: ${value.ko || BLANK}`;
+/** For a message or an e-mail. In English, for a seller abroad, what the person wrote stays in their own words. */
+export function letterText(letter: ComposedLetter, language: Language = 'ko'): string {
+  const { title, groups, paragraphs, date, signature } = letter;
+  const textOf = ({ label, value }: Line): string => `${label[language]}: ${value[language] || BLANK}`;
   return [
-    title.ko,
+    title[language],
     ...groups.map((group) => group.map(textOf).join('\n')),
-    ...numbered(paragraphs).map((parts) => parts.join(' ')),
-    `${date.ko}\n${textOf(signature)}`,
+    ...numbered(paragraphs, language).map((parts) => parts.join(' ')),
+    `${date[language]}\n${textOf(signature)}`,
   ].join('\n\n');
 }

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { CONTRACTS, SELLERS } from '../guidance/situation.ts';
 import { CHANNELS, PAYMENTS } from '../redress/vocabulary.ts';
 import { DaySchema } from '../values/day.ts';
+import { valueIn } from '../values/reading.ts';
+import { readWon } from '../values/won.ts';
 
 export const LETTER_KINDS = ['withdrawal', 'termination', 'refund', 'instalments'] as const;
 export type LetterKind = (typeof LETTER_KINDS)[number];
@@ -70,6 +72,14 @@ export function groundOf({ kind, fields }: Letter): Ground {
 
 export function isOnInstalments({ payment }: LetterFields): boolean {
   return payment === 'card-instalments' || payment === 'other-instalments';
+}
+
+/** 할부거래법 시행령 제6조 and 제11조: the least price at which the Act's withdrawal and its stopping of payment apply. */
+const LEAST_INSTALMENT_PRICE = { card: 200_000, other: 100_000 };
+
+export function isBelowInstalmentLaw({ amount, payment }: LetterFields): boolean {
+  const price = valueIn(readWon(amount));
+  return price !== undefined && price < LEAST_INSTALMENT_PRICE[payment === 'other-instalments' ? 'other' : 'card'];
 }
 
 /** A withdrawal from a purchase on card instalments goes to both (할부거래법 제8조, 제9조). */

@@ -1,4 +1,5 @@
 import type { Situation } from '../guidance/situation.ts';
+import { isForAnother } from '../redress/read-draft.ts';
 import type { Draft } from '../redress/stored-request.ts';
 import type { Ground, LetterFields, LetterKind } from './letter.ts';
 
@@ -33,7 +34,7 @@ export function fieldsFromSituation(situation: Situation): Partial<LetterFields>
 export function fieldsFromDraft(draft: Draft, situation: Situation): Partial<LetterFields> {
   const { seller, product, amount, purchaseDate, deliveryDate, typedOn, applicantName, contact } = draft;
   // The notice must come from whoever made the contract.
-  const forAnother = draft.onBehalfOf.trim() !== '' || situation.forParent;
+  const forAnother = isForAnother(draft);
   return {
     ...fieldsFromSituation(situation),
     ...{ seller, product, amount, purchaseDate, deliveryDate, typedOn },

@@ -1,6 +1,14 @@
 import type { Contract } from '../guidance/situation.ts';
 import type { Bilingual } from '../values/language.ts';
-import { type Ground, groundOf, isOnInstalments, type Letter, type LetterFields, type LetterKind } from './letter.ts';
+import {
+  type Ground,
+  groundOf,
+  isBelowInstalmentLaw,
+  isOnInstalments,
+  type Letter,
+  type LetterFields,
+  type LetterKind,
+} from './letter.ts';
 
 const both = (ko: string, en: string): Bilingual => ({ ko, en });
 
@@ -49,7 +57,7 @@ export function withdrawalArticles(fields: LetterFields, ground: Ground): Biling
   const act = distanceActOf(fields);
   return [
     ...(act ? [article(act, act === 'online' ? 17 : 8, ground === 'not-as-described' ? 3 : 1)] : []),
-    ...(isOnInstalments(fields) ? [article('instalments', 8)] : []),
+    ...(isOnInstalments(fields) && !isBelowInstalmentLaw(fields) ? [article('instalments', 8)] : []),
   ];
 }
 

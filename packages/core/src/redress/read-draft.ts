@@ -22,6 +22,10 @@ export function readDraft(draft: Draft, today: Day): DraftReadings {
   };
 }
 
+export function isForAnother({ forAnother, onBehalfOf, answers }: Draft): boolean {
+  return forAnother ?? (onBehalfOf !== '' || answers?.forParent === true);
+}
+
 /** The draft as the form's schema takes it. What could not be read is absent. */
 export function formOf(draft: Draft, today: Day): Record<string, unknown> {
   const { purchaseDate, deliveryDate, amount, contact } = readDraft(draft, today);
@@ -39,7 +43,7 @@ export function formOf(draft: Draft, today: Day): Record<string, unknown> {
     desiredOutcome: tidy(draft.desiredOutcome),
     applicantName: tidy(draft.applicantName),
     contact: valueIn(contact) ?? tidy(draft.contact),
-    onBehalfOf: tidy(draft.onBehalfOf),
+    onBehalfOf: isForAnother(draft) ? tidy(draft.onBehalfOf) : undefined,
     earlierCase: tidy(draft.earlierCase),
     hasHealthDetails: draft.hasHealthDetails,
   };
@@ -56,4 +60,13 @@ export function sensitiveNumbersIn(draft: Draft): PersonalKind[] {
     draft.onBehalfOf,
   ];
   return removePersonal(texts.join(' | ')).removed.filter((kind) => kind === 'resident' || kind === 'card');
+}
+
+const HEALTH_WORDS =
+  /진단|치료|입원|수술|처방|부작용|병원|응급실|화상|골절|식중독|알레르기|두드러기|치매|임신|다쳤|다쳐|\b(?:diagnos|hospital\b|surgery|prescri|side effect|injur|allerg|food poisoning|dementia|pregnan|doctor)/i;
+
+/** A reason to ask about the consent for health details. Only the person can say whether there are any. */
+export function mayHoldHealthDetails({ description, desiredOutcome, product }: Draft, bodyId: string): boolean {
+  const isMedical = bodyId === 'kmedi' || bodyId === 'kids';
+  return isMedical || HEALTH_WORDS.test([description, desiredOutcome, product].join(' ').normalize('NFC'));
 }

@@ -22,6 +22,8 @@ export const DraftSchema = v.object({
   desiredOutcome: Typed,
   applicantName: Typed,
   contact: Typed,
+  /** Absent until the person ticks or clears the box. */
+  forAnother: v.optional(v.boolean()),
   onBehalfOf: Typed,
   earlierCase: Typed,
   hasHealthDetails: v.optional(v.boolean(), false),
@@ -37,6 +39,14 @@ export const AttachmentSchema = v.object({
   label: v.string(),
   mime: v.picklist(ATTACHMENT_TYPES),
   sizeBytes: v.number(),
+});
+
+const DocumentSchema = v.object({
+  ...AttachmentSchema.entries,
+  /** Once the body has it. `afterSequence` is the case's last event by then. */
+  sent: v.optional(
+    v.object({ at: v.number(), afterSequence: v.number(), consents: v.optional(v.record(v.string(), v.unknown())) }),
+  ),
 });
 
 const SendingSchema = v.object({
@@ -57,6 +67,8 @@ export const StoredRequestSchema = v.object({
   practice: v.boolean(),
   draft: DraftSchema,
   attachments: v.array(AttachmentSchema),
+  /** Files for the body that came after the filing. */
+  documents: v.optional(v.array(DocumentSchema)),
   /** The form as consented to. Every try sends exactly this. */
   form: v.optional(v.record(v.string(), v.unknown())),
   sending: v.optional(SendingSchema),
@@ -95,4 +107,9 @@ export function newRequest(
     history: [],
     updatedAt: now,
   };
+}
+
+/** Every file of the app's storage that belongs to it. */
+export function filesOf({ attachments, documents = [] }: StoredRequest): Attachment[] {
+  return [...attachments, ...documents];
 }

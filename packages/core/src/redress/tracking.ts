@@ -1,6 +1,5 @@
 import { Refusal } from '../api/refusal.ts';
 import type { CaseReply } from '../api/requests.ts';
-import { GENERAL_BODY_ID } from './bodies.ts';
 import { readCaseNumber } from './case-number.ts';
 import { CASE_STATUSES, type CaseStatus, hasEnded, mayFollow } from './case-status.ts';
 import { LOCKOUT_MS, MAX_TRIES } from './passcode.ts';
@@ -10,7 +9,9 @@ import { newRequest, type StoredRequest } from './stored-request.ts';
 const REFRESH_EVERY_MS = 15 * 60_000;
 
 export type AddResult =
-  { kind: 'added'; localId: string } | { kind: 'wrong'; triesLeft: number } | { kind: 'locked'; until: number };
+  | { kind: 'added'; localId: string }
+  | { kind: 'wrong' | 'no-body'; triesLeft: number }
+  | { kind: 'locked'; until: number };
 
 const lastSequence = ({ history }: Pick<CaseReply, 'history'>): number =>
   Math.max(0, ...history.map(({ sequence }) => sequence));
@@ -81,11 +82,13 @@ export class Tracking {
 
   /** Adds a case by its number and passcode. A failure of the network throws, and costs no try. */
   add(typedNumber: string, proof: string): Promise<AddResult> {
-    const { backend, tries, now } = this.#ports;
+    const { backend } = this.#ports;
     return this.#ports.exclusively('track', async () => {
       const until = await this.lockedUntil();
       if (until) return { kind: 'locked', until };
-      const { caseNumber, bodyId = GENERAL_BODY_ID } = readCaseNumber(typedNumber);
+      const { caseNumber, bodyId } = readCaseNumber(typedNumber);
+      // No body could be asked about it, so the proof goes nowhere.
+      if (!bodyId) return this.#spendTry('no-body');
       const practice = await backend.isPractice();
       try {
         const answer = await backend.status(caseNumber, `Passcode ${proof}`);
@@ -93,18 +96,23 @@ export class Tracking {
       } catch (error) {
         const lockedThere = error instanceof Refusal && error.code === 'locked';
         if (!(error instanceof Refusal) || (error.status !== 401 && !lockedThere)) throw error;
-        const waitMs =
-          lockedThere && error.retryAfterSeconds ? Math.min(error.retryAfterSeconds * 1000, LOCKOUT_MS) : LOCKOUT_MS;
-        const after = await tries.update(({ failures }) =>
-          lockedThere || failures + 1 >= MAX_TRIES
-            ? { failures: 0, lockedUntil: now() + waitMs }
-            : { failures: failures + 1, lockedUntil: 0 },
-        );
-        return after.lockedUntil
-          ? { kind: 'locked', until: after.lockedUntil }
-          : { kind: 'wrong', triesLeft: MAX_TRIES - after.failures };
+        const waitMs = error.retryAfterSeconds ? Math.min(error.retryAfterSeconds * 1000, LOCKOUT_MS) : LOCKOUT_MS;
+        return this.#spendTry('wrong', lockedThere ? waitMs : undefined);
       }
     });
+  }
+
+  /** `lockedThereMs` is given where the intake has locked the case already. */
+  async #spendTry(kind: 'wrong' | 'no-body', lockedThereMs?: number): Promise<AddResult> {
+    const { tries, now } = this.#ports;
+    const after = await tries.update(({ failures }) =>
+      lockedThereMs || failures + 1 >= MAX_TRIES
+        ? { failures: 0, lockedUntil: now() + (lockedThereMs ?? LOCKOUT_MS) }
+        : { failures: failures + 1, lockedUntil: 0 },
+    );
+    return after.lockedUntil
+      ? { kind: 'locked', until: after.lockedUntil }
+      : { kind, triesLeft: MAX_TRIES - after.failures };
   }
 
   async #keep(found: { caseNumber: string; bodyId: string; practice: boolean }, answer: CaseReply): Promise<string> {

@@ -1,11 +1,13 @@
+import { LetterSchema } from '@consumer-safety/core/letters/letter';
 import { proofName, tokenName } from '@consumer-safety/core/redress/ports';
-import { type StoredRequest, StoredRequestSchema } from '@consumer-safety/core/redress/stored-request';
+import { filesOf, type StoredRequest, StoredRequestSchema } from '@consumer-safety/core/redress/stored-request';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { keptFiles } from '../../platform/kept-files';
 import { secrets } from '../../platform/secrets';
 import { addBookmarks, BookmarkSchema, bookmarks } from '../bookmarks.ts';
 import { ProductSchema, products } from '../products/products.ts';
+import { letters } from '../redress/letters.ts';
 import { requestStore } from '../redress/request-store.ts';
 import { seal, unseal } from './sealed-file.ts';
 
@@ -16,6 +18,7 @@ const ContentsSchema = v.object({
   requests: v.array(
     v.object({ request: StoredRequestSchema, token: v.optional(v.string()), proof: v.optional(v.string()) }),
   ),
+  letters: v.optional(v.array(LetterSchema), []),
   files: v.array(v.object({ name: v.pipe(v.string(), v.regex(/^[\w-]+\.\w+$/)), size: v.number() })),
 });
 
@@ -25,13 +28,15 @@ const NEWLINE = 0x0a;
 
 /** The other phone may send it at any time, so a cancel on either must ask the intake. */
 function shared(request: StoredRequest): StoredRequest {
-  return { ...request, sending: request.sending && { ...request.sending, unanswered: request.sending.unanswered + 1 } };
+  const { sending } = request;
+  return sending ? { ...request, sending: { ...sending, unanswered: sending.unanswered + 1 } } : request;
 }
 
 /** A queued request keeps its client id and proof, so that both phones sending it still make one case. */
 export async function exportEverything(passphrase: string): Promise<Uint8Array<ArrayBuffer>> {
-  for (const { localId } of await requestStore.all())
-    await requestStore.update(localId, (request) => request && shared(request));
+  for (const { localId, status } of await requestStore.all()) {
+    if (status === 'queued') await requestStore.update(localId, (request) => request && shared(request));
+  }
   const [owned, saved, stored] = await Promise.all([products.read(), bookmarks.read(), requestStore.all()]);
   const requests = await Promise.all(
     stored.map(async (request) => ({
@@ -41,16 +46,14 @@ export async function exportEverything(passphrase: string): Promise<Uint8Array<A
     })),
   );
   const files: { name: string; bytes: Uint8Array }[] = [];
-  for (const { file: name } of [
-    ...owned.flatMap(({ receipt }) => receipt ?? []),
-    ...stored.flatMap(({ attachments }) => attachments),
-  ]) {
+  for (const { file: name } of [...owned.flatMap(({ receipt }) => receipt ?? []), ...stored.flatMap(filesOf)]) {
     if ((await keptFiles.size(name)) !== undefined) files.push({ name, bytes: await keptFiles.read(name) });
   }
   const contents: Contents = {
     products: owned,
     bookmarks: saved,
     requests,
+    letters: await letters.read(),
     files: files.map(({ name, bytes }) => ({ name, size: bytes.length })),
   };
   return seal(
@@ -75,8 +78,12 @@ export async function importEverything(
     if (await requestStore.get(request.localId)) continue;
     if (token) await secrets.set(tokenName(request), token);
     if (proof) await secrets.set(proofName(request), proof);
-    await requestStore.update(request.localId, () => shared(request));
+    await requestStore.update(request.localId, () => request);
   }
+  await letters.update((all) => [
+    ...all,
+    ...contents.letters.filter(({ id }) => !all.some((known) => known.id === id)),
+  ]);
   await addBookmarks(contents.bookmarks);
   await products.update((all) => [
     ...all,

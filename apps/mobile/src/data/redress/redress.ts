@@ -1,20 +1,23 @@
 import { proofName, tokenName } from '@consumer-safety/core/redress/ports';
 import { Queue } from '@consumer-safety/core/redress/queue';
-import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
+import { filesOf, type StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import { Tracking } from '@consumer-safety/core/redress/tracking';
 import { defineStrings } from '../../i18n/strings.ts';
 import { keptFiles } from '../../platform/kept-files';
 import { notifications } from '../../platform/notifications';
 import { forgetGuidance } from '../guidance/reminders.ts';
 import { syncConnections } from './directory.ts';
+import { deleteLetters } from './letters.ts';
 import { ports } from './ports.ts';
 
 // A lock screen shows these to anyone, so they name no product or seller.
 const strings = defineStrings('caseNews', {
   title: ['신청에 새 소식이 있어요', 'There is news of your request'],
+  urgent: ['신청에 기한이 있는 새 소식이 있어요', 'Your request needs something from you'],
   body: ['앱에서 진행 상황을 확인해 주세요.', 'Open the app to see what changed.'],
 });
 
+const NEEDS_THE_PERSON: unknown[] = ['documents_requested', 'decision'];
 const AFTER_FAILED_WRITE_MS = 30_000;
 
 export const queue = new Queue(ports);
@@ -43,10 +46,10 @@ export function refreshDue(onNews: (request: StoredRequest) => unknown = () => {
 }
 
 export async function sendAndRefresh(): Promise<void> {
-  const notify = ({ localId }: StoredRequest): Promise<void> =>
+  const notify = ({ localId, history }: StoredRequest): Promise<void> =>
     notifications.show({
       id: `request-${localId}`,
-      title: strings.t('title'),
+      title: strings.t(NEEDS_THE_PERSON.includes(history.at(-1)?.stage) ? 'urgent' : 'title'),
       body: strings.t('body'),
       path: `requests/${localId}`,
     });
@@ -58,13 +61,15 @@ export async function deleteRequest(request: StoredRequest): Promise<void> {
   await Promise.all([
     ports.secrets.delete(proofName(request)),
     ports.secrets.delete(tokenName(request)),
-    ...request.attachments.map(({ file }) => keptFiles.remove(file)),
+    ...filesOf(request).map(({ file }) => keptFiles.remove(file)),
+    deleteLetters(({ requestId }) => requestId === request.localId),
   ]);
 }
 
 /** Resolves to how many were kept: one that was on its way may be a case whose number the person has never seen. */
 export async function deleteAllRequests(): Promise<number> {
   let kept = 0;
+  await deleteLetters(() => true);
   for (const request of await ports.requests.all()) {
     if (request.status === 'queued' && (await queue.cancel(request.localId))?.status !== 'draft') kept++;
     else await deleteRequest(request);

@@ -49,6 +49,14 @@ export const requestStore: RedressPorts['requests'] = {
   },
 };
 
+/** Changes a request that is stored, and moves it to the top of the list. */
+export function changeRequest(
+  localId: string,
+  change: (request: StoredRequest) => StoredRequest,
+): Promise<StoredRequest | undefined> {
+  return requestStore.update(localId, (request) => request && { ...change(request), updatedAt: Date.now() });
+}
+
 /** Every request, newest change first; undefined until read. */
 export function useRequests(): StoredRequest[] | undefined {
   const [requests, setRequests] = useState<StoredRequest[]>();

@@ -44,7 +44,7 @@ export function AddCaseScreen(): ReactNode {
     try {
       const result = await tracking.add(caseNumber, proofOf(passcode));
       if (result.kind === 'added') return navigator.replace('Request', { id: result.localId });
-      setProblem(result.kind === 'wrong' ? t('wrong', { tries: result.triesLeft }) : undefined);
+      setProblem(result.kind === 'locked' ? undefined : t(result.kind, { tries: result.triesLeft }));
       await lock.refetch();
     } catch (error) {
       setProblem(t(error instanceof Refusal && error.code === 'not_connected' ? 'trackNotConnected' : 'trackFailed'));

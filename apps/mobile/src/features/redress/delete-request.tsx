@@ -17,7 +17,7 @@ export function DeleteRequest({ request }: { request: StoredRequest }): ReactNod
         <ConfirmSheet
           destructive
           title={t('delete')}
-          message={t(request.caseNumber ? 'deleteFiled' : 'deleteDraft')}
+          message={t(request.selfTracked ? 'deleteOwn' : request.caseNumber ? 'deleteFiled' : 'deleteDraft')}
           confirmLabel={t('delete')}
           onConfirm={() => deleteRequest(request).then(navigator.goBack)}
           onClose={() => setConfirming(false)}

@@ -1,4 +1,4 @@
-import { readDraft } from '@consumer-safety/core/redress/read-draft';
+import { isForAnother, readDraft } from '@consumer-safety/core/redress/read-draft';
 import type { Draft } from '@consumer-safety/core/redress/stored-request';
 import type { Language } from '@consumer-safety/core/values/language';
 import { valueIn } from '@consumer-safety/core/values/reading';
@@ -24,7 +24,7 @@ export function factsOf(draft: Draft, language: Language): [label: string, value
     [t('desiredOutcome'), draft.desiredOutcome],
     [t('applicantName'), draft.applicantName],
     [t('contact'), valueIn(readings.contact) ?? draft.contact],
-    [t('onBehalfOf'), draft.onBehalfOf],
+    [t('onBehalfOf'), isForAnother(draft) ? draft.onBehalfOf : undefined],
     [t('earlierCase'), draft.earlierCase],
   ];
   return facts.flatMap(([label, value]) => (value?.trim() ? [[label, value.trim()]] : []));

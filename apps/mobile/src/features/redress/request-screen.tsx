@@ -1,9 +1,11 @@
+import { caseClock } from '@consumer-safety/core/redress/case-clock';
 import { hasEnded } from '@consumer-safety/core/redress/case-status';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { tracking } from '../../data/redress/redress.ts';
 import { useRequests } from '../../data/redress/request-store.ts';
+import { today } from '../../data/today.ts';
 import { formatInstant } from '../../i18n/format.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
@@ -15,8 +17,14 @@ import { Page, Screen } from '../../ui/screen.tsx';
 import { EmptyState, LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { toastFailure } from '../../ui/toast.tsx';
+import { ClockPanel } from './case/clock-panel.tsx';
+import { Documents } from './case/documents.tsx';
+import { NextActions } from './case/next-actions.tsx';
 import { CaseReceipt } from './case-receipt.tsx';
 import { DeleteRequest } from './delete-request.tsx';
+import { FiledButton } from './hand-off/filed-sheet.tsx';
+import { HandOff } from './hand-off/hand-off.tsx';
+import { OwnTimeline } from './hand-off/own-timeline.tsx';
 import { QueuedPanel } from './queued-panel.tsx';
 import { factsOf } from './request-facts.ts';
 import { StatusBadge, titleOf } from './status-badge.tsx';
@@ -27,7 +35,11 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
   const t = strings.useT();
   const language = useLanguage();
   const navigator = useNavigator();
-  const { status, caseNumber, problem, result, history, refreshedAt } = request;
+  const { status, caseNumber, problem, result, history, refreshedAt, selfTracked } = request;
+  const takesDocuments = caseNumber && !selfTracked && !hasEnded(status);
+  // It stays true, so that the section does not jump down the page the moment its files are sent.
+  const [owesDocuments, setOwesDocuments] = useState(false);
+  if (!owesDocuments && caseClock(request, today())?.documents) setOwesDocuments(true);
   const facts = factsOf(request.draft, language);
 
   // Opening one case is the person asking about it, so it does not wait for the list's quarter of an hour.
@@ -51,6 +63,8 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
         <Button label={t('continueDraft')} onPress={() => navigator.replace('RequestForm', { id: request.localId })} />
       )}
       {status === 'queued' && <QueuedPanel request={request} />}
+      {status === 'prepared' && <HandOff request={request} />}
+      <ClockPanel request={request} />
       {result ? (
         <Block tone="accent">
           <Section title={t('result')}>
@@ -58,10 +72,12 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
           </Section>
         </Block>
       ) : null}
+      {takesDocuments && owesDocuments && <Documents request={request} />}
       {caseNumber && <CaseReceipt request={request} caseNumber={caseNumber} />}
       {history.length > 0 && (
         <Section title={t('timeline')}>
-          <Timeline history={history} />
+          <Timeline history={history} selfTracked={selfTracked} />
+          {selfTracked && <OwnTimeline request={request} />}
           {refreshedAt !== undefined && (
             <Text variant="caption" color="muted">
               {t('checkedAt', { time: formatInstant(refreshedAt, language) })}
@@ -69,7 +85,9 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
           )}
         </Section>
       )}
-      {facts.length > 0 && (
+      {takesDocuments && !owesDocuments && <Documents request={request} />}
+      {status !== 'draft' && <NextActions request={request} />}
+      {facts.length > 0 && status !== 'prepared' && (
         <Section title={t('whatYouSent')}>
           <Facts facts={facts} />
         </Section>
@@ -86,7 +104,7 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
   const requests = useRequests();
   const request = requests?.find(({ localId }) => localId === route.params.id);
   return (
-    <Screen title={t('request')}>
+    <Screen title={t('request')} footer={request?.status === 'prepared' && <FiledButton request={request} />}>
       {!requests && <LoadingState />}
       {request && (
         <RequestDetail key={request.localId} request={request} justSent={route.params.unlisted?.justSent ?? false} />

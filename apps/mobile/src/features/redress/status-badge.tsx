@@ -13,12 +13,13 @@ const TONES: Partial<Record<StoredRequest['status'], Tone>> = {
   rejected: 'danger',
 };
 
-export function StatusBadge({ request: { status, practice } }: { request: StoredRequest }): ReactNode {
+export function StatusBadge({ request: { status, practice, selfTracked } }: { request: StoredRequest }): ReactNode {
   const t = strings.useT();
   return (
     <Row wrap gap={6}>
       <Badge label={t(status)} tone={TONES[status] ?? 'accent'} />
       {practice && status !== 'draft' && <Badge label={t('practiceBadge')} tone="caution" />}
+      {selfTracked && <Badge label={t('selfTracked')} />}
     </Row>
   );
 }

@@ -32,6 +32,7 @@ export const strings = defineStrings('redress', {
   documents_requested: ['서류 요청', 'Documents requested'],
   mediation: ['분쟁조정', 'Mediation'],
   decision: ['조정 결정, 답변 필요', 'Decision awaiting your answer'],
+  selfTracked: ['직접 기록', 'Kept by you'],
   practiceBadge: ['연습', 'Practice'],
   untitled: ['제목 없는 신청', 'Untitled request'],
   emptyTitle: ['아직 신청 내역이 없어요', 'No requests yet'],
@@ -99,8 +100,12 @@ export const strings = defineStrings('redress', {
   whatYouSent: ['신청 내용', 'Your request'],
   delete: ['이 기기에서 삭제', 'Delete from this device'],
   deleteDraft: [
-    '작성 중인 내용과 첨부 파일을 지워요. 되돌릴 수 없어요.',
-    'This deletes what you wrote and its attachments. It cannot be undone.',
+    '작성한 내용, 첨부 파일과 이 신청에서 쓴 통지서를 지워요. 되돌릴 수 없어요.',
+    'This deletes what you wrote, its attachments and its letter. It cannot be undone.',
+  ],
+  deleteOwn: [
+    '사건은 기관에서 계속 진행돼요. 직접 적은 기록, 첨부 파일과 통지서는 되살릴 수 없어요.',
+    'The case stays open at the body. Your own timeline, the attachments and the letter cannot be brought back.',
   ],
   deleteFiled: [
     '사건은 기관에서 계속 진행돼요. 다시 보려면 접수번호와 비밀번호가 필요해요.',
@@ -123,6 +128,10 @@ export const strings = defineStrings('redress', {
   locked: [
     '다섯 번 틀려서 조회가 잠겼어요. {{minutes}}분 뒤에 다시 해 주세요.',
     'Tracking is locked after five wrong tries. Try again in {{minutes}} min.',
+  ],
+  'no-body': [
+    '앱으로 낸 신청의 접수번호는 kca-처럼 기관 약자로 시작해요. 기관에 직접 낸 신청은 그 기관에서 조회해 주세요. 남은 횟수: {{tries}}',
+    'The number of a case filed through the app starts with its body, such as kca-. For a case that you filed yourself, ask the body. Tries left: {{tries}}',
   ],
   trackFailed: [
     '기관에 연결하지 못했어요. 횟수에는 포함되지 않아요.',

@@ -1,4 +1,5 @@
 import type { CaseEvent } from '@consumer-safety/core/api/requests';
+import { dayOfEvent } from '@consumer-safety/core/redress/hand-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDay, formatInstant } from '../../i18n/format.ts';
@@ -9,13 +10,15 @@ import { themedStyles, useStyles } from '../../ui/theme.ts';
 import { dotted } from '../content/describe.ts';
 import { strings } from './strings.ts';
 
-export function Timeline({ history }: { history: CaseEvent[] }): ReactNode {
+export function Timeline({ history, selfTracked }: { history: CaseEvent[]; selfTracked?: boolean }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const styles = useStyles(sheet);
   return (
     <View role="list">
-      {history.map(({ sequence, status, stage, at, note, dueDate }, index) => {
+      {history.map((event, index) => {
+        const { sequence, status, stage, at, note, dueDate } = event;
+        const when = selfTracked ? formatDay(dayOfEvent(event), language) : formatInstant(at, language);
         const latest = index === history.length - 1;
         return (
           <Row key={sequence} role="listitem" gap={14} style={styles.event}>
@@ -27,7 +30,7 @@ export function Timeline({ history }: { history: CaseEvent[] }): ReactNode {
               <Text strong={latest}>{dotted(t(status), stage && t(stage))}</Text>
               {note ? <Text variant="detail">{note}</Text> : null}
               <Text variant="caption" color="muted">
-                {dotted(formatInstant(at, language), dueDate && t('due', { day: formatDay(dueDate, language) }))}
+                {dotted(when, dueDate && t('due', { day: formatDay(dueDate, language) }))}
               </Text>
             </Column>
           </Row>

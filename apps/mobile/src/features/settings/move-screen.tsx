@@ -23,8 +23,8 @@ const strings = defineStrings('move', {
   export: ['내보내기', 'Export'],
   import: ['가져오기', 'Import'],
   exportHint: [
-    '내 제품, 북마크, 신청 내역을 암호로 잠근 파일 하나로 저장해요. 암호를 잊으면 아무도 열 수 없어요.',
-    'Saves your products, bookmarks and requests as one locked file. If you forget the passphrase, no one can open it.',
+    '내 제품, 북마크, 신청 내역, 통지서를 암호로 잠근 파일 하나로 저장해요. 암호를 잊으면 아무도 열 수 없어요.',
+    'Saves your products, bookmarks, requests and letters as one locked file. If you forget the passphrase, no one can open it.',
   ],
   importHint: [
     '예전 기기에서 내보낸 파일의 암호를 적고 파일을 고르세요. 이 기기에 있는 것은 그대로 남아요.',

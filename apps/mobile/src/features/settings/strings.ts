@@ -23,8 +23,8 @@ export const strings = defineStrings('settings', {
   ],
   deleteRequests: ['작성 중인 글과 신청 내역 삭제', 'Delete drafts and local requests'],
   deleteWarning: [
-    '이 기기에서만 지워져요. 이미 접수된 사건은 기관에서 계속 진행되고, 다시 조회하려면 접수번호와 비밀번호가 필요해요. 아직 보내지 않은 신청은 보내지 않아요.',
-    'This deletes them from this device only. Filed cases stay open at the body, and you will need the case number and passcode to track them again. Requests not yet sent will not be sent.',
+    '신청서, 통지서와 직접 적은 기록이 이 기기에서만 지워져요. 이미 접수된 사건은 기관에서 계속 진행되고, 다시 조회하려면 접수번호와 비밀번호가 필요해요. 아직 보내지 않은 신청은 보내지 않아요.',
+    'This deletes requests, letters and your own timelines from this device only. Filed cases stay open at the body, and you will need the case number and passcode to track them again. Requests not yet sent will not be sent.',
   ],
   delete: ['삭제', 'Delete'],
   requestsDeleted: ['신청 내역을 지웠어요', 'Drafts and requests deleted'],

@@ -1,5 +1,5 @@
 import type { Body } from '@consumer-safety/core/redress/bodies';
-import { Fragment, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { defineStrings, useLanguage } from '../../../i18n/strings.ts';
 import { Checkbox } from '../../../ui/checkbox.tsx';
 import { Block, Section } from '../../../ui/layout.tsx';
@@ -58,6 +58,34 @@ const TERMS = {
 // The law asks that these stand out.
 const PROMINENT: readonly string[] = ['recipient', 'bodyPurpose', 'healthItems', 'keptHere', 'keptThere'];
 
+interface ConsentProps extends Omit<ComponentProps<typeof Checkbox>, 'label'> {
+  kind: ConsentKind;
+  body: Body;
+}
+
+/** One consent: its terms, and its own box. */
+export function Consent({ kind, body, ...box }: ConsentProps): ReactNode {
+  const t = strings.useT();
+  const language = useLanguage();
+  return (
+    <>
+      <Block gap={4}>
+        {TERMS[kind].map((term) => (
+          <Text
+            key={term}
+            variant="detail"
+            strong={PROMINENT.includes(term)}
+            color={PROMINENT.includes(term) ? 'ink' : 'muted'}
+          >
+            {t(term, { body: body.name[language] })}
+          </Text>
+        ))}
+      </Block>
+      <Checkbox label={t(kind)} {...box} />
+    </>
+  );
+}
+
 interface ConsentsProps {
   body: Body;
   withHealth: boolean;
@@ -68,31 +96,18 @@ interface ConsentsProps {
 
 export function Consents({ body, withHealth, given, fields, onChange }: ConsentsProps): ReactNode {
   const t = strings.useT();
-  const language = useLanguage();
   const kinds: ConsentKind[] = withHealth ? ['collection', 'provision', 'health'] : ['collection', 'provision'];
   return (
     <Section title={t('title')}>
       {kinds.map((kind) => (
-        <Fragment key={kind}>
-          <Block gap={4}>
-            {TERMS[kind].map((term) => (
-              <Text
-                key={term}
-                variant="detail"
-                strong={PROMINENT.includes(term)}
-                color={PROMINENT.includes(term) ? 'ink' : 'muted'}
-              >
-                {t(term, { body: body.name[language] })}
-              </Text>
-            ))}
-          </Block>
-          <Checkbox
-            label={t(kind)}
-            checked={given[kind] ?? false}
-            {...fields.of(`consents.${kind}`)}
-            onChange={(checked) => onChange({ ...given, [kind]: checked })}
-          />
-        </Fragment>
+        <Consent
+          key={kind}
+          kind={kind}
+          body={body}
+          checked={given[kind] ?? false}
+          {...fields.of(`consents.${kind}`)}
+          onChange={(checked) => onChange({ ...given, [kind]: checked })}
+        />
       ))}
     </Section>
   );

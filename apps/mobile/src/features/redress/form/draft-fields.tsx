@@ -1,14 +1,15 @@
 import { lengthOf } from '@consumer-safety/core/redress/form-schema';
-import { readDraft } from '@consumer-safety/core/redress/read-draft';
+import { isForAnother, readDraft } from '@consumer-safety/core/redress/read-draft';
 import type { Draft } from '@consumer-safety/core/redress/stored-request';
 import { CHANNELS, PAYMENTS, REQUEST_KINDS } from '@consumer-safety/core/redress/vocabulary';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { today } from '../../../data/today.ts';
 import { formatDay, formatNumber, formatWon } from '../../../i18n/format.ts';
 import { useLanguage } from '../../../i18n/strings.ts';
 import { Checkbox } from '../../../ui/checkbox.tsx';
 import { ChoiceField } from '../../../ui/choice-field.tsx';
 import { Section } from '../../../ui/layout.tsx';
+import { Notice } from '../../../ui/notice.tsx';
 import { ReadField } from '../../../ui/read-field.tsx';
 import { TextField, type TextFieldProps } from '../../../ui/text-field.tsx';
 import { strings } from './strings.ts';
@@ -32,13 +33,21 @@ interface DraftFieldsProps {
   fields: Fields;
   deadline: ReactNode;
   attachments: ReactNode;
+  asksAboutHealth: boolean;
   onChange(change: Partial<Draft>): void;
 }
 
-export function DraftFields({ draft, fields, deadline, attachments, onChange }: DraftFieldsProps): ReactNode {
+export function DraftFields({
+  draft,
+  fields,
+  deadline,
+  attachments,
+  asksAboutHealth,
+  onChange,
+}: DraftFieldsProps): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const [forAnother, setForAnother] = useState(draft.onBehalfOf !== '' || draft.answers?.forParent === true);
+  const forAnother = isForAnother(draft);
   const readings = readDraft(draft, today());
 
   const text = (name: TextName): TextFieldProps => ({
@@ -109,6 +118,7 @@ export function DraftFields({ draft, fields, deadline, attachments, onChange }: 
           checked={draft.hasHealthDetails}
           onChange={(hasHealthDetails) => onChange({ hasHealthDetails })}
         />
+        {asksAboutHealth && <Notice tone="caution" text={t('looksLikeHealth')} />}
       </Section>
       {attachments}
       <Section title={t('applicant')} gap={16}>
@@ -117,10 +127,7 @@ export function DraftFields({ draft, fields, deadline, attachments, onChange }: 
         <Checkbox
           label={t('forAnother')}
           checked={forAnother}
-          onChange={(checked) => {
-            setForAnother(checked);
-            if (!checked) onChange({ onBehalfOf: '' });
-          }}
+          onChange={(checked) => onChange({ forAnother: checked })}
         />
         {forAnother && <TextField {...text('onBehalfOf')} hint={t('onBehalfHint')} />}
       </Section>

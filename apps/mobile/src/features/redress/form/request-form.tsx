@@ -1,17 +1,21 @@
 import { situationOfDraft } from '@consumer-safety/core/guidance/draft-situation';
 import { MAX_ATTACHMENTS } from '@consumer-safety/core/redress/attachment';
 import { bodyOrGeneral } from '@consumer-safety/core/redress/bodies';
+import { prepared } from '@consumer-safety/core/redress/hand-off';
 import { proofOf } from '@consumer-safety/core/redress/passcode';
-import { formOf, sensitiveNumbersIn } from '@consumer-safety/core/redress/read-draft';
+import { formOf, mayHoldHealthDetails, sensitiveNumbersIn } from '@consumer-safety/core/redress/read-draft';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import { CONSENT_VERSION } from '@consumer-safety/core/redress/vocabulary';
 import { type ReactNode, useState } from 'react';
 import { useConnections } from '../../../data/redress/directory.ts';
 import { queue, send } from '../../../data/redress/redress.ts';
+import { changeRequest } from '../../../data/redress/request-store.ts';
 import { useDraft } from '../../../data/redress/use-draft.ts';
 import { today } from '../../../data/today.ts';
 import { useNavigator } from '../../../navigation/routes.ts';
+import { notifications } from '../../../platform/notifications';
 import { Button } from '../../../ui/button.tsx';
+import { Checkbox } from '../../../ui/checkbox.tsx';
 import { Section } from '../../../ui/layout.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { Page, Screen } from '../../../ui/screen.tsx';
@@ -41,14 +45,16 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
   const { draft, attachments, bodyId } = editor.value;
   const body = bodyOrGeneral(bodyId);
   const situation = situationOfDraft(draft, body.id, today());
-  const connected = connections?.connected.includes(body.id) ?? false;
+  const reachable = connections?.connected.includes(body.id) ?? false;
+  const [filesItself, setFilesItself] = useState(false);
+  const connected = reachable && !filesItself;
 
   // Neither is ever saved with the draft. A consent holds for one recipient, so another body or mode clears it.
   const [passcodes, setPasscodes] = useState<Passcodes>({ passcode: '', passcodeAgain: '' });
   const recipient = `${body.id} ${connections?.practice}`;
   const [consented, setConsented] = useState<{ recipient: string; given: Given }>();
   const given = consented?.recipient === recipient ? consented.given : {};
-  const fields = useFields(formErrors(draft, given, passcodes));
+  const fields = useFields(formErrors(draft, connected ? { consents: given, passcodes } : undefined));
   const [warning, setWarning] = useState(false);
   const [busy, setBusy] = useState(false);
 
@@ -70,6 +76,8 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
         practice: connections?.practice ?? false,
       });
       void send('due');
+      // Now is when a person sees why the app would notify them.
+      notifications.askPermission().catch(() => undefined);
       navigator.replace('Request', { id: request.localId, unlisted: { justSent: true } });
     } catch {
       toast(t('submitFailed'));
@@ -83,8 +91,17 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
     navigator.push('Letter', { kind: 'withdrawal', request: request.localId });
   }
 
+  async function prepare(): Promise<void> {
+    editor.edit(() => ({}));
+    await editor.save();
+    await changeRequest(request.localId, prepared);
+    navigator.replace('Request', { id: request.localId });
+  }
+
+  const finish = connected ? submit : prepare;
+
   function check(): unknown {
-    return fields.check() && (sensitiveNumbersIn(draft).length > 0 ? setWarning(true) : submit());
+    return fields.check() && (sensitiveNumbersIn(draft).length > 0 ? setWarning(true) : finish());
   }
 
   const passcodeField = (name: keyof Passcodes): ReactNode => (
@@ -107,7 +124,9 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
       footer={
         <>
           {editor.saving === 'failed' && <Notice tone="danger" text={t('saveFailed')} />}
-          {connected && <Button label={t('submit')} busy={busy} onPress={check} />}
+          {connections !== undefined && (
+            <Button label={t(connected ? 'submit' : 'prepare')} busy={busy} onPress={check} />
+          )}
         </>
       }
     >
@@ -115,13 +134,14 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
         {request.problem?.code === 'refused' && (
           <Notice tone="danger" text={redress.t('refused', { message: request.problem.message ?? '' })} />
         )}
-        {connections?.practice && <Notice tone="caution" text={redress.t('practiceAhead')} />}
-        {connections !== undefined && !connected && (
+        {connections?.practice && connected && <Notice tone="caution" text={redress.t('practiceAhead')} />}
+        {connections !== undefined && !reachable && (
           <Notice tone="caution" text={t(connections ? 'notConnected' : 'connectionUnknown')} />
         )}
         <DraftFields
           draft={draft}
           fields={fields}
+          asksAboutHealth={connected && !draft.hasHealthDetails && mayHoldHealthDetails(draft, body.id)}
           onChange={(change) => editor.edit((value) => ({ draft: { ...value.draft, ...change } }))}
           deadline={<FormDeadline answers={situation} onLetter={writeWithdrawal} />}
           attachments={
@@ -147,6 +167,7 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
           }
         />
         <BodyChoice body={body} onChange={(id) => editor.edit(() => ({ bodyId: id }))} />
+        {reachable && <Checkbox label={t('fileMyself')} checked={filesItself} onChange={setFilesItself} />}
         {connected ? (
           <>
             <Section title={t('passcodeTitle')} gap={16}>
@@ -171,8 +192,8 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
           destructive
           title={t('sensitiveTitle')}
           message={t('sensitive')}
-          confirmLabel={t('sendAnyway')}
-          onConfirm={submit}
+          confirmLabel={t(connected ? 'sendAnyway' : 'prepareAnyway')}
+          onConfirm={finish}
           onClose={() => setWarning(false)}
         />
       )}

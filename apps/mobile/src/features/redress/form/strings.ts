@@ -45,6 +45,10 @@ export const strings = defineStrings('requestForm', {
   desiredOutcome: ['원하는 해결', 'Desired outcome'],
   outcomeHint: ['예: 전액 환불', 'Such as a full refund'],
   hasHealthDetails: ['진단, 치료 등 건강에 관한 내용이 있어요', 'This includes health details, such as a diagnosis'],
+  looksLikeHealth: [
+    '건강에 관한 내용이 있는 것 같아요. 그렇다면 위에 표시해 주세요. 건강 정보는 따로 동의를 받아요.',
+    'This may include health details. If so, tick the box above: they need a consent of their own.',
+  ],
   applicant: ['신청인', 'About you'],
   applicantName: ['이름', 'Your name'],
   contact: ['연락처', 'Phone or e-mail'],
@@ -83,13 +87,16 @@ export const strings = defineStrings('requestForm', {
     'Filing the same matter with a second body can end the first case.',
   ],
   notConnected: [
-    '이 기관은 앱에 연결되어 있지 않아 여기서는 접수할 수 없어요. 작성한 내용은 이 기기에 남아 있으니 전화나 누리집으로 접수해 주세요.',
-    'This body is not connected, so nothing can be filed from here. Your draft stays on this device. File by phone or on its website.',
+    '이 기관은 앱에 연결되어 있지 않아요. 여기서 신청 자료를 준비한 뒤, 전화나 누리집으로 직접 접수해 주세요.',
+    'This body is not connected to the app. Prepare your case file here, then file it yourself by phone or on its website.',
   ],
   connectionUnknown: [
-    '이 기관에 보낼 수 있는지 아직 확인하지 못했어요. 인터넷에 한 번 연결하면 제출할 수 있어요. 작성한 내용은 이 기기에 남아 있어요.',
-    'The app has not yet been able to ask whether this body is connected. Go online once to submit. Your draft stays on this device.',
+    '인터넷에 연결되지 않아 이 기관에 앱으로 보낼 수 있는지 아직 몰라요. 직접 접수할 신청 자료는 지금 준비할 수 있어요.',
+    'With no connection yet, the app cannot tell whether it can send to this body. You can still prepare a case file to file yourself.',
   ],
+  fileMyself: ['앱으로 보내지 않고 직접 접수할게요', 'I will file it myself, not through the app'],
+  prepare: ['신청 자료 준비하기', 'Prepare my case file'],
+  prepareAnyway: ['그런 번호가 아니에요, 계속', 'It is neither: go on'],
 
   passcodeTitle: ['조회용 비밀번호', 'Passcode for tracking'],
   passcode: ['비밀번호', 'Passcode'],

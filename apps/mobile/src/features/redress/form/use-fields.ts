@@ -12,8 +12,9 @@ export interface Fields {
   check(): boolean;
 }
 
-/** `errors` is in the order of the page. */
-export function useFields(errors: [name: string, message: string][]): Fields {
+/** `checked` is in the order of the page. A field with no message has no error. */
+export function useFields(checked: [name: string, message: string | false | undefined][]): Fields {
+  const errors = checked.filter((error): error is [string, string] => Boolean(error[1]));
   const controls = useRef(new Map<string, Focusable | null>()).current;
   const [shown, setShown] = useState<string[] | 'all'>([]);
   return {

@@ -9,6 +9,9 @@ import {
   type Letter,
   recipientsOf,
 } from '@consumer-safety/core/letters/letter';
+import { letterPaper } from '@consumer-safety/core/letters/letter-paper';
+import type { Paper } from '@consumer-safety/core/pdf/blocks';
+import type { Language } from '@consumer-safety/core/values/language';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { deleteLetters, letters } from '../../../data/redress/letters.ts';
@@ -20,13 +23,14 @@ import { useNavigator } from '../../../navigation/routes.ts';
 import { copyText } from '../../../platform/clipboard.ts';
 import { Button } from '../../../ui/button.tsx';
 import { ChoiceField } from '../../../ui/choice-field.tsx';
-import { Section } from '../../../ui/layout.tsx';
+import { Row, Section } from '../../../ui/layout.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { Page, Screen } from '../../../ui/screen.tsx';
 import { ConfirmSheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { toast } from '../../../ui/toast.tsx';
 import { strings as formStrings } from '../form/strings.ts';
+import { SavePdf } from '../save-pdf.tsx';
 import { SavedMark } from '../saved-mark.tsx';
 import { HowToSend } from './how-to-send.tsx';
 import { LetterFields } from './letter-fields.tsx';
@@ -56,9 +60,14 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
   /** A letter that was used is worth finding again, even if nothing was typed into it. */
   const keep = (): void => editor.edit(() => ({}));
 
-  async function copy(): Promise<void> {
+  function paper(): Paper {
     keep();
-    await copyText(letterText(composed));
+    return letterPaper(composed);
+  }
+
+  async function copy(language: Language): Promise<void> {
+    keep();
+    await copyText(letterText(composed, language));
     toast(common.t('copied'));
   }
 
@@ -69,7 +78,7 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
       footer={
         <>
           {editor.saving === 'failed' && <Notice tone="danger" text={formStrings.t('saveFailed')} />}
-          <Button glyph={Copy} label={t('copyText')} onPress={copy} />
+          <SavePdf label={t('savePdf')} name={`${letter.kind}-notice-${today()}.pdf`} paper={paper} />
         </>
       }
     >
@@ -103,6 +112,26 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
             {t('previewHint')}
           </Text>
           <LetterPreview letter={letter} composed={composed} onEdit={editParagraph} />
+          <Row wrap>
+            <Button
+              small
+              kind="tinted"
+              glyph={Copy}
+              label={t('copyText')}
+              style={{ flexGrow: 1 }}
+              onPress={() => copy('ko')}
+            />
+            {letter.fields.sellerKind === 'abroad' && (
+              <Button
+                small
+                kind="tinted"
+                glyph={Copy}
+                label={t('copyEnglish')}
+                style={{ flexGrow: 1 }}
+                onPress={() => copy('en')}
+              />
+            )}
+          </Row>
           {cautionsOf(letter, today()).map((caution) => (
             <Notice key={caution} tone={caution === 'sensitive' ? 'danger' : 'caution'} text={t(caution)} />
           ))}

@@ -1,0 +1,74 @@
+import type { MadePdf, Paper } from '@consumer-safety/core/pdf/blocks';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactNode, useState } from 'react';
+import { defineStrings } from '../../i18n/strings.ts';
+import { saveFile } from '../../platform/save-file';
+import { Button } from '../../ui/button.tsx';
+import { ConfirmSheet } from '../../ui/sheet.tsx';
+
+const strings = defineStrings('savePdf', {
+  title: ['PDF에 그대로 담지 못한 것이 있어요', 'Something could not go into the PDF as it is'],
+  unprintable: [
+    'PDF 글꼴에 없는 글자: {{characters}}\n그 자리에 [U+91D1] 같은 코드가 찍혀요. 한글이나 로마자로 바꿔 쓰는 것이 좋아요.',
+    'The PDF’s font lacks these characters: {{characters}}\nEach is printed as a code, like [U+91D1]. It is best to write them in Hangul or Latin letters.',
+  ],
+  leftOut: [
+    '넣지 못한 파일: {{files}}\n암호가 걸렸거나, 손상됐거나, 100쪽이 넘는 파일이에요. 원본을 따로 내 주세요.',
+    'Left out: {{files}}\nIt is locked, damaged or over 100 pages. Hand in the original separately.',
+  ],
+  saveAnyway: ['그대로 저장', 'Save it anyway'],
+});
+
+const MAX_SHOWN_CHARACTERS = 40;
+
+interface SavePdfProps {
+  label: string;
+  /** The file's name. */
+  name: string;
+  kind?: 'main' | 'tinted';
+  paper(): Paper | Promise<Paper>;
+}
+
+/** Makes a PDF on the device. If anything is missing from it, the person hears so before it is saved. */
+export function SavePdf({ label, name, kind, paper }: SavePdfProps): ReactNode {
+  const t = strings.useT();
+  const [busy, setBusy] = useState(false);
+  const [flawed, setFlawed] = useState<MadePdf>();
+  const save = ({ bytes }: MadePdf): Promise<void> => saveFile(name, bytes, 'application/pdf');
+
+  async function make(): Promise<void> {
+    setBusy(true);
+    try {
+      // The library and its font are large, and load only now.
+      const { pdfOf } = await import('../../data/pdf/pdf-maker.ts');
+      const made = await pdfOf(await paper());
+      if (made.unprintable.length + made.leftOut.length > 0) setFlawed(made);
+      else await save(made);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  const flawsOf = ({ unprintable, leftOut }: MadePdf): string =>
+    [
+      unprintable.length > 0 && t('unprintable', { characters: unprintable.slice(0, MAX_SHOWN_CHARACTERS).join(' ') }),
+      leftOut.length > 0 && t('leftOut', { files: leftOut.join(', ') }),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+
+  return (
+    <>
+      <Button kind={kind} glyph={Download} label={label} busy={busy} onPress={make} />
+      {flawed && (
+        <ConfirmSheet
+          title={t('title')}
+          message={flawsOf(flawed)}
+          confirmLabel={t('saveAnyway')}
+          onConfirm={() => save(flawed)}
+          onClose={() => setFlawed(undefined)}
+        />
+      )}
+    </>
+  );
+}
