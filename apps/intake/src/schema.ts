@@ -1,3 +1,4 @@
+import type { Copyable } from '@consumer-safety/service/copy-tables';
 import type { Schema } from '@consumer-safety/service/database';
 
 /** `rowid` keeps the order of arrival. SQLite has it built in. */
@@ -56,3 +57,9 @@ export const INTAKE_SCHEMA: Schema = {
 
 /** Practice cases have a SQLite file of their own, whatever the settings, so that they never mix with real ones. */
 export const PRACTICE_SCHEMA: Schema = { ...INTAKE_SCHEMA, name: 'practice-intake' };
+
+export const COPYABLE_INTAKE: Copyable = {
+  schema: INTAKE_SCHEMA,
+  byArrival: ['cases', 'attachments'],
+  anythingKept: 'SELECT 1 FROM claims LIMIT 1',
+};

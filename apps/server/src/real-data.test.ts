@@ -1,8 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { NO_REAL_DATA, shared } from '@consumer-safety/connectors/testing/real-data';
+import { describeOnPostgres, freshPostgres } from '@consumer-safety/service/testing/engines';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { cleanUp, cli, start, tempDir } from './testing/processes.ts';
+import { cleanUp, cli, cliWith, start, tempDir } from './testing/processes.ts';
 
 afterAll(cleanUp);
 
@@ -59,5 +60,24 @@ describe.skipIf(NO_REAL_DATA)('the real files', () => {
       expect(recalls.outcome, code).toBe(outcome);
       expect(JSON.stringify(recalls.items).toLowerCase(), code).toContain((mentions ?? '[]').toLowerCase());
     }
+  });
+
+  describeOnPostgres('on PostgreSQL', () => {
+    test('the import, and every judged query and code, give what they give on SQLite', async () => {
+      const [env, data] = [await freshPostgres(), tempDir()];
+      const report = (await cliWith(env, 'import', shared('data/import'), '--data', data, '--json')).json();
+      expect(total(report, 'added')).toBe(total(real.report, 'added'));
+      const { url } = await start(['serve', '--data', data], env);
+
+      const { scoreSearch } = await import(shared('checks/score-search.mjs'));
+      const scores = [url, real.url].map((each) => scoreSearch(each, shared('checks/search-queries.jsonl')));
+      expect(await scores[0]).toEqual(await scores[1]);
+      for (const line of readFileSync(shared('checks/product-codes.jsonl'), 'utf8').trim().split('\n')) {
+        const { code } = JSON.parse(line);
+        const { outcome, items } = (await get('/check', { code })).recalls;
+        const reply = await fetch(`${url}/check?${new URLSearchParams({ code })}`);
+        expect((await reply.json()).recalls, code).toMatchObject({ outcome, items });
+      }
+    });
   });
 });

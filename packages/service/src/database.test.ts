@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from './open-database.ts';
-import { describeEachEngine } from './testing/engines.ts';
+import { describeEachEngine, describeOnPostgres, execute, freshPostgres } from './testing/engines.ts';
 
 const FIRST = 'CREATE TABLE counts (name TEXT PRIMARY KEY, count BIGINT NOT NULL)';
 const SECOND = "INSERT INTO counts VALUES ('migrated', 1)";
@@ -63,3 +63,49 @@ describeEachEngine('a database', (freshEnv) => {
     expect(seen).toEqual([]);
   });
 });
+
+describeOnPostgres('PostgreSQL', () => {
+  async function open() {
+    const env = await freshPostgres();
+    const db = await openDatabase(schemaOf(FIRST), '', env);
+    onTestFinished(() => db.close());
+    return { db, url: env.DATABASE_URL };
+  }
+
+  test('a connection that is cut in a transaction fails that transaction alone', async () => {
+    const { db, url } = await open();
+    const cut = db.transaction(async (sql) => {
+      await sql.run("INSERT INTO counts VALUES ('lost', 1)");
+      await execute(url, `SELECT pg_terminate_backend(${await sql.row('SELECT pg_backend_pid()')}, 10000)`);
+    });
+    await expect(cut).rejects.toMatchObject({ status: 503, code: 'database_unavailable' });
+    await db.transaction((sql) => sql.run("INSERT INTO counts VALUES ('kept', 1)"));
+    expect(await db.rows('SELECT name FROM counts')).toEqual([['kept']]);
+  });
+
+  test('a transaction that swallowed a failed statement does not pass for committed', async () => {
+    const { db } = await open();
+    await expect(db.transaction((sql) => sql.run('SELECT 1 / 0').catch(() => 0))).rejects.toThrow('kept nothing');
+  });
+
+  test('reads go on while many writers wait their turn', async () => {
+    const { db } = await open();
+    const first = db.transaction(() => db.rows('SELECT * FROM counts'));
+    await Promise.all(Array.from({ length: 20 }, () => db.transaction(async () => undefined)));
+    expect(await first).toEqual([]);
+  });
+
+  test('a database that is missing, or not in UTF-8, is refused with the cause', async () => {
+    const url = new URL((await freshPostgres()).DATABASE_URL);
+    const name = `${url.pathname.slice(1)}_kr`;
+    const other = { DATABASE_URL: Object.assign(new URL(url), { pathname: name }).href };
+    await expect(openDatabase(schemaOf(FIRST), '', other)).rejects.toThrow(/DATABASE_URL: .* does not exist/);
+    await execute(url.href, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'EUC_KR' LOCALE 'C'`);
+    await expect(openDatabase(schemaOf(FIRST), '', other)).rejects.toThrow('EUC_KR, and must be UTF8');
+  });
+});
+
+test('an address of another kind of database is refused', () =>
+  expect(openDatabase(schemaOf(FIRST), '', { DATABASE_URL: 'mysql://localhost/app' })).rejects.toThrow(
+    'DATABASE_URL must start with postgresql://',
+  ));

@@ -8,7 +8,9 @@ import { isDay } from '@consumer-safety/core/values/day';
 import type { Case, CaseStore } from '@consumer-safety/intake/case-store';
 import { statusOf, type Update, updateCase } from '@consumer-safety/intake/casework';
 import { hasCaseStore, openCaseStore, openIntake } from '@consumer-safety/intake/open-intake';
+import { COPYABLE_INTAKE } from '@consumer-safety/intake/schema';
 import { Command, Option } from 'commander';
+import { addBackupCommands } from './backup.ts';
 import { listen } from './listen.ts';
 import { dataOption, hostOption, jsonOption, portOption } from './options.ts';
 import { print, printJson, printTable } from './output.ts';
@@ -153,5 +155,7 @@ export function intakeCommand(): Command {
   sub('conform <url>', 'test an implementation of the exchange; this files test cases there')
     .addOption(bodyOption())
     .action(conform);
-  return intake;
+  addBackupCommands(intake, 'the cases', COPYABLE_INTAKE);
+  // Whatever these commands write holds personal data, so it is for its owner alone.
+  return intake.hook('preAction', () => void process.umask(0o077));
 }

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
+import { COPYABLE_CONTENT } from '../store/copyable.ts';
+import { addBackupCommands } from './backup.ts';
 import { exportCommand } from './export.ts';
 import { importCommand } from './import.ts';
 import { intakeCommand } from './intake.ts';
@@ -28,6 +30,7 @@ export async function run(packageRoot: URL): Promise<void> {
     .addCommand(sourcesCommand())
     .addCommand(intakeCommand())
     .addCommand(snapshotCommand(fileURLToPath(new URL('apps/mobile/snapshot', packageRoot))));
+  addBackupCommands(program, 'the content', COPYABLE_CONTENT);
   try {
     await program.parseAsync();
   } catch (error) {

@@ -23,8 +23,10 @@ export function launch(args, env = {}, program = FROM_SOURCE) {
   return child;
 }
 
-export async function cli(...args) {
-  const child = launch(args);
+export const cli = (...args) => cliWith({}, ...args);
+
+export async function cliWith(env, ...args) {
+  const child = launch(args, env);
   const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
   return { stdout, stderr, code, json: () => JSON.parse(stdout) };
 }

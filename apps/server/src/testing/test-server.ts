@@ -2,8 +2,8 @@ import { createServer } from '../server.ts';
 import { openStore } from '../store/open-store.ts';
 import { tempDir } from './processes.ts';
 
-export async function putRecords(dataDir, records) {
-  const store = await openStore(dataDir);
+export async function putRecords(dataDir, records, env = {}) {
+  const store = await openStore(dataDir, env);
   await store.write(async (writer) => {
     for (const record of records) await writer.put(record);
   });
@@ -13,7 +13,7 @@ export async function putRecords(dataDir, records) {
 /** The real server, in this process, on these records. */
 export async function testServer(records, options = {}) {
   const dataDir = tempDir();
-  await putRecords(dataDir, records);
+  await putRecords(dataDir, records, options.env);
   const app = await createServer({
     dataDir,
     webDir: dataDir,
