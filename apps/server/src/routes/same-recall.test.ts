@@ -51,6 +51,10 @@ test('a joint recall lists once with both bodies, and is found by all that eithe
   expect((await get('/items/ca')).alsoIn).toMatchObject([{ id: 'us' }]);
 });
 
+test('a notice that was expanded much later is the one listed', async () => {
+  expect(await (await serve([US, { ...CANADA, publishedAt: '2026-06-01' }])).ids({ type: 'recall' })).toEqual(['ca']);
+});
+
 test('a certificate, model and day that two sources give are one hit, on the phone too', async () => {
   const notice = (id, changes) =>
     recall(id, {

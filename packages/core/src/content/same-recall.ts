@@ -1,5 +1,8 @@
 import { certKey } from '../values/cert-number.ts';
+import { daysBetween } from '../values/day.ts';
 import type { Recall } from './item.ts';
+
+const SAME_NEWS_DAYS = 14;
 
 type Notice = Pick<Recall, 'id' | 'sourceId' | 'sourceBody' | 'scope' | 'publishedAt'> &
   Partial<Pick<Recall, 'sourceUrl' | 'jointUrl' | 'certNumbers' | 'modelOrLot' | 'withdrawn'>>;
@@ -64,13 +67,18 @@ export function groupNotices<T extends Notice>(notices: readonly T[]): T[][] {
   return notices.map((notice) => byFirst.get(notice)).filter((group) => group !== undefined);
 }
 
-/** The notice to list comes first: a dated one, in Korean if there is one, and then the fullest. */
+/**
+ * The notice to list comes first: one of about the latest date, so that an expansion is not buried under an old
+ * notice; of those, one in Korean; and then the fullest.
+ */
 export function inListingOrder(group: Recall[]): Recall[] {
   if (group.length === 1) return group;
+  const latest = group.flatMap(({ publishedAt }) => publishedAt ?? []).sort().at(-1) ?? '';
+  const isOld = ({ publishedAt }: Recall): boolean => !publishedAt || daysBetween(publishedAt, latest) > SAME_NEWS_DAYS;
   const size = ({ alsoIn: _, ...own }: Recall): number => JSON.stringify(own).length;
   return [...group].sort(
     (a, b) =>
-      Number(!a.publishedAt) - Number(!b.publishedAt) ||
+      Number(isOld(a)) - Number(isOld(b)) ||
       Number(b.language === 'ko') - Number(a.language === 'ko') ||
       size(b) - size(a) ||
       (a.id < b.id ? -1 : 1),
