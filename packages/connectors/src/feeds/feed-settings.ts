@@ -74,7 +74,7 @@ const each = <K extends string, S extends v.GenericSchema>(names: readonly K[], 
 export const FeedSettingsSchema = group({
   name: Wording,
   url: Address,
-  format: oneOf(FORMATS),
+  format: v.pipe(Text, v.toLowerCase(), oneOf(FORMATS)),
   type: v.optional(oneOf(CONTENT_TYPES), 'recall'),
   category: v.optional(oneOf(CATEGORIES)),
   scope: v.optional(oneOf(SCOPES), 'domestic'),

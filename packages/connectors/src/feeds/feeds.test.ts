@@ -102,7 +102,7 @@ describe('RSS', () => {
   });
 
   test("an article's text is not taken for Markdown", async () => {
-    const source = feed('format: atom', 'type: safety', 'category: travel');
+    const source = feed('format: Atom', 'type: safety', 'category: travel');
     const { items } = await replay(source, () => rss('<title>안내</title><description>2*3*4 [a](b)</description>'));
     expect(items[0].body).toBe('2\\*3\\*4 \\[a\\](b)');
   });

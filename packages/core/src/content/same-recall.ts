@@ -73,7 +73,11 @@ export function groupNotices<T extends Notice>(notices: readonly T[]): T[][] {
  */
 export function inListingOrder(group: Recall[]): Recall[] {
   if (group.length === 1) return group;
-  const latest = group.flatMap(({ publishedAt }) => publishedAt ?? []).sort().at(-1) ?? '';
+  const latest =
+    group
+      .flatMap(({ publishedAt }) => publishedAt ?? [])
+      .sort()
+      .at(-1) ?? '';
   const isOld = ({ publishedAt }: Recall): boolean => !publishedAt || daysBetween(publishedAt, latest) > SAME_NEWS_DAYS;
   const size = ({ alsoIn: _, ...own }: Recall): number => JSON.stringify(own).length;
   return [...group].sort(

@@ -57,6 +57,7 @@ export function RecallAnswer({
   const name = code.kind === 'name' ? code.text : reply.product?.name;
   return (
     <>
+      {answer !== 'match' && <StaleSources sources={sources} />}
       <Block tone={tone} role="status">
         <Icon glyph={glyph} size={28} color={ink} />
         <Text variant="title" color={ink} level={2}>
@@ -69,7 +70,6 @@ export function RecallAnswer({
           <Button small label={t('searchName')} onPress={() => navigator.push('Search', { q: name, type: 'recall' })} />
         )}
       </Block>
-      {answer !== 'match' && <StaleSources sources={sources} />}
       {(lot ?? expiry) && (
         <Facts
           facts={[

@@ -45,7 +45,7 @@ export const strings = defineStrings('settings', {
   inPart: ['일부만 연결됨', 'Connected in part'],
   lastFailure: ['마지막 실패', 'Last failure'],
   recovered: ['그 뒤에 다시 받았어요.', 'It has been updated since.'],
-  nextRun: ['다음 업데이트', 'Next update'],
+  nextRun: ['다음 예정', 'Next update'],
   unreachable: ['기관 서버에 연결하지 못했어요.', 'Its server could not be reached.'],
   timeout: ['기관 서버가 제때 답하지 않았어요.', 'Its server did not answer in time.'],
   refused: ['기관 서버가 요청을 거절했어요.', 'Its server refused the request.'],
@@ -61,6 +61,6 @@ export const strings = defineStrings('settings', {
   notConnected: ['연결 안 됨', 'Not connected'],
   records: ['자료 수', 'Records'],
   newest: ['가장 최근 자료', 'Newest record'],
-  updated: ['마지막 업데이트', 'Last updated'],
+  updated: ['받은 때', 'Last updated'],
   licence: ['이용 조건', 'Licence'],
 });

@@ -25,7 +25,7 @@ function list(field: string, text: string): string[] {
 
 /** As a number, a barcode gains separators or decimals and loses its leading zeros. The check digit confirms the repair. */
 function barcodes(field: string, text: string): string[] {
-  const digits = /^\d{1,3}(?:[,.]\d{3}){2,4}$/.test(text)
+  const digits = /^\d{1,3}(?:[,.\s]\d{3}){2,4}$/.test(text)
     ? text.replace(/\D/g, '')
     : text.replace(/^(\d+)[.,]00?$/, '$1');
   if (/^\d{9,11}$|^\d{6,7}$/.test(digits)) {

@@ -66,6 +66,7 @@ test.each(
       '8.809999000013E+12',
       '="099999000030"',
     ),
+    'barcodes with spaces for separators': withColumn('barcodes', '8 809 999 000 013', '99\u202F999\u202F000\u202F030'),
     'a workbook': await toXlsx({ 목록: [['리콜 목록'], [], ...TABLE] }),
     'a workbook with a cover and a sheet a month': await toXlsx({
       안내: [['작성 요령']],
