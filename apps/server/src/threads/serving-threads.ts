@@ -5,8 +5,8 @@ import type { ContentStore } from '../store/content-store.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
 import { allocateConnectionCounts, shareConnections } from './share-connections.ts';
 
-// A request's objects die young, so V8's default of four times this room buys no speed.
-const resourceLimits = { maxYoungGenerationSizeMb: 12 };
+// A request's objects die young, so V8's default of eight times this room buys no speed.
+const resourceLimits = { maxYoungGenerationSizeMb: 6 };
 
 const tell = (worker: Worker, message: ToThread): void => worker.postMessage(message);
 

@@ -20,7 +20,7 @@ export function keyOf(words: string[]): string {
 }
 
 export function strokesOf(key: string): string {
-  return disassemble(key);
+  return /[ㄱ-힣]/.test(key) ? disassemble(key) : key;
 }
 
 const namesByKey = once(() => {

@@ -13,9 +13,8 @@ interface Word {
 const commonestFirst = (a: Word, b: Word): number => b.count - a.count || (a.text < b.text ? -1 : 1);
 
 function push<K>(groups: Map<K, Word[]>, key: K, word: Word): void {
-  const group = groups.get(key);
-  if (group) group.push(word);
-  else groups.set(key, [word]);
+  // Most groups stay small, and pushing would leave each with room for sixteen more.
+  groups.set(key, groups.get(key)?.concat(word) ?? [word]);
 }
 
 /** What a record gives the vocabulary. */

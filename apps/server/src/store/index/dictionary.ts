@@ -1,5 +1,7 @@
 export const ABSENT = -1;
 
+const MOST_FILLED = 0.8;
+
 /** Text is copied eight bytes at a time, which may touch up to seven past its end. */
 export const SLACK = 7;
 
@@ -45,7 +47,7 @@ export class Dictionary {
     this.starts = withRoom(this.starts, id + 2);
     this.starts[id + 1] = end;
     this.slots[slot] = id + 1;
-    if (this.size * 2 > this.slots.length) this.#rehash();
+    if (this.size > this.slots.length * MOST_FILLED) this.#rehash();
     return id;
   }
 

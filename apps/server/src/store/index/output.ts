@@ -1,6 +1,6 @@
 import { SLACK } from './dictionary.ts';
 
-const SLAB_BYTES = 1 << 18;
+const SLAB_BYTES = 1 << 16;
 
 /** Collects the bytes of one reply after another in a slab, so that none needs to be measured, allocated or copied. */
 export class Output {

@@ -11,7 +11,7 @@ export const STEP_BITS = 16 - FIELD_BITS;
 const LONGEST_STEP = (1 << STEP_BITS) - 1;
 
 /** `postingSkips[n]` is the record that was reached before posting `n << SKIP_BITS`. */
-export const SKIP_BITS = 4;
+export const SKIP_BITS = 5;
 
 /** Past this, the arrays of a segment would outgrow the 4 GB that a buffer can have. */
 export const MAX_RECORDS = 5_000_000;
