@@ -3,10 +3,11 @@ import * as portal from '@consumer-safety/connectors/testing/korean-portals';
 import { NO_REAL_DATA, shared } from '@consumer-safety/connectors/testing/real-data';
 import { HANG, replayServer } from '@consumer-safety/connectors/testing/replay';
 import { checkDigit } from '@consumer-safety/core/values/barcode';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createServer } from '../server.ts';
 import { openStore } from '../store/open-store.ts';
 import { LOOKUP_KEY, lookupServices } from '../testing/lookup-services.ts';
+import { cleanUp } from '../testing/processes.ts';
 import { recall } from '../testing/records.ts';
 import { testServer } from '../testing/test-server.ts';
 import { AnswerCache, CACHE_SLOTS } from './answer-cache.ts';
@@ -41,6 +42,8 @@ async function live(answer, settings, mode = 'live') {
   const certification = async (...given) => (await check(...given)).certification;
   return { check, certification, requests, clock, dataDir, options, logged: () => warnings.mock.calls.join('') };
 }
+
+afterAll(cleanUp);
 
 describe('SafetyKorea', () => {
   test('gives each state its status, in its own words, and a recall beside any of them', async () => {
@@ -304,7 +307,7 @@ describe('product facts', () => {
     await vi.waitFor(() => expect(requests).toHaveLength(30));
   });
 
-  test('C005 comes first for a Korean barcode, by its newest report that is still made, whatever its count says', async () => {
+  test('C005 comes first for a Korean barcode, by its newest report that is still made', async () => {
     const food = (PRDLST_NM, PRMS_DT, END_DT) => ({ BAR_CD: BARCODE, BSSH_NM: '들녘식품', PRDLST_NM, PRMS_DT, END_DT });
     const foods = [
       food('옛 과자', '20100101', ''),
@@ -318,6 +321,12 @@ describe('product facts', () => {
     });
     await check(barcodeNumber(1));
     expect(requests.filter(({ url }) => url.pathname.includes('C005'))).toHaveLength(1);
+  });
+
+  test("C005's count only echoes the rows asked for, and a row of another barcode is not this product", async () => {
+    const json = portal.foodSafetyReply('C005', [{ BAR_CD: '880123456789', PRDLST_NM: '다른 과자' }], 20);
+    const { check, requests } = await live(() => ({ json }), { ...C005, LOOKUPS: 'kr-foodsafety-barcodes' });
+    expect([(await check(BARCODE)).product, requests.length]).toEqual([null, 1]);
   });
 
   test('while C005 is closed it is left alone, and Open Food Facts answers', async () => {

@@ -70,6 +70,14 @@ describe('소비자24', () => {
     expect(second.items).toHaveLength(620);
   });
 
+  test('finds a new row that lies below one already read, since the order is only roughly by id', async () => {
+    const options = { env: { CONSUMER24_KEY_0101: keys['0101'] } };
+    const [newest, ...rows] = rowsIn('0101', 151);
+    const first = await run('kr-consumer24', portal.consumer24Service(rows, keys), options);
+    const later = portal.consumer24Service(rows.toSpliced(1, 0, newest), keys);
+    expect((await run('kr-consumer24', later, { ...first, ...options })).items).toHaveLength(151);
+  });
+
   test('one wrong key fails the run by name, and the other lists are still read', async () => {
     const { items, error } = await run('kr-consumer24', portal.consumer24Service(rowsIn('0301', 120), keys), {
       env: { ...env, CONSUMER24_KEY_0201: keys['0101'] },

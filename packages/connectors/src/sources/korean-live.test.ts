@@ -33,6 +33,10 @@ describe.each(Object.entries(KOREAN_SOURCES))('%s', (id, { keyName, count, row, 
     expect(checkKeys(env, source.live.keys).ready).toBe(true);
   });
 
+  test('withdraws nothing by absence, since its lists drop what is old', () => {
+    expect(source.live.absenceMeansWithdrawn).toBeUndefined();
+  });
+
   test('reads every page to the last, and gives the records that its file gives', async () => {
     const run = await replay(source, service(rows), { env });
     expect(run.error).toBeUndefined();

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { recallKey } from '@consumer-safety/core/content/same-recall';
 import { parse } from 'csv-parse/sync';
 import { decodeHTMLStrict } from 'entities';
 import fc from 'fast-check';
@@ -143,6 +144,18 @@ describe('SafetyKorea', () => {
     });
   });
 
+  test('a recall that 소비자24 also lists is known for the same one', async () => {
+    const items = await Promise.all([
+      itemOf('kr-safetykorea', { certNum: 'CB999R001-0001', recallModelName: '도담 블록', publishDate: '20260916' }),
+      itemOf('kr-consumer24', {
+        recallProcssInfo: '인증번호: CB999R001-0001',
+        modlNmInfo: '도담 블록,',
+        recallPublictBgnde: '20260916',
+      }),
+    ]);
+    expect(items.map(recallKey)).toEqual(Array(2).fill(recallKey(items[0]) ?? 'a key'));
+  });
+
   test('the country is the one that recalled, not the one that made', async () => {
     const fields = {
       recallPblshCntryName: '영국',
@@ -187,6 +200,25 @@ describe('식품안전나라', () => {
     };
     const items = await itemsOf('kr-foodsafety', { ...row, RTRVLDSUSE_SEQ: '1' }, { ...row, RTRVLDSUSE_SEQ: '2' });
     expect(items).toMatchObject(Array(2).fill({ severity: 'high', imageUrl: 'http://a.example/1' }));
+  });
+
+  test.each(['R999632780001', '7439990016', '21000999190470070009'])(
+    '%s is kept, and is no certain barcode',
+    async (BRCDNO) => {
+      expect(await itemOf('kr-foodsafety', { BRCDNO })).toMatchObject({ barcodes: undefined, otherCodes: [BRCDNO] });
+    },
+  );
+
+  test('takes the day in Seoul as written, and shows dates of manufacture as written', async () => {
+    const fields = {
+      CRET_DTM: '2026-10-14 00:21:26.956787',
+      MNFDT: '2026. 7. 23.(포장일자)',
+      DISTBTMLMT: '제조일로부터 24개월',
+    };
+    expect(await itemOf('kr-foodsafety', fields)).toMatchObject({
+      publishedAt: '2026-10-14',
+      modelOrLot: '소비기한: 제조일로부터 24개월\n제조일: 2026. 7. 23.(포장일자)',
+    });
   });
 
   test('finds the country and a barcode inside the text of a foreign notice', async () => {

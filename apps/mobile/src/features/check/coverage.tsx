@@ -19,6 +19,7 @@ const strings = defineStrings('coverage', {
   since: ['{{source}}: {{day}} 이후 받지 못함', '{{source}}: not updated since {{day}}'],
   ageUnknown: ['{{source}}: 언제 받았는지 알 수 없음', '{{source}}: last update unknown'],
   loading: ['{{source}}: 지난 공고를 받는 중', '{{source}}: older notices still loading'],
+  partial: ['{{source}}: 일부 품목만 받는 중', '{{source}}: only some categories'],
   others: ['그 밖에 {{number}}곳', 'And {{number}} more'],
 });
 
@@ -31,6 +32,7 @@ export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNod
     const day = status.updatedAt && formatDay(dayInSeoul(Date.parse(status.updatedAt)), language);
     if (day && isStale(status, Date.now())) return t('since', { source, day });
     if (status.sync?.loading) return t('loading', { source });
+    if (status.sync?.setup === 'ready' && status.sync.missingKeys.length > 0) return t('partial', { source });
     return status.stale ? t('ageUnknown', { source }) : [];
   });
   if (lines.length === 0) return null;
