@@ -1,4 +1,5 @@
 import { SAMPLE_SOURCE_ID } from '@consumer-safety/core/content/vocabulary';
+import { isDay } from '@consumer-safety/core/values/day';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -6,6 +7,8 @@ import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type Checkable, textOf, useCheck } from '../../data/check/use-check.ts';
 import { common } from '../../i18n/common.ts';
+import { formatDay } from '../../i18n/format.ts';
+import { useLanguage } from '../../i18n/strings.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { openLink } from '../../platform/open-link.ts';
 import { Button } from '../../ui/button.tsx';
@@ -21,6 +24,7 @@ import { strings } from './strings.ts';
 /** Recalls first, since a recall outranks a certificate; then certification; then what the product is. */
 export function CheckResult({ code, scanned }: { code: Checkable; scanned: boolean }): ReactNode {
   const t = strings.useT();
+  const language = useLanguage();
   const navigator = useNavigator();
   const [maySend, setMaySend] = useState(scanned || code.kind !== 'barcode' || !code.maybePersonal);
   const { reply, from, retry } = useCheck(code, maySend);
@@ -33,7 +37,7 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
     : 'number' in certification
       ? certification.productName
       : undefined;
-  const sourceUrl = product?.sourceUrl;
+  const { sourceUrl, updatedAt = '' } = product ?? {};
   const owned = code.kind === 'name' ? { name: code.text } : { name, code: textOf(code) };
   return (
     <>
@@ -57,7 +61,7 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
             facts={[
               [t('product'), product.name],
               [t('brand'), product.brand],
-              [t('source'), dotted(product.source, product.updatedAt)],
+              [t('source'), dotted(product.source, isDay(updatedAt) ? formatDay(updatedAt, language) : updatedAt)],
             ]}
           />
           {sourceUrl && (
