@@ -1,12 +1,16 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { replayServer } from '@consumer-safety/connectors/testing/replay';
 import { testRequest } from '@consumer-safety/intake/conformance';
 import { openCaseStore } from '@consumer-safety/intake/open-intake';
 import { describeEachEngine } from '@consumer-safety/service/testing/engines';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Aggregator } from './aggregator/aggregator.ts';
+import { openStore } from './store/open-store.ts';
 import { cleanUp, cliWith, start, tempDir } from './testing/processes.ts';
 import { recall } from './testing/records.ts';
+import { listSource } from './testing/sync-world.ts';
 import { putRecords } from './testing/test-server.ts';
 
 const evidenceFor = ({ clientId }) => `%PDF-1.4 ${clientId.repeat(2000)}`;
@@ -40,6 +44,24 @@ describeEachEngine('two servers and two intakes, as processes', (freshEnv) => {
     for (const { url } of site.pairs)
       await expect.poll(async () => (await get(`${url}/check?code=8801234567893`)).recalls.outcome).toBe('match');
     expect(await get(`${site.pairs[0].url}/health`)).toEqual(await get(`${site.pairs[1].url}/health`));
+  });
+
+  test('of several servers that find a source due at the same moment, one fetches it', async () => {
+    let answer = () => {};
+    const reply = new Promise((resolve) => {
+      answer = () => resolve({ json: [{ id: 'synced' }] });
+    });
+    const { url, requests } = await replayServer(() => reply);
+    const roster = { sources: [listSource('a')], env: { SOURCE_URL: url }, now: Date.now };
+    const stores = await Promise.all([0, 1, 2].map(() => openStore(site.data, site.env)));
+    const outcomes = [];
+    const runs = stores.map(async (store) => {
+      const run = await new Aggregator(store, roster).sync(roster.sources[0]);
+      if (outcomes.push(run.outcome ?? run) === 2) answer();
+    });
+    await Promise.all(runs);
+    expect([outcomes, requests.length]).toEqual([['busy', 'busy', 'done'], 1]);
+    await Promise.all(stores.map((store) => store.close()));
   });
 
   test('one pair is killed under load: nothing acknowledged is lost, and no retry files twice', async () => {

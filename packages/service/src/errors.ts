@@ -11,6 +11,7 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return fieldsTooLarge();
   const status = error.statusCode ?? 500;
+  if (status === 414) return new Refusal(414, 'uri_too_long', 'No id or case number is this long.');
   const code = (STATUS_CODES[status] ?? 'error').toLowerCase().replace(/\W+/g, '_');
   if (status < 500) return new Refusal(status, code, error.message.slice(0, 300));
   // A message can quote what a person sent, so only where it happened is logged.

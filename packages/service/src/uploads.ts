@@ -8,6 +8,8 @@ import { type Fields, fieldsTooLarge, MAX_FIELDS_BYTES, readFields } from './fie
 
 // The fields and every file at its largest, with room for the parts' own headers.
 const MAX_UPLOAD_BYTES = MAX_ATTACHMENTS * MAX_ATTACHMENT_BYTES + 2 * MAX_FIELDS_BYTES;
+// Far above the fields' own limit, since the start of the next file may be counted too.
+const MAX_BYTES_BETWEEN_FILES = 1024 * 1024;
 
 export interface Upload {
   fields: Fields;
@@ -48,21 +50,40 @@ async function* withinLimit(file: Readable): AsyncGenerator<Buffer> {
   }
 }
 
+/** The parser reads an oversized field to its end, which need never come, so the bytes are counted here as they arrive. */
+function nextOf(parts: AsyncIterator<Multipart>, body: Readable): Promise<Multipart | undefined> {
+  return new Promise((resolve, reject) => {
+    let arrived = 0;
+    const count = (chunk: Buffer): void => {
+      arrived += chunk.length;
+      if (arrived > MAX_BYTES_BETWEEN_FILES) reject(fieldsTooLarge());
+    };
+    void parts
+      .next()
+      .then(
+        ({ value }) => resolve(value),
+        (error: unknown) => reject(refusalFor(error)),
+      )
+      .finally(() => body.off('data', count));
+    body.on('data', count);
+  });
+}
+
 /** A JSON body, or multipart: the same JSON in a part named `request`, and then the files, which are not held in memory. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) throw tooLarge();
   const parts = request.isMultipart() ? request.parts() : undefined;
-  const nextPart = async (): Promise<Multipart | undefined> =>
-    (await parts?.next().catch((error: unknown) => Promise.reject(refusalFor(error))))?.value;
+  const nextPart = async (): Promise<Multipart | undefined> => parts && nextOf(parts, request.raw);
 
   let part = await nextPart();
   let fields = parts ? {} : readFields(request.body, 'body');
-  for (; part?.type === 'field'; part = await nextPart()) {
+  for (let count = 1; part?.type === 'field'; count++, part = await nextPart()) {
     if (part.fieldname !== 'request')
       throw badParameter(
         part.fieldname.slice(0, 60),
         'is no part of this call: send the fields as JSON in a part named "request"',
       );
+    if (count > 1) throw badParameter('request', 'may be given only once');
     if (part.valueTruncated) throw fieldsTooLarge();
     fields = readFields(part.value, 'request');
   }

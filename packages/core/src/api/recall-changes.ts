@@ -4,7 +4,7 @@ import { SourceStatusSchema } from './sources.ts';
 
 export const RecallChangesRequestSchema = v.object({
   /** The `revision` of the last reply; 0 to start. */
-  since: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  since: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(Number.MAX_SAFE_INTEGER)),
   /** `index` leaves out the recalls that a phone does not keep, for its first load. */
   only: v.optional(v.picklist(['index'])),
 });
