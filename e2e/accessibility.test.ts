@@ -8,6 +8,7 @@ const suite = browserSuite();
 const PATHS =
   `/ search search?q=formula search?q=zxqvbnm recalls items/sample-domestic-1 items/sample-comparison-1 items/sample-comparison-2
   items/sample-case-1 items/guide-gym-contracts comparisons safety prevention cases check check?code=CB999R001-0001 chat products redress
+  guide gym-refund deadline deadline?channel=door&received=2026-02-02
   redress/form redress/track letter requests bookmarks settings sources privacy move`.split(/\s+/);
 
 test.each([

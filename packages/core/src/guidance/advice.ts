@@ -23,7 +23,6 @@ const FACTS_OF: Partial<Record<Dispute, FactId[]>> = {
   medical: ['medical-limit'],
 };
 
-const FINANCIAL = ['insurance', 'loan', 'investment'];
 const SUPPLY_FAILED: (Dispute | undefined)[] = ['gym', 'not-delivered', 'defect'];
 
 function mayStopInstalments(situation: Situation): boolean {
@@ -31,13 +30,14 @@ function mayStopInstalments(situation: Situation): boolean {
 }
 
 function lettersFor(situation: Situation): LetterKind[] {
-  const { dispute, seller = 'business', closed, contract = '' } = situation;
-  // The letters cite Korean consumer law on sales, which binds none of these.
-  if (seller !== 'business' || FINANCIAL.includes(contract)) return [];
+  const { dispute, seller = 'business', closed, contract } = situation;
+  // Korea's withdrawal rules bind neither a private seller nor, for certain, one abroad. Either can be asked for a refund.
+  if (seller !== 'business') return dispute === 'defect' ? ['refund'] : [];
   const toCard: LetterKind[] = mayStopInstalments(situation) ? ['instalments'] : [];
   if (dispute === 'gym') return closed ? [...toCard, 'termination'] : ['termination', ...toCard];
   if (dispute === 'defect' || dispute === 'food') return ['refund', ...toCard];
-  const withdraws = dispute === undefined || dispute === 'cancel' || dispute === 'not-delivered';
+  const withdraws =
+    contract !== undefined || dispute === undefined || dispute === 'cancel' || dispute === 'not-delivered';
   return withdraws && periodIdsFor(situation).length > 0 ? ['withdrawal', ...toCard] : toCard;
 }
 
@@ -76,6 +76,6 @@ export function adviceFor(situation: Situation, today: Day): Advice {
   const letters = lettersFor(situation);
   // Past the ordinary period a withdrawal may still hold, but that is for a counsellor to weigh.
   const late = letters[0] === 'withdrawal' && withdrawal.lead?.state === 'passed';
-  const first = late ? 'body' : (letters[0] ?? 'body');
+  const first = late || (situation.seller ?? 'business') !== 'business' ? 'body' : (letters[0] ?? 'body');
   return { ...rightBodyFor(situation), withdrawal, letters, first, facts: factsFor(situation) };
 }

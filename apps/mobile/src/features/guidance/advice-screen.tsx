@@ -4,6 +4,7 @@ import { FACTS } from '@consumer-safety/core/guidance/facts';
 import type { Situation } from '@consumer-safety/core/guidance/situation';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useState } from 'react';
 import { currentSituation } from '../../data/guidance/situation.ts';
 import { useStored } from '../../data/storage/stored.ts';
@@ -52,7 +53,8 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
   const language = useLanguage();
   const navigator = useNavigator();
   const [answers, setAnswers] = useState(initial);
-  const advice = adviceFor(answers, today());
+  // From the answers on arrival: a price half typed into the estimate must not rewrite the screen above it.
+  const advice = adviceFor(initial, today());
   const { first, body, takesRequests, letters } = advice;
   const urgent = answers.fraud === 'phishing' ? FIRST_STEPS.scam : answers.danger && FIRST_STEPS['battery-swollen'];
 
@@ -97,6 +99,15 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
         {first === 'body' && <BodySection right={advice} />}
         {facts}
         {otherLetters.length > 0 && <Column>{otherLetters}</Column>}
+        {(answers.dispute === 'defect' || answers.dispute === 'injury') && (
+          <MenuRow
+            glyph={ScanBarcode}
+            tone="accent"
+            label={t('checkRecall')}
+            detail={t('checkRecallDetail')}
+            onPress={() => navigator.push('Check')}
+          />
+        )}
         {answers.forParent && <Notice text={t('forParent')} />}
         {answers.dispute === 'gym' && (
           <Section title={t('gym')} gap={12}>

@@ -53,12 +53,7 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
   return (
     <Screen
       title={t('deadline')}
-      footer={
-        lead &&
-        answers.dispute !== 'finance' && (
-          <Button label={t('withdrawal')} onPress={() => openLetter(navigator, 'withdrawal', answers)} />
-        )
-      }
+      footer={lead && <Button label={t('withdrawal')} onPress={() => openLetter(navigator, 'withdrawal', answers)} />}
     >
       <Page>
         {answerFirst ? (

@@ -14,14 +14,12 @@ export function FormDeadline({ answers: typed, onLetter }: { answers: Situation;
   // Nothing arrives before it is bought, so counting from the purchase can only err on the early side.
   const answers = { ...typed, received: typed.received ?? typed.contracted };
   const { lead, periods } = withdrawalFor(answers, today());
-  const wantsOut = answers.dispute === undefined || answers.dispute === 'cancel';
+  const wantsOut = answers.dispute === undefined || answers.dispute === 'cancel' || answers.contract !== undefined;
   if (!lead || (answers.dispute === 'not-delivered' && !typed.received)) return null;
   if (!wantsOut && periods.every(({ state }) => state === 'passed')) return null;
   return (
     <DeadlinePanel period={lead} answers={answers} note={typed.received ? undefined : t('fromPurchase')}>
-      {lead.state !== 'passed' && answers.dispute !== 'finance' && (
-        <Button small kind="plain" label={t('withdrawal')} onPress={onLetter} />
-      )}
+      {lead.state !== 'passed' && <Button small kind="plain" label={t('withdrawal')} onPress={onLetter} />}
       <Button
         small
         kind="plain"

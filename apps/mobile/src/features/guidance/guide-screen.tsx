@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { currentSituation } from '../../data/guidance/situation.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { openLink } from '../../platform/open-link.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
@@ -50,6 +51,9 @@ function Choose({ id, onAnswer }: { id: ChoiceQuestionId; onAnswer: OnAnswer }):
     >
       <Page>
         {urgent && <EmergencyCard emergency={FIRST_STEPS[urgent]} language={language} />}
+        {id === 'danger' && (
+          <Button kind="quiet" label={t('call', { phone: '112' })} onPress={() => openLink('tel:112')} />
+        )}
         <Question title={title[language]} detail={id === 'start' ? t('staysHere') : undefined} />
         <Column gap={6}>
           {!only &&

@@ -9,7 +9,10 @@ export const strings = defineStrings('guidance', {
   skip: ['건너뛰기', 'Skip'],
   notSure: ['잘 모르겠어요', 'I am not sure'],
   straightToForm: ['바로 신청서 쓰기', 'Go straight to the form'],
-  staysHere: ['답은 이 기기에만 남아요.', 'Your answers stay on this device.'],
+  staysHere: [
+    '답은 이 기기에 남아요. 사례를 찾을 때만 주제어를 보내요.',
+    'Your answers stay on this device. Only topic words are sent, to find similar cases.',
+  ],
   askReceived: ['언제 받았나요?', 'When did it arrive?'],
   askReceivedDetail: [
     '계약서를 받은 날과 물건을 받은 날 중 늦은 날이에요.',
@@ -56,6 +59,11 @@ export const strings = defineStrings('guidance', {
   forParent: [
     '통지서는 계약한 분의 이름으로 보내요. 신청은 그분의 동의를 받아 대신 할 수 있어요.',
     'A letter goes in the name of whoever made the contract. With their agreement, you can file for them.',
+  ],
+  checkRecall: ['리콜된 제품인지 확인하기', 'Check whether it was recalled'],
+  checkRecallDetail: [
+    '리콜이면 공고에 환불·교환 방법이 있을 수 있어요',
+    'A notice may say how to get a refund or a repair',
   ],
   ifRefused: ['그래도 해결되지 않으면', 'If that does not settle it'],
   takes: ['맡는 일', 'What it takes'],
