@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Agent, get, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, expect, test } from 'vitest';
+import { testRequest } from '../apps/intake/src/conformance.ts';
 import { BUILT, cleanUp, importRecords, start, tempDir } from '../apps/server/src/testing/processes.ts';
 import { recall } from '../apps/server/src/testing/records.ts';
 
@@ -49,6 +50,16 @@ test('on a signal every thread answers what it has begun, and the process ends c
   const replies = await Promise.all(calls.map((call) => once(call.end('{}'), 'response')));
   expect(replies.map(([reply]) => reply.resume().statusCode)).toEqual(Array(CONNECTIONS).fill(400));
   expect(await ended).toEqual([0, null]);
+});
+
+test('requests that are relayed in the very moment of a signal are all filed, through every thread', async () => {
+  const { url, child } = await serve(tempDir(), {}, '--demo');
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const calls = Array.from({ length: 12 }, () => request(`${url}/requests`, { method: 'POST', headers, agent: false }));
+  await Promise.all(calls.map((call) => once(call, 'continue')));
+  child.kill('SIGTERM');
+  const replies = await Promise.all(calls.map((call) => once(call.end(JSON.stringify(testRequest())), 'response')));
+  expect(replies.map(([reply]) => reply.resume().statusCode)).toEqual(Array(12).fill(200));
 });
 
 test('a port in use is named, and nothing is left running', async () => {

@@ -5,7 +5,7 @@ import type { StoredSegment } from '../store/index/segment-table.ts';
 export type ThreadData = Omit<ServerOptions, 'env' | 'now' | 'store'>;
 
 export type ToThread =
-  | { kind: 'listen'; fd: number; connectionCounts: Int32Array; thread: number }
+  | { kind: 'listen'; fd: number; connectionCounts: Int32Array; meetings: Int32Array; thread: number }
   | { kind: 'segment'; id: string; buffer?: SharedArrayBuffer }
   | { kind: 'close' };
 

@@ -3,6 +3,7 @@ import { type MessagePort, parentPort, workerData } from 'node:worker_threads';
 import { createServer } from '../server.ts';
 import type { SegmentSource } from '../store/index/segment-cache.ts';
 import { openStore } from '../store/open-store.ts';
+import { closeTogether } from './close-together.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
 import { shareConnections } from './share-connections.ts';
 
@@ -27,6 +28,7 @@ await app.ready();
 port.on('message', async (message: ToThread) => {
   if (message.kind === 'listen') {
     shareConnections(app.server, message.connectionCounts, message.thread);
+    closeTogether(app.server, message.meetings);
     // Node takes the descriptor in preference to the address, which only keeps Fastify from opening a second socket.
     const socket = { fd: message.fd, host: '127.0.0.1' };
     await app.listen(socket);

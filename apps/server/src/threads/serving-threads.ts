@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:net';
 import { Worker } from 'node:worker_threads';
 import type { ContentStore } from '../store/content-store.ts';
+import { allocateMeetings, closeTogether } from './close-together.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
 import { allocateConnectionCounts, shareConnections } from './share-connections.ts';
 
@@ -43,8 +44,10 @@ export class ServingThreads {
     const { fd } = (server as Server & { _handle: { fd: number } })._handle;
     const connectionCounts = allocateConnectionCounts(this.#workers.length + 1);
     shareConnections(server, connectionCounts, this.#workers.length);
+    const meetings = allocateMeetings(this.#workers.length + 1);
+    closeTogether(server, meetings);
     for (const [thread, worker] of this.#workers.entries())
-      tell(worker, { kind: 'listen', fd, connectionCounts, thread });
+      tell(worker, { kind: 'listen', fd, connectionCounts, meetings, thread });
     await Promise.all(this.#workers.map((worker) => heard(worker, 'listening')));
   }
 
