@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HANG, replayServer } from '../testing/replay.ts';
+import { DROP, HANG, replayServer } from '../testing/replay.ts';
 import { createHttp, isAmongHosts } from './http.ts';
 import { redact } from './redact.ts';
 import { mirrorOf } from './settings.ts';
@@ -43,6 +43,7 @@ test.each([
     'too-large',
   ],
   ['a broken reply', { headers: { 'content-encoding': 'gzip' }, body: 'not gzip' }, 'unreachable'],
+  ['a connection that is closed every time', DROP, 'unreachable'],
   ['a redirect to another host', { status: 302, headers: { location: `https://other.example/?${KEY}` } }, 'refused'],
   ['a redirect to a file', { status: 302, headers: { location: 'file://body.example/a' } }, 'refused'],
   ['a circle of redirects', { status: 302, headers: { location: '/list' } }, 'publisher'],
@@ -69,6 +70,11 @@ test('follows a redirect on its own hosts, waits out a short Retry-After, and co
   let counted = 0;
   const { get, requests } = await client(() => replies.shift(), { beforeRequest: async () => void counted++ });
   expect([(await get()).text(), counted, requests[2].url.pathname]).toEqual(['ok', 3, '/copy/moved']);
+});
+
+test('asks once more when the connection was closed', async () => {
+  const replies = [DROP, { body: 'ok' }];
+  expect((await (await client(() => replies.shift())).get()).text()).toBe('ok');
 });
 
 test('passes on a long Retry-After, given in seconds or as a date', async () => {

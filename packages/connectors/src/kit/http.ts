@@ -7,6 +7,7 @@ const USER_AGENT = 'ConsumerSafetyInformation/0.1 (recall aggregator)';
 const MAX_REDIRECTS = 5;
 const MAX_WAITS = 2;
 const CHUNK_BYTES = 65_536;
+const CLOSED_CONNECTION = ['UND_ERR_SOCKET', 'ECONNRESET'];
 const REDIRECTS = [301, 302, 303, 307, 308];
 
 export interface RequestOptions {
@@ -108,7 +109,7 @@ export function createHttp(settings: HttpSettings): Http {
     return url;
   }
 
-  async function exchange(url: URL, headers?: Record<string, string>): Promise<Reply> {
+  async function exchange(url: URL, headers?: Record<string, string>, isRetry = false): Promise<Reply> {
     await settings.beforeRequest?.();
     signal?.throwIfAborted();
     // Node 20 can collect an `AbortSignal.timeout` inside `AbortSignal.any` before it fires.
@@ -140,6 +141,8 @@ export function createHttp(settings: HttpSettings): Http {
       }
       // The transport's own message can quote the address or a header, so only its code is passed on.
       const code = (error as { cause?: { code?: string } }).cause?.code ?? 'no reply';
+      // A server may close a kept-alive connection just as the next request goes out on it.
+      if (!isRetry && CLOSED_CONNECTION.includes(code)) return exchange(url, headers, true);
       throw new SourceFailure('unreachable', `${url.host} could not be reached, or broke off (${code})`);
     } finally {
       clearTimeout(timer);

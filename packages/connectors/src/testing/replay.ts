@@ -7,6 +7,9 @@ import { keyIn, secretsOf } from '../kit/settings.ts';
 /** An answer that never comes. */
 export const HANG = new Promise(() => {});
 
+/** The connection is closed with no answer. */
+export const DROP = { drop: true };
+
 /**
  * A publisher on loopback, for the length of a test. `answer({ url, query, headers })` returns `{ status, headers, body }`
  * or `{ json }`, or a promise of one; nothing means 404. `requests` lists what was asked.
@@ -17,7 +20,8 @@ export async function replayServer(answer) {
     const url = new URL(incoming.url, `http://${incoming.headers.host}`);
     const request = { url, query: Object.fromEntries(url.searchParams), headers: incoming.headers };
     requests.push(request);
-    const { status = 200, headers = {}, json, body } = (await answer(request)) ?? { status: 404 };
+    const { status = 200, headers = {}, json, body, drop } = (await answer(request)) ?? { status: 404 };
+    if (drop) return incoming.socket.destroy();
     outgoing.writeHead(status, json === undefined ? headers : { 'content-type': 'application/json', ...headers });
     outgoing.end(json === undefined ? body : JSON.stringify(json));
   });
