@@ -1,6 +1,7 @@
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
 import { HANG } from '@consumer-safety/connectors/testing/replay';
 import { SourceStatusSchema } from '@consumer-safety/core/api/sources';
+import { search } from '@consumer-safety/core/search/search';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
@@ -126,6 +127,13 @@ describe('a run', () => {
     world.pass(24 * 60);
     expect(await world.serve(undated(2))).toMatchObject({ unchanged: 2 });
     expect((await world.records()).map(({ firstSeenAt }) => firstSeenAt)).toEqual([undefined, '2030-03-05']);
+    await world.serve([...undated(2), { id: 'dated', publishedAt: '2030-03-01' }]);
+    const { hits } = await search(await world.store.index(), { sort: 'newest', limit: 5 });
+    expect(hits.map(({ row }) => JSON.parse(row))).toMatchObject([
+      { id: 'r1', firstSeenAt: '2030-03-05' },
+      { id: 'dated' },
+      { id: 'r0' },
+    ]);
   });
 });
 

@@ -16,7 +16,7 @@ import { CarCentreButton } from './car-centre-button.tsx';
 import { RecallPicture } from './recall-picture.tsx';
 import { strings } from './strings.ts';
 
-const NAMED_COUNTRIES = ['KR', 'US', 'CA', 'EU'] as const;
+const NAMED_COUNTRIES = ['KR', 'US', 'CA', 'EU', 'GB', 'FR', 'AU'] as const;
 
 function Credited({ by, text }: { by: string; text: string }): ReactNode {
   return (
