@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/app-shell/app.tsx';
 import { runBackgroundWork } from './src/app-shell/upkeep.ts';
-import { defineBackgroundTask } from './src/platform/background-task.ts';
+import { defineBackgroundTask } from './src/platform/background-task';
 
 // The system can launch the bundle with no screen, so the task is defined outside React.
 defineBackgroundTask(runBackgroundWork);

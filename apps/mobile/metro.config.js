@@ -8,6 +8,13 @@ const SNAPSHOT = path.join(__dirname, 'snapshot');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// A browser has no bytecode, and would spend a third of a launch running modules that the first screen never uses.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, getDependencies) => {
+  const defaults = await getTransformOptions(entries, options, getDependencies);
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
+};
+
 // The files in src/data/bundled hold `null`. Where `consumer-safety snapshot` has written the real one, it is bundled instead.
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolved = context.resolveRequest(context, name, platform);

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
 
 const QUIET = [
   '--disable-gpu',
@@ -24,18 +24,25 @@ export function launchBrowser(args: string[] = []): Promise<Browser> {
   return chromium.launch({ executablePath: chromiumPath(), args: [...QUIET, '--deny-permission-prompts', ...args] });
 }
 
-/** A new phone, with nothing stored. */
-export async function newPhone(browser: Browser, baseURL: string, options: BrowserContextOptions = {}): Promise<Page> {
-  const context = await browser.newContext({
-    baseURL,
-    locale: 'en-GB',
-    viewport: { width: 390, height: 844 },
-    ...options,
-  });
+const PHONE = { locale: 'en-GB', viewport: { width: 390, height: 844 } };
+
+async function pageIn(context: BrowserContext): Promise<Page> {
   context.setDefaultTimeout(30_000);
   // On a machine with only loopback, Chromium counts itself offline whatever it is told.
   await context.addInitScript("Object.defineProperty(navigator, 'onLine', { get: () => !window.pretendOffline })");
   return context.newPage();
+}
+
+/** A phone whose storage and caches are kept in a folder, and outlast its browser. */
+export async function keptPhone(folder: string, baseURL: string): Promise<Page> {
+  return pageIn(
+    await chromium.launchPersistentContext(folder, { executablePath: chromiumPath(), args: QUIET, baseURL, ...PHONE }),
+  );
+}
+
+/** A new phone, with nothing stored. */
+export async function newPhone(browser: Browser, baseURL: string, options: BrowserContextOptions = {}): Promise<Page> {
+  return pageIn(await browser.newContext({ baseURL, ...PHONE, ...options }));
 }
 
 export async function setOffline(page: Page, offline: boolean): Promise<void> {

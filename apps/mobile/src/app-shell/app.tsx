@@ -5,6 +5,8 @@ import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'r
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/api/query-client.ts';
+import { feedOf } from '../data/content/feed.ts';
+import { prefetchItemList } from '../data/content/use-item-list.ts';
 import { preferences, usePreferences } from '../data/preferences.ts';
 import { common } from '../i18n/common.ts';
 import { i18n } from '../i18n/strings.ts';
@@ -29,8 +31,12 @@ export function App(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    // If storage cannot be read, the app still opens, with its defaults.
-    void Promise.allSettled([preferences.read()]).then(() => setReady(true));
+    void preferences
+      .read()
+      .then(({ interests }) => prefetchItemList(feedOf(interests)))
+      // If storage cannot be read, the app still opens, with its defaults.
+      .catch(() => undefined)
+      .then(() => setReady(true));
     return startUpkeep();
   }, []);
   useLayoutEffect(() => {

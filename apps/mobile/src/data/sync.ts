@@ -7,13 +7,19 @@ import { savedSources, syncSources } from './content/use-sources.ts';
 
 let running: Promise<void> | undefined;
 
+/** Resolves to the id of the backend's store. What another store answered is forgotten. */
+export async function refreshBackend(): Promise<string> {
+  const before = await knownBackend.read();
+  const { storeId } = await askBackend();
+  if (before && before.storeId !== storeId) void queryClient.resetQueries();
+  return storeId;
+}
+
 async function syncOnce(): Promise<void> {
   const checkData = loadCheckData();
   // Needs no connection, and so comes before anything that does.
   await checkData.then((data) => data.installBundledIndex()).catch(() => undefined);
-  const before = await knownBackend.read();
-  const { storeId } = await askBackend();
-  if (before && before.storeId !== storeId) void queryClient.resetQueries();
+  const storeId = await refreshBackend();
   const results = await Promise.allSettled([
     syncContent(storeId),
     syncSources(storeId),

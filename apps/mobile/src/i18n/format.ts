@@ -1,14 +1,12 @@
 import { type Day, dayInSeoul, timeInSeoul, weekdayOf } from '@consumer-safety/core/values/day';
 import type { Language } from '@consumer-safety/core/values/language';
 
-// A day has no time zone, so both it and its formatter are pinned to UTC.
-const DAY_FORMATS: Record<Language, Intl.DateTimeFormat> = {
-  ko: new Intl.DateTimeFormat('ko-KR', { year: 'numeric', month: 'numeric', day: 'numeric', timeZone: 'UTC' }),
-  en: new Intl.DateTimeFormat('en-GB', { year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' }),
-};
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+/** Not by Intl, whose locale data takes a tenth of a slow phone's launch to load. */
 export function formatDay(day: Day, language: Language): string {
-  return DAY_FORMATS[language].format(new Date(`${day}T00:00:00Z`));
+  const [year, month = 1, date] = day.split('-').map(Number);
+  return language === 'ko' ? `${year}. ${month}. ${date}.` : `${date} ${MONTHS[month - 1]} ${year}`;
 }
 
 /** An instant as the day and time in Seoul. */

@@ -40,7 +40,9 @@ export function defineStrings<Key extends string>(
     i18n.addResource('ko', namespace, key, ko, { silent: true });
     i18n.addResource('en', namespace, key, en, { silent: true });
   }
-  const t: Translate<Key> = (key, values, lng) => i18n.t(key as string, { ns: namespace, replace: values, lng });
+  // Most texts have nothing to fill in, and a list asks for dozens of them in a frame.
+  const t: Translate<Key> = (key, values, lng = i18n.language as Language) =>
+    (!values && texts[key]?.[lng === 'ko' ? 0 : 1]) || i18n.t(key as string, { ns: namespace, replace: values, lng });
   return {
     t,
     useT() {

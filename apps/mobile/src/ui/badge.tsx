@@ -13,7 +13,6 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
         paddingHorizontal: 7,
         paddingVertical: 2,
         maxWidth: '100%',
-        flexShrink: 1,
       }}
     >
       <Text variant="caption" strong color={TONES[tone].ink}>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, TONES, type Tone, useTheme } from './theme.ts';
 
@@ -14,16 +14,20 @@ interface IconProps {
 }
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ glyph: Shape, size = 22, color = 'ink', filled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ glyph: Shape, size = 22, color = 'ink', filled }: IconProps): ReactNode {
   const ink = useTheme().colors[color];
   return (
     <View aria-hidden>
       <Shape size={size} color={ink} fill={filled ? ink : 'none'} />
     </View>
   );
-}
+});
 
-export function IconPlate({ glyph, tone = 'neutral', size = 44 }: IconProps & { tone?: Tone }): ReactNode {
+export const IconPlate = memo(function IconPlate({
+  glyph,
+  tone = 'neutral',
+  size = 44,
+}: IconProps & { tone?: Tone }): ReactNode {
   const backgroundColor = useTheme().colors[TONES[tone].fill];
   return (
     <View
@@ -39,4 +43,4 @@ export function IconPlate({ glyph, tone = 'neutral', size = 44 }: IconProps & { 
       <Icon glyph={glyph} size={size / 2} color={TONES[tone].ink} />
     </View>
   );
-}
+});

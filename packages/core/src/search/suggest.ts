@@ -16,11 +16,12 @@ export function suggest(text: string, language: Language): { name: string; trans
     )
     .map((name) => ({ ...name, isLabel: Object.values(name.concept.label).includes(name.text) }))
     .sort((a, b) => Number(b.isLabel) - Number(a.isLabel) || a.key.length - b.key.length);
-  const onePerConcept = starting.filter(
-    (name, index) =>
-      starting.findIndex(({ concept, text: other }) => concept === name.concept || other === name.text) === index,
-  );
-  return onePerConcept.slice(0, MAX_SUGGESTIONS).map(({ text: name, concept: { label } }) => ({
+  const shown: typeof starting = [];
+  for (const name of starting) {
+    if (shown.length === MAX_SUGGESTIONS) break;
+    if (!shown.some(({ concept, text: other }) => concept === name.concept || other === name.text)) shown.push(name);
+  }
+  return shown.map(({ text: name, concept: { label } }) => ({
     name,
     translation: label[language] === name ? label[language === 'ko' ? 'en' : 'ko'] : label[language],
   }));

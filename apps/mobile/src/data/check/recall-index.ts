@@ -4,6 +4,7 @@ import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import * as v from 'valibot';
 import { withLock } from '../../platform/lock';
 import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
+import { queryClient } from '../api/query-client.ts';
 import { isOfCurrentStore } from '../content/backend.ts';
 import { defineStored } from '../storage/stored.ts';
 import { amendIndex, DamagedIndex, writeIndex } from './index-files.ts';
@@ -23,6 +24,9 @@ const state = defineStored({
   }),
   empty: { storeId: '', revision: 0, complete: false, sources: [] },
 });
+
+// An answer on screen, or prepared for the code being typed, follows the index.
+state.subscribe(() => void queryClient.invalidateQueries({ queryKey: ['saved', 'check'] }, { cancelRefetch: false }));
 
 async function noticingDamage<T>(work: () => Promise<T>): Promise<T> {
   try {

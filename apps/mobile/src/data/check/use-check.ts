@@ -1,6 +1,6 @@
 import { type CheckReply, CheckReplySchema } from '@consumer-safety/core/api/check';
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { callApi } from '../api/client.ts';
 import { checkOnDevice } from './check-on-device.ts';
 
@@ -19,6 +19,12 @@ export function textOf(code: Checkable): string {
   return code.kind === 'barcode' ? code.digits : code.kind === 'certificate' ? code.number : code.text;
 }
 
+// Long enough for an answer that was prepared during typing to outlast the reach for the button.
+const PREPARED_MS = 20_000;
+
+export const deviceCheck = (code: Checkable) =>
+  queryOptions({ queryKey: ['saved', 'check', textOf(code)], queryFn: () => checkOnDevice(code), gcTime: PREPARED_MS });
+
 export function useCheck(code: Checkable, maySend: boolean): CheckState {
   const text = textOf(code);
   const remote = useQuery({
@@ -29,11 +35,9 @@ export function useCheck(code: Checkable, maySend: boolean): CheckState {
   });
   const unanswered = !maySend || remote.errorUpdateCount > 0;
   const local = useQuery({
-    queryKey: ['saved', 'check', text],
-    queryFn: () => checkOnDevice(code),
+    ...deviceCheck(code),
     // A name means reading the whole index, which is worth it only without the backend.
     enabled: code.kind !== 'name' || unanswered,
-    gcTime: 0,
   });
 
   const retry = (): unknown => Promise.all([maySend && remote.refetch(), local.refetch()]);

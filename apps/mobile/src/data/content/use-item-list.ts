@@ -1,7 +1,8 @@
 import type { QueryReading, SearchReply, SearchRequest } from '@consumer-safety/core/api/search';
 import type { ListRow } from '@consumer-safety/core/content/list-row';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { queryClient } from '../api/query-client.ts';
 import { remoteSearch } from './remote-search.ts';
 import { savedContent } from './saved-content.ts';
 import { useSlow } from './use-slow.ts';
@@ -23,14 +24,21 @@ const PAGING = {
   getNextPageParam: (page: SearchReply): string | null => page.nextCursor,
 };
 
-/** The backend's answer, page by page, or else the same search of what is saved. */
-export function useItemList(request: SearchRequest, enabled = true): ItemList {
-  const remote = useInfiniteQuery({
+const remoteList = (request: SearchRequest) =>
+  infiniteQueryOptions({
     queryKey: ['content', 'search', request],
     queryFn: ({ pageParam }) => remoteSearch.search({ ...request, cursor: pageParam }),
-    enabled,
     ...PAGING,
   });
+
+/** Asks for a list's first page before its screen is drawn. */
+export function prefetchItemList(request: SearchRequest): void {
+  void queryClient.prefetchInfiniteQuery(remoteList(request));
+}
+
+/** The backend's answer, page by page, or else the same search of what is saved. */
+export function useItemList(request: SearchRequest, enabled = true): ItemList {
+  const remote = useInfiniteQuery({ ...remoteList(request), enabled });
   const unanswered = !remote.data && remote.errorUpdateCount > 0;
   // A search waits for the whole answer: a few saved hits that looked like all of them would mislead.
   const fillsWait = useSlow(enabled && remote.isPending) && !request.q;

@@ -3,9 +3,10 @@ import { isDay } from '@consumer-safety/core/values/day';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type Checkable, textOf, useCheck } from '../../data/check/use-check.ts';
+import { useSlow } from '../../data/content/use-slow.ts';
 import { common } from '../../i18n/common.ts';
 import { formatDay } from '../../i18n/format.ts';
 import { useLanguage } from '../../i18n/strings.ts';
@@ -22,13 +23,20 @@ import { RecallAnswer } from './recall-answer.tsx';
 import { strings } from './strings.ts';
 
 /** Recalls first, since a recall outranks a certificate; then certification; then what the product is. */
-export function CheckResult({ code, scanned }: { code: Checkable; scanned: boolean }): ReactNode {
+export const CheckResult = memo(function CheckResult({
+  code,
+  scanned,
+}: {
+  code: Checkable;
+  scanned: boolean;
+}): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const navigator = useNavigator();
   const [maySend, setMaySend] = useState(scanned || code.kind !== 'barcode' || !code.maybePersonal);
   const { reply, from, retry } = useCheck(code, maySend);
-  const waiting = <ActivityIndicator size="large" aria-label={common.t('loading')} />;
+  const slow = useSlow(!reply || from === 'waiting');
+  const waiting = slow && <ActivityIndicator size="large" aria-label={common.t('loading')} />;
   if (!reply) return waiting;
 
   const { product, certification, recalls } = reply;
@@ -84,4 +92,4 @@ export function CheckResult({ code, scanned }: { code: Checkable; scanned: boole
       />
     </>
   );
-}
+});

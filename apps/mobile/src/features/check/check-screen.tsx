@@ -5,8 +5,9 @@ import { useIsFocused } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import Image from 'lucide-react-native/icons/image';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { usePreparedCheck } from '../../data/check/use-prepared-check.ts';
 import { useBackend } from '../../data/content/backend.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { scanChosenPicture } from '../../platform/scanner/picture-scan';
@@ -37,7 +38,8 @@ export function CheckScreen({ route }: ScreenProps<'Check'>): ReactNode {
   const given = route.params?.unlisted?.code ?? route.params?.code?.toString();
   const [typed, setTyped] = useState(given ?? '');
   const [asked, setAsked] = useState(given ? { text: given, scanned: false, turn: 0 } : undefined);
-  const code = asked && readCode(asked.text);
+  const code = useMemo(() => asked && readCode(asked.text), [asked]);
+  usePreparedCheck(typed);
 
   useEffect(() => {
     if (!given) return;

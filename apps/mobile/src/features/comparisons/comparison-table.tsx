@@ -129,12 +129,12 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
 }
 
 const sheet = themedStyles((colors) => ({
-  direction: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+  direction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   product: { paddingVertical: 16, borderTopWidth: 1, borderTopColor: colors.line },
   name: { flex: 2 },
   score: { flex: 4, justifyContent: 'flex-end' },
   track: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.fill },
   bar: { height: 8, borderRadius: 4, backgroundColor: colors.outline },
   sortedBar: { backgroundColor: colors.accent },
-  value: { minWidth: 72, flexShrink: 1, textAlign: 'right' },
+  value: { minWidth: 72, textAlign: 'right' },
 }));

@@ -1,7 +1,7 @@
 import type { ListRow } from '@consumer-safety/core/content/list-row';
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ItemList } from '../../data/content/use-item-list.ts';
 import { common } from '../../i18n/common.ts';
@@ -20,6 +20,8 @@ interface ItemListViewProps {
   empty?: ReactNode;
   renderRow?(row: ListRow, previous: ListRow | undefined): ReactNode;
 }
+
+const idOf = (row: ListRow): string => row.id;
 
 function NoRows({ list, empty }: ItemListViewProps): ReactNode {
   const t = strings.useT();
@@ -48,13 +50,18 @@ function Footer({ list }: { list: ItemList }): ReactNode {
 /** A paged list with its notices and its loading, empty and failed states. Give it a `key` to start again at the top. */
 export function ItemListView({ list, header, empty, renderRow }: ItemListViewProps): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
+  const highlights = list.reading?.highlights;
+  const plainRow = useCallback(
+    ({ item }: { item: ListRow }) => <ItemRow row={item} highlights={highlights} />,
+    [highlights],
+  );
   return (
     <FlashList
       data={list.rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item, index }) => (
-        <>{renderRow?.(item, list.rows[index - 1]) ?? <ItemRow row={item} highlights={list.reading?.highlights} />}</>
-      )}
+      keyExtractor={idOf}
+      renderItem={
+        renderRow ? ({ item, index }) => <>{renderRow(item, list.rows[index - 1]) ?? plainRow({ item })}</> : plainRow
+      }
       // New records belong in view at the top, not hidden above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

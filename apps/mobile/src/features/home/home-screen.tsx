@@ -2,7 +2,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { feedOf } from '../../data/content/feed.ts';
 import { useItemList } from '../../data/content/use-item-list.ts';
 import { usePreferences } from '../../data/preferences.ts';
 import { common } from '../../i18n/common.ts';
@@ -20,7 +21,7 @@ import { AlertCards } from '../products/alert-cards.tsx';
 import { strings } from './strings.ts';
 import { Tiles } from './tiles.tsx';
 
-function Header({ tailored }: { tailored: boolean }): ReactNode {
+const Header = memo(function Header({ tailored }: { tailored: boolean }): ReactNode {
   const t = strings.useT();
   const styles = useStyles(sheet);
   const navigator = useNavigator();
@@ -60,13 +61,13 @@ function Header({ tailored }: { tailored: boolean }): ReactNode {
       </Row>
     </>
   );
-}
+});
 
 export function HomeScreen(): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
   const { interests } = usePreferences();
-  const feed = useItemList({ type: ['recall', 'safety', 'prevention'], category: interests });
+  const feed = useItemList(feedOf(interests));
   return (
     <Screen
       tab

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useLanguageTools } from '../../data/content/load-language-tools.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { Chip } from '../../ui/chips.tsx';
@@ -14,6 +14,8 @@ export function Suggestions({ text, onChoose }: { text: string; onChoose(text: s
   const language = useLanguage();
   const tools = useLanguageTools();
   const typed = text.trim();
+  // The first suggestion builds their table, which must not wait for the first key.
+  useEffect(() => void tools?.suggest('ㄱ', language), [tools, language]);
   if (typed === '') {
     return (
       <EmptyState glyph={Search} title={t('introTitle')} hint={t('introHint')}>
@@ -33,8 +35,9 @@ export function Suggestions({ text, onChoose }: { text: string; onChoose(text: s
       {!suggestions.some(({ name }) => name === typed) && (
         <MenuRow glyph={Search} tone="accent" label={typed} onPress={() => onChoose(typed)} />
       )}
-      {suggestions.map(({ name, translation }) => (
-        <MenuRow key={name} glyph={Search} label={name} detail={translation} onPress={() => onChoose(name)} />
+      {suggestions.map(({ name, translation }, place) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: a row that only changes its words is quicker than a new one.
+        <MenuRow key={place} glyph={Search} label={name} detail={translation} onPress={() => onChoose(name)} />
       ))}
     </Column>
   );
