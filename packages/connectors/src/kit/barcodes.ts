@@ -1,10 +1,20 @@
 import type { Recall } from '@consumer-safety/core/content/item';
-import { checkDigit, type Gtin, padToGtin, readingsOf, toGtin } from '@consumer-safety/core/values/barcode';
+import {
+  BARCODE_LABELS,
+  checkDigit,
+  type Gtin,
+  padToGtin,
+  readingsOf,
+  toGtin,
+} from '@consumer-safety/core/values/barcode';
 import { unlessEmpty } from './record.ts';
 
 const LONGEST_GLUED_RUN = 1400;
-const AFTER_LABEL =
-  /\b(?:UPC|EAN|GTIN|UDI|bar ?code)s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/_-]|codes?|numbers?|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)/gi;
+const LABEL = new RegExp(`(?<![a-z0-9_])(?:${BARCODE_LABELS.join('|')})`, 'i');
+const AFTER_LABEL = new RegExp(
+  String.raw`${LABEL.source}s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/_-]|codes?|numbers?|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)`,
+  'gi',
+);
 // No lot or phone number is grouped the way a UPC-A is printed.
 const PRINTED_UPC = /(?<![\d-])\d[ -]\d{5}[ -]\d{5}[ -]\d(?![\d-])/g;
 const DRUG_CODE = /(?<![\d-])\d{4,5}-\d{3,4}-\d{1,2}(?![\d-])/g;
@@ -62,8 +72,7 @@ export class Barcodes {
         this.#addRun(run);
     }
     // A table flattened into prose has its label in the header, far from most of its codes.
-    if (/\b(?:UPC|EAN|GTIN|UDI|bar ?code)/i.test(text))
-      this.addPossible(text.match(/(?<![\w-])\d{12,14}(?![\w-])/g) ?? []);
+    if (LABEL.test(text)) this.addPossible(text.match(/(?<![\w-])\d{12,14}(?![\w-])/g) ?? []);
     return this;
   }
 

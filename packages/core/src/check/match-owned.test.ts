@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { confirmReads } from './confirm-reads.ts';
 import { ownedMatcher } from './match-owned.ts';
@@ -11,11 +12,42 @@ test.each([
   ['볼트모', { title: 'Voltmo desk lamp' }, false],
   ['Voltmoth Ember 20', { title: 'Voltmoth Ember 35' }, false],
   ['Voltmoth power bank', { title: 'Voltmoth desk lamp' }, false],
+  ['Voltmoth 머리핀', { title: 'Voltmoth Hairclips' }, true],
+  ['Volt Moth 보조배터리', { title: 'VoltMoth power bank' }, true],
+  ['voltmoth 보조배터리', { title: 'V.O.L.T.M.O.T.H. recalls power banks' }, true],
+  ['Voltmoth 새우튀김', { title: 'Voltmoth breaded shrimp' }, true],
+  ['Voltmoth 바디로션', { title: 'Voltmoth hand cream' }, true],
+  ['Voltmoth 보조배터리', { title: 'Voltmoth Zorbulator', category: 'goods' }, true],
+  ['Voltmoth 보조배터리', { title: 'Voltmoth Zorbulator', category: 'food' }, false],
+  ['Voltmoth VM20K 보조배터리', { title: 'Voltmoth power banks' }, true],
+  ['Nuttery Lane milk', { title: 'Nuttery Lane frozen shrimp' }, false],
+  ['Waffle 선글라스', { title: 'Waffle sunglasses' }, true],
+  ['Waffle 선글라스', { title: 'Sunglasses with a waffle pattern' }, false],
+  ['메트포르민 서방정 500mg', { title: 'Metformin hydrochloride extended-release tablets' }, true],
+  ['메트포르민정', { title: 'Metformin tablets' }, true],
+  ['타이레놀', { title: 'Voltmoth acetaminophen tablets' }, false],
+  ['대상 고추장', { title: 'Daesang brand gochujang' }, true],
+  ['벤츠 E클래스', { title: 'E 300 4MATIC', maker: '메르세데스벤츠코리아(주)' }, true],
+  ['벤츠 E클래스', { title: 'Passenger car – S-Class', maker: 'Mercedes-Benz' }, false],
+  ['삼성 냉장고', { title: 'Samsung washing machines' }, false],
   ['현대 아반떼', { title: '쏘나타', maker: '현대자동차(주)' }, false],
 ])('%s', (name, recall, matched) => expect(ownedMatcher(name)(recall)).toBe(matched));
 
 test('a kind of thing is not a product to watch', () => {
-  expect(['우유', 'wireless earphones', '아기 유모차'].map(ownedMatcher)).toEqual([undefined, undefined, undefined]);
+  expect(
+    ['우유', 'wireless earphones', '아기 유모차', '감기약', 'LED 스탠드 조명', '거실 소파'].filter(ownedMatcher),
+  ).toEqual([]);
+});
+
+test('any typed text can be compared with any notice, and a name finds itself', () => {
+  const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.stringMatching(/^[a-e가-갛0-9 -]{0,20}$/));
+  fc.assert(
+    fc.property(text, text, fc.stringMatching(/^Zq[a-z]{4,9}$/), (name, title, brand) => {
+      ownedMatcher(name)?.({ title });
+      expect(ownedMatcher(`${brand} 유모차`)({ title: `${brand} stroller ${title}` })).toBe(true);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });
 
 test('a scan needs two equal reads, more than any other code has', () => {

@@ -1,64 +1,78 @@
-import { distance } from 'fastest-levenshtein';
-import { skeletonOf, soundOf } from '../search/sound.ts';
-import { fold, isHangul } from '../search/tokens.ts';
-import { hasKind, type Term } from '../search/understand.ts';
-import { matcherOf, type Named, termsOf } from './match-name.ts';
+import { isDrug } from '../lexicon/lexicon.ts';
+import { isHangul } from '../search/tokens.ts';
+import type { Term } from '../search/understand.ts';
+import { modelsOf, type Named } from './match-name.ts';
+import { compareKinds } from './owned/compare-kinds.ts';
+import { finderOf, SPELLED, wordsOfNotice } from './owned/notice-words.ts';
+import { type OwnedName, readOwnedName } from './owned/owned-name.ts';
 
 type Matcher = (recall: Named) => boolean;
 
-const DESCRIBES = new Set(
-  `baby kids kid child children childrens infant toddler adult men mens women womens big large small mini portable wireless cordless electric digital smart
-   organic fresh frozen dried whole sliced mixed roasted smoked ground sweet hot dark white black blue red green pink yellow grey gray brown silver gold
-   wooden plastic metal glass steel stainless leather cotton folding led usb bluetooth kitchen bathroom outdoor garden home house travel set pack liquid
-   아기 유아 유아용 아동 아동용 어린이 어린이용 성인 남성 여성 대형 소형 미니 휴대용 무선 유선 전기 전동 스마트 유기농 냉동 국산 흰색 검정 원목 접이식 주방 욕실 가정용 캠핑 세트`.split(
-    /\s+/,
-  ),
-);
-
 // A short sound is shared by many words, so it counts only beside something else that agrees.
-const SHORTEST_SOUND = { supported: 4, alone: 9 };
-const SHORTEST_LONE_BRAND = 4;
+const SURE_ENOUGH = { withItsKind: 4, atTheHead: 6, alone: 7, withItsModel: 9 };
+// A shorter brand is also some notice's lot code or abbreviation.
+const LONG_BRAND = 4;
+// A notice gives the brand as its maker, or within the first words of its title.
+const HEAD_WORDS = 3;
 
-const isUnlisted = (term: Term): boolean => term.concepts.length === 0 && !DESCRIBES.has(term.text);
-const isKorean = ({ title, maker = '' }: Named): boolean => /[가-힣]/.test(maker + title);
+const hasDigit = ({ text }: Term): boolean => /\d/.test(text);
+/** Such as S580 or VM-20K, which no other brand is likely to use. */
+const isModelCode = ({ text }: Term): boolean => /^(?=.*[a-z])(?=.*\d\d).{4,}$/.test(text);
 
-const soundsByWord = new Map<string, { sound: string; skeleton: string }>();
+function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
+  const [brand, ...models] = own.map((term, at) => ({ term, findIn: finderOf(own, at) }));
+  if (!brand) return () => false;
+  const wellKnown = brand.term.concepts.length > 0;
+  const isShort = brand.term.text.length < (isHangul(brand.term.text) ? 2 : LONG_BRAND);
+  const hasCode = models.some(({ term }) => isModelCode(term));
 
-function heard(word: string): { sound: string; skeleton: string } {
-  let known = soundsByWord.get(word);
-  if (!known) {
-    const sound = soundOf(word);
-    known = { sound, skeleton: skeletonOf(sound) };
-    soundsByWord.set(word, known);
-  }
-  return known;
-}
+  return (recall) => {
+    const { title, maker = '' } = recall;
+    const { makerWords, titleWords, names, all } = wordsOfNotice(recall);
+    // Models are often given in prose, which has a word for nearly every sound.
+    const sureness = !isShort && brand.findIn(all) === SPELLED ? SPELLED : brand.findIn(names);
+    if (!sureness) {
+      // A notice may name only the importer or the parent company.
+      const coded = hasCode && models.every(({ findIn }) => findIn(all));
+      return coded && (kinds.length === 0 || compareKinds(kinds, recall) !== 'other');
+    }
+    // A drug is known by its ingredient, whatever form and strength follow.
+    if (brand.term.concepts.some(isDrug)) return brand.findIn(names) > 0;
 
-/** Whether a notice has, in Latin letters, a name that its owner wrote in Hangul: 디펜더 is Defender. */
-function soundMatcher(word: string): Matcher {
-  const sound = soundOf(word);
-  if (sound.length < SHORTEST_SOUND.supported) return () => false;
-  const skeleton = skeletonOf(sound);
-  const isAlike = (other: string): boolean =>
-    skeletonOf(other) === skeleton && distance(other, sound) <= sound.length / 3;
-  return ({ title, maker = '' }) => {
-    const words = fold(`${maker} ${title}`).match(/[a-z]+/g) ?? [];
-    return words.some((latin, at) => {
-      const first = heard(latin);
-      // Korean writes a name of two words as one.
-      return (
-        skeleton.startsWith(first.skeleton) &&
-        (isAlike(first.sound) || isAlike(first.sound + heard(words[at + 1] ?? '').sound))
-      );
-    });
+    const found = models.map(({ term, findIn }) => ({ term, how: findIn(all) }));
+    const missing = found.filter(({ how }) => !how).map(({ term }) => term);
+    // A Korean word that the lexicon lacks cannot be in a foreign notice, so its absence says nothing.
+    const isForeign = !/[가-힣]/.test(maker + title);
+    const unexplained = missing.filter(({ text }) => !(isForeign && isHangul(text)));
+    let kind = kinds.length > 0 ? compareKinds(kinds, recall) : undefined;
+    // Such a word may be what really names the kind.
+    if (kind === 'other' && unexplained.length < missing.length) kind = 'unknown';
+    // A number, a sound or the second word of a brand is in too many notices to make up for another doubt.
+    const hasModel = found.some(
+      ({ term, how }) =>
+        how > 0 &&
+        how + sureness >= SURE_ENOUGH.withItsModel &&
+        (sureness === SPELLED || /\D/.test(term.text)) &&
+        (kind !== 'other' || (how === SPELLED && (wellKnown || hasDigit(term)))),
+    );
+    const atTheHead = brand.findIn(makerWords) > 0 || (!isShort && brand.findIn(titleWords.slice(0, HEAD_WORDS)) > 0);
+
+    if (doubt === 'plain word' && !atTheHead) return false;
+    if (doubt === 'comes late' && kind !== 'same' && !hasModel) return false;
+    const support =
+      kind === 'same' ? 'withItsKind' : atTheHead && own.length + kinds.length > 1 ? 'atTheHead' : 'alone';
+    if (!hasModel && sureness < SURE_ENOUGH[support]) return false;
+
+    // Another number is another model, unless the notice gives none or a small maker recalls that very kind.
+    if (missing.some(hasDigit)) return kind === 'same' && (!wellKnown || !/\d/.test(title + modelsOf(recall)));
+    if (kind === 'same') return true;
+    // A brand with a model names one product, whatever the notice calls its kind.
+    if (hasModel) return unexplained.length <= (wellKnown ? 0 : 1);
+    if (models.length === 0 && kind === undefined) return true;
+    // A well-known brand makes many things, so its name is not enough.
+    if (wellKnown || !atTheHead || (isShort && kind !== 'near')) return false;
+    return kind !== 'other' && (unexplained.length === 0 || (kind !== undefined && !isForeign));
   };
-}
-
-function termMatcher(term: Term): Matcher {
-  const spelled = matcherOf([term]);
-  if (!isUnlisted(term) || !isHangul(term.text)) return spelled;
-  const sounded = soundMatcher(term.text);
-  return (recall) => spelled(recall) || sounded(recall);
 }
 
 /**
@@ -66,32 +80,6 @@ function termMatcher(term: Term): Matcher {
  * "milk": every recall of anyone's milk would raise an alert, and people would learn to ignore them.
  */
 export function ownedMatcher(name: string): Matcher | undefined {
-  const terms = termsOf(name).filter(({ text }) => !DESCRIBES.has(text));
-  const singlesOut = (term: Term): boolean => hasKind(term, 'brand') || isUnlisted(term);
-  const own = terms
-    .filter(singlesOut)
-    .map((term) => ({ term, isIn: termMatcher(term), isSpelledIn: matcherOf([term]) }));
-  const kinds = terms.filter((term) => !singlesOut(term)).map(termMatcher);
-  const [first] = own;
-  if (!first) return undefined;
-
-  return (recall) => {
-    // People put the brand first.
-    if (!first.isIn(recall)) return false;
-    const missing = own.filter(({ isIn }) => !isIn(recall)).map(({ term }) => term);
-    const found = own.length - missing.length;
-    const ofThatKind = kinds.some((isIn) => isIn(recall));
-    const bySoundAlone = !ofThatKind && !own.some(({ isSpelledIn }) => isSpelledIn(recall));
-    if (bySoundAlone && soundOf(first.term.text).length < SHORTEST_SOUND.alone) return false;
-    // A brand with a model names one product, whatever the notice calls its kind.
-    if (missing.length === 0) return found > 1 || kinds.length === 0 || ofThatKind;
-    // Another number is another model.
-    if (missing.some(({ text }) => /\d/.test(text))) return false;
-    // A Korean word that the lexicon lacks cannot be in a foreign notice, so its absence says nothing.
-    const untranslated = !isKorean(recall) && missing.every(({ text }) => isHangul(text));
-    // A well-known brand makes many things, so its name is not enough.
-    if (!isUnlisted(first.term)) return untranslated && (found > 1 || ofThatKind);
-    if (untranslated) return ofThatKind || (!bySoundAlone && first.term.text.length >= SHORTEST_LONE_BRAND);
-    return missing.length === 1 && (found > 1 || ofThatKind);
-  };
+  const matchers = readOwnedName(name).map(matcherOf);
+  return matchers.length > 0 ? (recall) => matchers.some((matches) => matches(recall)) : undefined;
 }

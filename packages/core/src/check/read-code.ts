@@ -1,4 +1,4 @@
-import { type Gtin, hasBarcodeShape, padToGtin, readingsOf } from '../values/barcode.ts';
+import { BARCODE_LABELS, type Gtin, hasBarcodeShape, padToGtin, readingsOf } from '../values/barcode.ts';
 import { findCertNumbers } from '../values/cert-number.ts';
 import { type Day, dayFromParts } from '../values/day.ts';
 import { fitsResidentNumber, removePersonal } from '../values/personal-numbers.ts';
@@ -33,6 +33,7 @@ const FIXED_LENGTHS: Record<string, number> = {
   '17': 6,
   '20': 2,
 };
+const LEADING_LABEL = new RegExp(String.raw`^\s*(?:${BARCODE_LABELS.join('|')})[\s:#]*(?=\d[\d\s-]{7,}$)`, 'i');
 const GROUP_SEPARATOR = '\u001d';
 
 /** The fields of a GS1 code by application identifier: from a Digital Link, its printed form or its raw data. */
@@ -86,7 +87,7 @@ export function readCode(input: string): CodeReading {
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/[\u200b-\u200d]/g, '')
-    .replace(/^\s*(?:UPC|EAN|GTIN|bar ?code|바코드)[\s:#]*(?=\d[\d\s-]{7,}$)/i, '')
+    .replace(LEADING_LABEL, '')
     .trim();
 
   const gs1 = gs1Fields(text);

@@ -11,7 +11,7 @@ export interface Concept {
   label: Bilingual;
   /** True synonyms: a search for one is a search for all. */
   names: Bilingual<string[]>;
-  /** Words too common to search for, which mean this only as a notice's product name or as its whole hazard. */
+  /** Words too common to search for, which mean this only as a notice's product name, as its whole hazard, or in a product that someone owns. */
   clues: string[];
   /** The id of the concept that this is a kind of. A search for that one also finds this. */
   broader?: string;

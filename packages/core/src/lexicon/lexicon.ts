@@ -12,10 +12,12 @@ import { GENERAL_HAZARDS } from './data/general-hazards.ts';
 import { HAZARDS } from './data/hazards.ts';
 import { HOUSEHOLD } from './data/household.ts';
 import { MEDICINE_HAZARDS } from './data/medicine-hazards.ts';
-import { MEDICINES } from './data/medicines.ts';
+import { DRUGS, MEDICINES } from './data/medicines.ts';
 import { TOPICS } from './data/topics.ts';
 import { TOYS } from './data/toys.ts';
 import { VEHICLES } from './data/vehicles.ts';
+
+const DRUG_SECTION: Section = { kind: 'product', lines: DRUGS, categories: ['medicines'] };
 
 const SECTIONS: Section[] = [
   ...[CHILDREN, TOYS, ELECTRICAL, HOUSEHOLD, CLOTHING].map(
@@ -24,6 +26,7 @@ const SECTIONS: Section[] = [
   { kind: 'product', lines: FOOD, categories: ['food'] },
   { kind: 'product', lines: COSMETICS, categories: ['cosmetics', 'medicines'] },
   { kind: 'product', lines: MEDICINES, categories: ['medicines'] },
+  DRUG_SECTION,
   { kind: 'product', lines: DOSAGE_FORMS, categories: ['medicines'], general: true },
   { kind: 'product', lines: DEVICES, categories: ['devices'] },
   { kind: 'product', lines: VEHICLES, categories: ['vehicles', 'goods'] },
@@ -37,6 +40,11 @@ const SECTIONS: Section[] = [
 export const CONCEPTS: readonly Concept[] = SECTIONS.flatMap(conceptsIn);
 
 const byId = new Map(CONCEPTS.map((concept) => [concept.id, concept]));
+
+const drugIds = new Set(conceptsIn(DRUG_SECTION).map(({ id }) => id));
+
+/** Whether it is an active ingredient, rather than a class or a form of medicine. */
+export const isDrug = ({ id }: Concept): boolean => drugIds.has(id);
 
 /** The concept, and all that it is a kind of. */
 export function lineageOf(concept: Concept | undefined): Concept[] {

@@ -1,3 +1,4 @@
+import { BARCODE_LABELS } from '../values/barcode.ts';
 import { isHangul } from './tokens.ts';
 
 const words = (text: string): Set<string> => new Set(text.split(/\s+/));
@@ -10,7 +11,7 @@ const FILLER =
   dangerous product products item items bought buy purchased use used using worried worry problem problems issue issues news info information
   old her his us whats anything something one ones affected covered own not no wont dont cant they them their when after last week month year ago
   우리 저희 내 제 제가 내가 나 저 애 애가 아이 집 이 그 이거 그거 이것 이런 그런 거 것 건 게 좀 혹시 요즘 최근 지금 어제 오늘 예전 무슨 어떤 뭐 뭐가 왜 어떻게 어디 또는 및
-  upc ean gtin barcode domestic overseas korean 바코드 국내 해외 외국 한국 미국 유럽 캐나다
+  ${BARCODE_LABELS.filter((label) => !label.includes(' ')).join(' ')} domestic overseas korean 국내 해외 외국 한국 미국 유럽 캐나다
   제품 상품 물건 대상 여부 관련 정보 소식 목록 문제 사례 방법 경우 중고 선물 산 샀던 쓰는 쓰던 먹는 먹던 먹이는 받은 있는 없는 안 못 수 때 중 후 전 다 더 너무 같은`);
 
 const ASKING =

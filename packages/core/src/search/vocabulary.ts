@@ -1,7 +1,6 @@
-import { distance } from 'fastest-levenshtein';
 import { strokesOf } from './concept-names.ts';
 import { Spellings, slipsAllowed } from './slips.ts';
-import { skeletonOf, soundOf } from './sound.ts';
+import { skeletonOf, soundOf, soundsApart } from './sound.ts';
 import { fold, isHangul, wordsOf } from './tokens.ts';
 
 interface Word {
@@ -58,7 +57,7 @@ export class Vocabulary {
     const sound = soundOf(text);
     if (sound.length < 4 || skeletonOf(sound).length < 2) return undefined;
     const candidates = this.#bySkeleton.get(`${!isHangul(text)}${skeletonOf(sound)}`) ?? [];
-    return best(candidates, (word) => distance(sound, word.sound), Math.floor(sound.length / 3.5))[0];
+    return best(candidates, (word) => soundsApart(sound, word.sound), sound.length)[0];
   }
 }
 

@@ -1,6 +1,9 @@
 /** A barcode's number padded with zeros to 14 digits, the one form in which codes are stored and compared. */
 export type Gtin = string;
 
+/** What people and notices write before a barcode, in lower case. */
+export const BARCODE_LABELS = ['upc', 'ean', 'gtin', 'udi', 'barcode', 'bar code', '바코드'];
+
 const GTIN_LENGTHS = [8, 12, 13, 14];
 
 export function checkDigit(body: string): string {

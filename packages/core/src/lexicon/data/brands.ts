@@ -77,9 +77,23 @@ export const BRANDS = `
 스포티지|sportage
 셀토스|seltos
 니로|niro
+마이바흐|maybach
+에이클래스,a클래스|a-class,a-klasse,~a 200,~a 220,~a 250
+씨클래스,c클래스|c-class,c-klasse,~c 200,~c 220,~c 300
+이클래스,e클래스|e-class,e-klasse,~e 200,~e 220,~e 250,~e 300,~e 350,~e 400,~e 450
+에스클래스,s클래스|s-class,s-klasse,~s 350,~s 400,~s 450,~s 500,~s 560,~s 580
+지클래스,g클래스,지바겐|g-class,g-klasse,~g 400,~g 63
+삼시리즈,3시리즈|3 series,3er,~320i,~320d,~330i,~330e
+오시리즈,5시리즈|5 series,5er,~520i,~520d,~523d,~530i,~530e
+칠시리즈,7시리즈|7 series,7er,~730d,~740i,~740d,~750i
 삼성|samsung
 엘지|lg
-애플|apple inc,iphone,macbook
+애플|apple inc
+아이폰,애플 아이폰|iphone,apple iphone
+맥북,애플 맥북|macbook,apple macbook
+아이패드,애플 아이패드|ipad,apple ipad
+에어팟,애플 에어팟|airpods,apple airpods
+갤럭시|galaxy
 소니|sony
 파나소닉|panasonic
 필립스|philips
@@ -140,6 +154,7 @@ export const BRANDS = `
 위닉스|winix
 경동나비엔|navien
 린나이|rinnai
+쓰리엠|3m
 블랙앤데커|black & decker
 디월트|dewalt
 마끼다,마키타|makita
@@ -262,7 +277,7 @@ export const BRANDS = `
 팔도|paldo
 풀무원|pulmuone
 비비고,제일제당|bibigo,cheiljedang
-대상청정원,청정원|daesang
+대상청정원,청정원,~대상|daesang
 롯데|lotte
 오리온|orion
 해태|haitai
@@ -323,6 +338,10 @@ export const BRANDS = `
 산도스|sandoz
 박스터|baxter
 애드빌|advil
+타이레놀|tylenol
+위고비|wegovy
+오젬픽|ozempic
+마운자로|mounjaro
 메드트로닉|medtronic
 덱스콤|dexcom
 레스메드|resmed

@@ -31,7 +31,7 @@ export const ELECTRICAL = `
 찜질기,전기찜질기|heating pad,heat pad
 핫팩,온열팩,손난로|hand warmer,hot pack,heat pack
 온수 주머니,물주머니|hot water bottle
-난로,히터,온풍기,난방기|heater,radiator
+난로,히터,온풍기,난방기|heater,space heater,radiator
 벽난로|fireplace
 보일러|boiler,furnace
 온수기|water heater

@@ -104,7 +104,7 @@ export const FOOD = `
 소스|sauce,gravy,marinade,pesto
 간장|soy sauce<sauce
 굴소스|oyster sauce<sauce
-고추장|gochujang,chili paste
+고추장|gochujang,chili paste,red pepper paste
 된장,쌈장|soybean paste,miso
 케첩,케찹|ketchup
 마요네즈|mayonnaise,aioli

@@ -41,7 +41,7 @@ export const HOUSEHOLD = `
 냄비|saucepan,cooking pot,cookware
 그릇,접시,식기|bowl,plate,tableware,dinnerware
 머그컵,유리컵|mug,drinking glass,~cup
-텀블러,보온병,물병|tumbler,water bottle,thermos,flask
+텀블러,보온병,물병|tumbler,travel mug,water bottle,thermos,flask
 밀폐용기,도시락통|food container,lunch box
 식칼,칼|knife
 도마|cutting board
@@ -82,7 +82,7 @@ export const HOUSEHOLD = `
 전동 드릴|power drill,~drill
 그라인더|angle grinder,grinding disc,cutting disc,~grinder
 예초기,예초기 날|brush cutter,string trimmer,hedge trimmer
-잔디깎이|lawn mower,~mower
+잔디깎이,잔디깎기|lawn mower,~mower
 제설기|snow blower,snow thrower
 송풍기|leaf blower
 고압 세척기|pressure washer
@@ -96,6 +96,7 @@ export const HOUSEHOLD = `
 지팡이|walking stick,~cane
 자전거|bicycle,bike
 전기자전거|electric bicycle,e-bike,electric bike<bicycle
+세발자전거|tricycle,trike
 자전거 포크|bicycle fork
 킥보드,씽씽이|kick scooter,~scooter
 전동킥보드,전동스쿠터|electric scooter,e-scooter<kick scooter
@@ -110,7 +111,8 @@ export const HOUSEHOLD = `
 수영장 배수구 덮개|drain cover
 조립식 수영장,풀장|swimming pool,~pool
 카약,패들보드|kayak,paddle board
-등반 장비|climbing harness,carabiner,climbing rope,~harness
+드라이버,전동 드라이버|screwdriver
+등반 장비,카라비너|climbing harness,carabiner,climbing rope,~harness
 스키|ski,snowboard
 러닝머신,런닝머신|treadmill
 실내 자전거|exercise bike

@@ -20,6 +20,12 @@ export const MEDICINES = `
 대마 제품|cannabis
 생리식염수,식염수,염화나트륨|sodium chloride,saline
 포도당 수액,포도당|dextrose
+무좀약,항진균제|antifungal
+여드름약|acne treatment,benzoyl peroxide
+`;
+
+/** Active ingredients. */
+export const DRUGS = `
 아세트아미노펜,타이레놀|acetaminophen,paracetamol,tylenol<painkiller
 이부프로펜|ibuprofen<painkiller
 나프록센|naproxen<painkiller
@@ -155,7 +161,6 @@ export const MEDICINES = `
 아시클로버|acyclovir
 오셀타미비르,타미플루|oseltamivir,tamiflu
 플루코나졸|fluconazole
-무좀약,항진균제|antifungal
 노르트립틸린|nortriptyline<antidepressant
 아미트리프틸린|amitriptyline<antidepressant
 벤라팍신|venlafaxine<antidepressant
@@ -191,5 +196,4 @@ export const MEDICINES = `
 심정지액|cardioplegia
 포비돈,빨간약|povidone
 클로르헥시딘|chlorhexidine
-여드름약|acne treatment,benzoyl peroxide
 `;

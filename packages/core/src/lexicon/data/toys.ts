@@ -21,13 +21,13 @@ export const TOYS = `
 점토,클레이,찰흙|modelling clay,modeling clay,play dough<toy
 핑거페인트|finger paint<toy
 스퀴시,말랑이|squeeze toy,squeezable toy,squishy,puffer toy,stress ball<toy
-피젯 토이,팝잇|fidget toy,fidget spinner<toy
+피젯 토이,팝잇|fidget toy,fidget spinner,pop it<toy
 악기 장난감,멜로디 완구|musical toy,toy trumpet,xylophone,toy guitar<toy
 장난감 전화기|toy telephone,toy phone<toy
 원목 장난감,목재완구|wooden toy<toy
 끌기 장난감|pull-along toy,pull toy<toy
 모래놀이|play sand,sand toy,sand activity toy,kinetic sand<toy
-분장 의상,코스튬,할로윈 의상|costume,fancy dress<toy
+분장 의상,코스튬,할로윈 의상,가면|costume,fancy dress<toy
 소꿉놀이,역할놀이|play kitchen,toy kitchen,pretend play<toy
 장난감 공,탱탱볼|toy ball,plastic ball,bouncy ball,inflatable ball<toy
 보드게임|board game<toy

@@ -1,0 +1,103 @@
+import { slipsBetween } from '../../search/slips.ts';
+import { soundsApart, soundsOf, startOf } from '../../search/sound.ts';
+import { fold, isHangul, stem, wordsOf } from '../../search/tokens.ts';
+import type { Term } from '../../search/understand.ts';
+import { modelsOf, type Named } from '../match-name.ts';
+
+const FEWEST_SOUNDS = 3;
+// A word this long is recognised with something added to it, and a longer one with a slip in it.
+const LONG_WORD = 6;
+
+/** How surely a term is in a text: 0 if it is not, `SPELLED`, or else about the number of its sounds that agree. */
+export type Sureness = number;
+export const SPELLED: Sureness = Number.POSITIVE_INFINITY;
+
+/** Whether some words in a row make this key, however they are spaced: "C.A.M.P.", "hair clips" and "Hairclips". */
+function hasKey(words: string[], key: string): boolean {
+  // Korean runs its words together, so one may start or end anywhere.
+  if (isHangul(key)) return key.length > 1 ? words.join('').includes(key) : words.includes(key);
+  const stemmed = stem(key);
+  return words.some((first, start) => {
+    if (first[0] !== key[0]) return false;
+    const isLongWord = key.length >= LONG_WORD && !/\d/.test(key);
+    if (isLongWord && (first.startsWith(key) || (key.length > LONG_WORD && slipsBetween(first, key) <= 1))) return true;
+    let run = '';
+    for (let at = start; at < words.length && run.length < key.length; at++) {
+      run += words[at];
+      if (stem(run) === stemmed || (isHangul(words[at] ?? '') && run.startsWith(key))) return true;
+    }
+    return false;
+  });
+}
+
+const soundsByWord = new Map<string, string[]>();
+
+function heard(word: string): string[] {
+  const sounds = soundsByWord.get(word) ?? soundsOf(word);
+  soundsByWord.set(word, sounds);
+  return sounds;
+}
+
+/** How well words in the other script have this sound: 디펜더 is Defender. Korean writes a name of two words as one. */
+function soundIn(words: string[], sound: string, inHangul: boolean): Sureness {
+  let best = 0;
+  for (const [at, word] of words.entries()) {
+    if (isHangul(word) !== inHangul) continue;
+    for (const first of heard(word).filter((each) => startOf(each) === startOf(sound))) {
+      const pairs = heard(words[at + 1] ?? '').map((second) => first + second);
+      best = Math.max(
+        best,
+        sound.length - soundsApart(sound, first),
+        // Two words make a given sound by chance more often than one does.
+        ...pairs.map((pair) => sound.length - 2 * soundsApart(sound, pair)),
+      );
+    }
+  }
+  return best >= FEWEST_SOUNDS ? best : 0;
+}
+
+/** A capital inside a word starts another, as in EKXBike. */
+export function wordsIn(text: string): string[] {
+  return wordsOf(fold(text.replace(/([a-z])(?=[A-Z])|([A-Z])(?=[A-Z][a-z]{2})/g, '$1$2 ')));
+}
+
+type NoticeWords = Record<'makerWords' | 'titleWords' | 'names' | 'all', string[]>;
+
+// One notice is compared with every product in turn.
+const wordsByNotice = new WeakMap<Named, NoticeWords>();
+
+export function wordsOfNotice(recall: Named): NoticeWords {
+  let words = wordsByNotice.get(recall);
+  if (!words) {
+    const [makerWords, titleWords] = [wordsIn(recall.maker ?? ''), wordsIn(recall.title)];
+    const names = [...makerWords, ...titleWords];
+    words = { makerWords, titleWords, names, all: [...names, ...wordsIn(modelsOf(recall))] };
+    wordsByNotice.set(recall, words);
+  }
+  return words;
+}
+
+export function hasName(words: string[], name: string): boolean {
+  return hasKey(words, wordsIn(name).join(''));
+}
+
+/** Finds one of the terms, also where a notice closes it up with its neighbour. */
+export function finderOf(terms: Term[], at: number): (words: string[]) => Sureness {
+  const { spellings, concepts } = terms[at] as Term;
+  const [before = '', typed = '', after = ''] = [at - 1, at, at + 1].map((each) =>
+    wordsIn(terms[each]?.text ?? '').join(''),
+  );
+  const names = concepts.flatMap(({ names: { ko, en }, clues }) => [
+    ...ko,
+    ...en,
+    ...clues.filter((clue) => !isHangul(clue)),
+  ]);
+  const keys = new Set(
+    [...spellings, ...names.map(wordsIn), [before, typed], [typed, after]].map((words) => words.join('')),
+  );
+  const sounds = concepts.length === 0 && !/\d/.test(typed) ? soundsOf(typed) : [];
+  return (words) => {
+    for (const key of keys) if (hasKey(words, key)) return SPELLED;
+    return Math.max(0, ...sounds.map((sound) => soundIn(words, sound, !isHangul(typed))));
+  };
+}

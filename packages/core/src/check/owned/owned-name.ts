@@ -1,0 +1,95 @@
+import type { Concept } from '../../lexicon/concept.ts';
+import { CONCEPTS, isDrug } from '../../lexicon/lexicon.ts';
+import { fold, isHangul, wordsOf } from '../../search/tokens.ts';
+import { hasKind, splitAtNames, type Term, termOf } from '../../search/understand.ts';
+import { termsOf } from '../match-name.ts';
+
+/** The name that an owner typed, taken apart. */
+export interface OwnedName {
+  /** What singles the product out: its brand, which people put first, and then its line and model. */
+  own: Term[];
+  /** What kind of thing it is. */
+  kinds: Concept[];
+  /** Why the brand may be none: it is an ordinary word, as in "Apple charger", or an unknown one after the kind. */
+  doubt?: 'plain word' | 'comes late';
+}
+
+export const DESCRIBES = new Set(
+  `baby kids kid child children childrens infant toddler adult men mens women womens big large small mini portable wireless cordless electric digital smart
+   organic fresh frozen dried whole sliced mixed roasted smoked ground sweet hot dark white black blue red green pink yellow grey gray brown silver gold
+   wooden plastic metal glass steel stainless leather cotton folding led usb bluetooth kitchen bathroom outdoor garden home house travel set pack liquid
+   chip raw natural rechargeable plush inflatable
+   아기 유아 유아용 아동 아동용 어린이 어린이용 성인 남성 여성 대형 소형 미니 휴대용 무선 유선 전기 전동 스마트 유기농 냉동 국산 흰색 검정 원목 접이식 주방 욕실 가정용 캠핑 세트
+   키즈 베이비 여아 남아 충전식 훈제 차량용 스프레이
+   우리집 거실 안방 회사 엄마 아빠 첫째 둘째 새 여름 겨울`.split(/\s+/),
+);
+
+const only = (term: Term, keep: (concept: Concept) => boolean): Term => ({
+  ...term,
+  concepts: term.concepts.filter(keep),
+});
+const isKind = (term: Term): boolean =>
+  hasKind(term, 'product') && !hasKind(term, 'brand') && !term.concepts.some(isDrug);
+const describes = (term: Term): boolean => DESCRIBES.has(term.text) && !hasKind(term, 'brand');
+
+/** Korean closes its compounds, and puts the kind last: 새우튀김, 헤어로션. */
+function opened(term: Term): Term[] {
+  if (term.concepts.length > 0 || !isHangul(term.text)) return [term];
+  const parts = splitAtNames(term.text);
+  // A name in the middle is there by chance, as 스프 is in 에스프레소.
+  return parts.some(
+    ({ text, concepts }) => concepts.length > 0 && (term.text.startsWith(text) || term.text.endsWith(text)),
+  )
+    ? parts
+    : [term];
+}
+
+/** A first word that a search would drop or read as a kind of thing, but that stands where a brand does. */
+function plainWordBrand(name: string, terms: Term[]): Term | undefined {
+  const [word = '', ...rest] = wordsOf(fold(name));
+  const listed = CONCEPTS.find(({ kind, clues }) => kind === 'brand' && clues.includes(word));
+  if (listed && isHangul(word)) return termOf([word], [listed]);
+  const [first, ...others] = terms;
+  if (isHangul(word) || (first?.text === word && !isKind(first))) return undefined;
+  // An owner translates the kind and leaves the brand as it is printed.
+  const latin = [word, ...rest].slice(0, rest.findIndex(isHangul) + 1);
+  if (latin.length > 0 && !/\d/.test(latin.join('')) && (latin.length > 1 || !/^(?:led|usb|tv)$/.test(word)))
+    return termOf(latin, []);
+  const categories = first?.text === word ? first.concepts.flatMap((concept) => concept.categories) : undefined;
+  const isOfAnotherSort = ({ concepts }: Term): boolean =>
+    concepts.every((concept) => !concept.categories.some((category) => categories?.includes(category)));
+  return categories && others.length > 0 && others.every(isOfAnotherSort) ? termOf([word], []) : undefined;
+}
+
+function sorted(terms: Term[]): OwnedName {
+  return {
+    own: terms
+      .filter((term) => !isKind(term) && !describes(term))
+      // 타이레놀 is one maker's acetaminophen, and a word for a hazard or a topic is here only a word.
+      .map((term) => only(term, hasKind(term, 'brand') ? ({ kind }) => kind === 'brand' : isDrug)),
+    kinds: terms.filter(isKind).flatMap(({ concepts }) => concepts.filter(({ kind }) => kind === 'product')),
+  };
+}
+
+/** The ways to read a name. None, if it says only what kind of thing it is. */
+export function readOwnedName(name: string): OwnedName[] {
+  const terms = termsOf(name).filter((term) => !describes(term));
+  const first = terms.findIndex((term) => !isKind(term));
+  // A brand may hold the name of a kind by chance, as 서울우유 does, and is taken apart only when it is all there is.
+  const plain = sorted(terms.flatMap((term, at) => (at === first ? [term] : opened(term))));
+  const readings = [
+    first > 0 && plain.own[0]?.concepts.length === 0 ? { ...plain, doubt: 'comes late' as const } : plain,
+  ];
+  if (terms.length === 1) readings.push(sorted(terms.flatMap(opened)));
+
+  const brand = plainWordBrand(name, terms);
+  if (brand) {
+    const rest = sorted(terms.filter(({ text }) => !brand.spellings[0]?.includes(text)).flatMap(opened));
+    readings.push({
+      own: [brand, ...rest.own],
+      kinds: rest.kinds,
+      doubt: brand.concepts.length === 0 ? 'plain word' : undefined,
+    });
+  }
+  return readings.filter(({ own }) => own.length > 0);
+}
