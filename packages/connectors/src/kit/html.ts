@@ -1,7 +1,7 @@
 import type { HTMLElement } from 'node-html-parser';
 import { UnreadableInput } from './source.ts';
 
-// The parser's time grows faster than its input where tags are left open. Real notices have a few thousand characters.
+// Parsing holds up every other source. Real notices have a few thousand characters.
 const MAX_HTML_LENGTH = 500_000;
 
 /** A notice's HTML, to pick fields from. The parser loads on first use, since most commands never need it. */
