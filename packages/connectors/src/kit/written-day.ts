@@ -1,5 +1,6 @@
 import { addDays, type Day, dayFromParts } from '@consumer-safety/core/values/day';
 import { RefusedRow } from './source.ts';
+import { wholeNumber } from './table/excel-marks.ts';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const EXCEL_DAY_ZERO = '1899-12-30';
@@ -23,12 +24,19 @@ function namedMonthDay(text: string): Day | null {
   return dayFromParts(century + Number(year), number, Number(before ?? after));
 }
 
+/** Only where day and month cannot be swapped. */
+function yearLastDay(text: string): Day | null {
+  const [first = 0, second = 0, year = 0] = /^(\d\d?)[-./](\d\d?)[-./](\d{4})\b/.exec(text)?.slice(1).map(Number) ?? [];
+  const days = new Set([dayFromParts(year, first, second), dayFromParts(year, second, first)].filter(Boolean));
+  return days.size === 1 ? ([...days][0] ?? null) : null;
+}
+
 /** The day that a field names, in any spelling that has only one meaning. Otherwise it refuses the row. */
 export function writtenDay(name: string, written: string): Day {
   const text = written.normalize('NFKC').trim().replace(SHORT_YEAR, '20');
   // A date cell that has lost its format shows Excel's count of days. These run from 1982 to 2064.
   const count = /^[345]\d{4}(?:\.\d+)?$/.test(text) && addDays(EXCEL_DAY_ZERO, Number.parseInt(text, 10));
-  const day = count || yearFirstDay(text) || namedMonthDay(text);
+  const day = count || yearFirstDay(wholeNumber(text)) || namedMonthDay(text) || yearLastDay(text);
   if (day) return day;
   const shown = `"${written.slice(0, 40)}"`;
   throw new RefusedRow(

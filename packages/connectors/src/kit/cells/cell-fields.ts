@@ -2,7 +2,7 @@ import { readingsOf } from '@consumer-safety/core/values/barcode';
 import { valueIn } from '@consumer-safety/core/values/reading';
 import { readWon } from '@consumer-safety/core/values/won';
 import { RefusedRow } from '../source.ts';
-import { lossIn } from '../table/excel-marks.ts';
+import { lossIn, wholeNumber } from '../table/excel-marks.ts';
 import { writtenDay } from '../written-day.ts';
 import { chosen, isChoiceField } from './choices.ts';
 
@@ -25,9 +25,7 @@ function list(field: string, text: string): string[] {
 
 /** As a number, a barcode gains separators or decimals and loses its leading zeros. The check digit confirms the repair. */
 function barcodes(field: string, text: string): string[] {
-  const digits = /^\d{1,3}(?:[,.\s]\d{3}){2,4}$/.test(text)
-    ? text.replace(/\D/g, '')
-    : text.replace(/^(\d+)[.,]00?$/, '$1');
+  const digits = wholeNumber(text);
   if (/^\d{9,11}$|^\d{6,7}$/.test(digits)) {
     const padded = digits.padStart(digits.length < 8 ? 8 : 12, '0');
     if (readingsOf(padded).length > 0) return [padded];

@@ -16,6 +16,13 @@ export function restoredCell(cell: string): string {
   return /^="([^"]*)"$/.exec(trimmed)?.[1] ?? /^'(\d{7,})$/.exec(trimmed)?.[1] ?? cell;
 }
 
+/** The digits of a code that was formatted as a number, with separators or decimals. Any other text stays as it is. */
+export function wholeNumber(text: string): string {
+  const plain = text.normalize('NFKC');
+  const digits = /^(\d+|\d{1,3}(?:[,.\s]\d{3}){1,4})(?:[.,]00?)?$/.exec(plain)?.[1];
+  return digits?.replace(/\D/g, '') ?? text;
+}
+
 /** Why a restored cell no longer says what was typed, if it does not. */
 export function lossIn(cell: string): string | undefined {
   const cure = 'Format the column as text, and enter or import it again';

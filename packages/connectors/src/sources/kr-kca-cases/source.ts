@@ -6,6 +6,7 @@ import { KOREAN_OPEN_DATA } from '../../kit/licences.ts';
 import { contentKey, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
 import type { RowResult, Source } from '../../kit/source.ts';
+import { wholeNumber } from '../../kit/table/excel-marks.ts';
 import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
 import { caseRows, columnOf } from './tables.ts';
 
@@ -36,7 +37,8 @@ function toCase(row: Row): HarmCase {
   const title = row.text('제목') ?? shorten(summary, TITLE_LENGTH);
   const product = row.text('품목');
   const [column = '번호', file = 'standard'] = Object.entries(FILES).find(([name]) => row.text(name)) ?? [];
-  const number = row.text(column);
+  const written = row.text(column);
+  const number = written && wholeNumber(written);
   return {
     id: recordId(
       ID,

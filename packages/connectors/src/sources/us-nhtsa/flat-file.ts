@@ -36,6 +36,8 @@ async function* lines(bytes: Bytes): AsyncGenerator<{ record: string[]; info: In
   const parser = parse({
     delimiter: '\t',
     quote: false,
+    // Left to itself the parser keeps to the first line's ending, and joins the rows that have another.
+    record_delimiter: ['\r\n', '\n'],
     info: true,
     relax_column_count: true,
     skip_empty_lines: true,
