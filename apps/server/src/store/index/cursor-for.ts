@@ -50,13 +50,15 @@ function inARow(texts: CodedTexts, ids: number[], fields: number, then?: string)
 
 function phraseCursor(segment: Segment, { tokens, open }: Phrase, fields: number): Cursor | undefined {
   const ids: number[] = [];
+  const parts: Cursor[] = [];
   for (const token of tokens) {
     const id = idOf(segment.tokens, open && ids.length === tokens.length - 1 ? token + OPEN_MARK : token);
     if (id === ABSENT) return undefined;
+    // One cursor for each distinct token, or 1-1-1-… would walk a common token's postings hundreds of times.
+    if (!ids.includes(id)) parts.push(new TokenCursor(segment.postings, id, fields));
     ids.push(id);
   }
-  const parts = ids.map((id) => new TokenCursor(segment.postings, id, fields));
-  if (parts.length < 2) return parts[0];
+  if (ids.length < 2) return parts[0];
   return new AllCursor(
     parts,
     open ? inARow(segment.tokens, ids.slice(0, -1), fields, tokens.at(-1)) : inARow(segment.tokens, ids, fields),

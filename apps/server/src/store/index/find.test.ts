@@ -30,6 +30,7 @@ test('finds what evaluating each record finds, for any condition and span', () =
   const tokens = (minLength) => fc.subarray(TOKENS, { minLength, maxLength: 2 });
   const phrase = fc.oneof(
     fc.record({ tokens: tokens(1) }),
+    tokens(1).map((some) => ({ tokens: [...some, ...some] })),
     tokens(0).map((first) => ({ tokens: [...first, '가'], open: true })),
   );
   const { match } = fc.letrec((tie) => {
