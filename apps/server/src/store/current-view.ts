@@ -5,7 +5,7 @@ import { type LiveSegment, liveSegments } from './index/find.ts';
 import { arraysIn, Segment } from './index/segment.ts';
 import type { SegmentCache } from './index/segment-cache.ts';
 import { listSegments } from './index/segment-table.ts';
-import { readMeta } from './meta.ts';
+import { readMeta, requireOwnIndex } from './meta.ts';
 
 // Shorter than it takes anyone to learn that a write has ended.
 const TRUSTED_MS = 10;
@@ -31,7 +31,7 @@ async function readTotals(sql: Reads): Promise<SourceTotals[]> {
   }));
 }
 
-/** Follows the writes of every process. While the database is slow or away, the last view goes on serving. */
+/** Follows the writes of every process. While the database is slow, away or indexed by another release, the last view goes on serving. */
 export class CurrentView {
   readonly #sql: Reads;
   readonly #cache: SegmentCache;
@@ -78,6 +78,8 @@ export class CurrentView {
     if (generation === this.#view?.generation) return this.#view;
     const totals = await readTotals(this.#sql);
     const stored = await listSegments(this.#sql);
+    // Asked after the listing, which a reindex may precede. Read with our tokens and layout, its segments would find nothing.
+    await requireOwnIndex(this.#sql);
     try {
       const buffers = await Promise.all(stored.map((segment) => this.#cache.get(segment)));
       this.#cache.keepOnly(stored);

@@ -1,24 +1,17 @@
 import type { ContentItem, Recall } from '@consumer-safety/core/content/item';
-import { indexVersion } from '@consumer-safety/core/search/document';
 import type { SearchIndex } from '@consumer-safety/core/search/search';
-import type { Vocabulary } from '@consumer-safety/core/search/vocabulary';
-import type { Database, Sql } from '@consumer-safety/service/database';
+import type { Database } from '@consumer-safety/service/database';
 import type { ContentStore, Notes, SourceTotals, StoredHit } from './content-store.ts';
 import { CurrentView } from './current-view.ts';
-import { findIn, type LiveSegment } from './index/find.ts';
+import { findIn } from './index/find.ts';
 import { SegmentCache, type SegmentSource } from './index/segment-cache.ts';
 import { loadSegment } from './index/segment-table.ts';
-import { vocabularyOf } from './index/segment-words.ts';
-import { readMeta } from './meta.ts';
+import { SegmentWords } from './index/segment-words.ts';
+import { isIndexed, readMeta, requireOwnIndex } from './meta.ts';
 import { notesIn } from './notes.ts';
 import { allRecords, recordWithId } from './records.ts';
 import { noticesOf } from './repeats.ts';
 import { SqlWriter } from './sql-writer.ts';
-
-const VOCABULARY_GROWTH = 1.01;
-const FEW_RECORDS = 1000;
-
-const isIndexed = async (sql: Sql): Promise<boolean> => (await readMeta(sql, 'index_version')) === indexVersion();
 
 /** The records in either engine, searched through an index that the engine keeps and each server holds in memory. */
 export class SqlStore implements ContentStore {
@@ -27,7 +20,7 @@ export class SqlStore implements ContentStore {
   readonly segments: SegmentCache;
   readonly #db: Database;
   readonly #view: CurrentView;
-  #vocabulary?: { records: number; made: Promise<Vocabulary> };
+  readonly #words = new SegmentWords();
 
   static async open(db: Database, segmentSource?: SegmentSource): Promise<SqlStore> {
     if (!(await isIndexed(db))) {
@@ -51,7 +44,7 @@ export class SqlStore implements ContentStore {
 
   async write<T>(work: (writer: SqlWriter) => Promise<T>): Promise<T> {
     const result = await this.#db.transaction(async (sql) => {
-      if (!(await isIndexed(sql))) throw new Error('Another release has indexed this store. Run one release only.');
+      await requireOwnIndex(sql);
       const writer = new SqlWriter(sql);
       const done = await work(writer);
       await writer.finish();
@@ -92,7 +85,7 @@ export class SqlStore implements ContentStore {
 
   async index(): Promise<SearchIndex<StoredHit>> {
     const { segments } = await this.#view.get();
-    const vocabulary = await this.#vocabularyOf(segments);
+    const vocabulary = await this.#words.of(segments);
     return { find: (match, span, limit) => findIn(segments, match, span, limit), vocabulary: () => vocabulary };
   }
 
@@ -121,19 +114,5 @@ export class SqlStore implements ContentStore {
 
   close(): Promise<void> {
     return this.#db.close();
-  }
-
-  /** Made again once enough has changed. Meanwhile the old one serves, unless it knows next to nothing: it only suggests corrections. */
-  #vocabularyOf(segments: LiveSegment[]): Promise<Vocabulary> {
-    const records = segments.reduce((sum, { segment }) => sum + segment.positions.length, 0);
-    const known = this.#vocabulary;
-    if (known && records <= known.records * VOCABULARY_GROWTH) return known.made;
-    const made = vocabularyOf(segments);
-    const latest = { records, made: known && known.records > FEW_RECORDS ? known.made : made };
-    this.#vocabulary = latest;
-    void made.then(() => {
-      latest.made = made;
-    });
-    return latest.made;
   }
 }

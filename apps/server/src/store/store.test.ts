@@ -1,11 +1,14 @@
 import { localSearch } from '@consumer-safety/core/search/local-search';
 import { search } from '@consumer-safety/core/search/search';
+import { openDatabase } from '@consumer-safety/service/open-database';
 import { describeEachEngine } from '@consumer-safety/service/testing/engines';
 import fc from 'fast-check';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { cleanUp, tempDir } from '../testing/processes.ts';
 import { recall } from '../testing/records.ts';
+import { writeMeta } from './meta.ts';
 import { openStore } from './open-store.ts';
+import { CONTENT_SCHEMA } from './schema.ts';
 
 afterAll(cleanUp);
 
@@ -79,6 +82,39 @@ describeEachEngine('the content store', (freshEnv) => {
     await Promise.all(Array.from({ length: 30 }, (_, index) => put(stores[index % 2], [recall(`r${index}`)])));
     for (const store of stores) await expect.poll(() => idsFor(store, { limit: 100 })).toHaveLength(30);
     expect((await stores[0].changesSince(0, 100)).at(-1).revision).toBe(30);
+  });
+
+  test("corrections know a new recall's brand, however little the store has grown", async () => {
+    const store = await (await opener())();
+    await put(
+      store,
+      Array.from({ length: 200 }, (_, index) => recall(`r${index}`)),
+    );
+    expect(await idsFor(store, { q: 'quillimore' })).toEqual([]);
+    await put(store, [recall('new', { productName: 'Quillamore kettle' })]);
+    await expect.poll(() => idsFor(store, { q: 'quillimore' })).toEqual(['new']);
+    await put(store, [recall('r1', { productName: 'Tandermoss kettle' })]);
+    await store.compact();
+    await expect.poll(() => idsFor(store, { q: 'tandermos' })).toEqual(['r1']);
+  });
+
+  test('a server keeps its own index once another release has indexed the store', async () => {
+    const [dataDir, env] = [tempDir(), await freshEnv()];
+    const [serving, idle] = [await openStore(dataDir, env), await openStore(dataDir, env)];
+    const db = await openDatabase(CONTENT_SCHEMA, dataDir, env);
+    onTestFinished(() => Promise.all([serving, idle, db].map((each) => each.close())));
+    await put(serving, [recall('a')]);
+    expect(await idsFor(serving, { q: 'pipwick' })).toEqual(['a']);
+    await db.transaction(async (sql) => {
+      // Segments of a form that this release would read as empty.
+      await sql.run('DELETE FROM segments');
+      await writeMeta(sql, 'index_version', 'another');
+      await writeMeta(sql, 'generation', 'later');
+    });
+    await expect(idle.index()).rejects.toThrow('Another release');
+    const later = vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 1000);
+    onTestFinished(() => later.mockRestore());
+    expect(await idsFor(serving, { q: 'pipwick' })).toEqual(['a']);
   });
 
   test('a lease has one holder until it ends or is released', async () => {
