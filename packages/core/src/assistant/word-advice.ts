@@ -147,7 +147,11 @@ function otherwise(situation: Situation, advice: Advice): Part[][] {
   // The effects of a withdrawal are beside the point here.
   const facts = advice.facts.filter((id) => !/-refund$|sent-in-time$|^subscription$/.test(id));
   const mismatch = dispute === 'defect' ? periodIdsFor(situation).find(isMismatch) : undefined;
-  const where = [...whereToGo(advice), seller === 'private' && dispute !== 'fraud' && IF_FRAUD];
+  const where = [
+    ...whereToGo(advice),
+    seller === 'private' && dispute !== 'fraud' && IF_FRAUD,
+    advice.takesRequests && INTERPRETER,
+  ];
   // Where a letter comes first, the body is the fallback.
   const bodyFirst = advice.first === 'body' && !facts.includes('shop');
   return [

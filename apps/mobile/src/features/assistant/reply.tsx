@@ -93,7 +93,11 @@ export function Reply({ plan: { answer, language, readAs, hadPersonal } }: { pla
             </Text>
           </Bubble>
           <Actions actions={answer.actions} language={language} answers={answer.situation} />
-          {answer.actions.includes('advice') && <SimilarCases answers={answer.situation} language={language} />}
+          {answer.actions.includes('advice') && (
+            <View style={{ paddingTop: 8 }}>
+              <SimilarCases answers={answer.situation} language={language} />
+            </View>
+          )}
         </>
       )}
       {'search' in answer && answer.search && (

@@ -96,7 +96,7 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
         </Text>
         {answers.danger && urgent && <Notice tone="danger" text={urgent.steps[language].join(' ')} />}
         {deadline}
-        {first === 'body' && <BodySection right={advice} />}
+        {first === 'body' && <BodySection right={advice} lead={advice.withdrawal.lead && t('whoHandles')} />}
         {facts}
         {otherLetters.length > 0 && <Column>{otherLetters}</Column>}
         {(answers.dispute === 'defect' || answers.dispute === 'injury') && (

@@ -11,7 +11,7 @@ import { strings } from './strings.ts';
 
 interface BodySectionProps {
   right: RightBody;
-  /** Absent where the screen's own headline has named the body. */
+  /** Absent where the screen's own headline has just named the body. */
   lead?: string;
   children?: ReactNode;
 }

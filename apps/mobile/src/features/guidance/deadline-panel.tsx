@@ -50,8 +50,11 @@ export function DeadlinePanel({ period, answers, note, children }: DeadlinePanel
   const shift = !holidaysKnown ? t('holidaysUnknown') : sendBy !== limit && t('moved');
   const limitIs = holidaysKnown && t('limitIs', { day: formatDayOfWeek(limit, language) });
   const posting = workingDayBy(sendBy);
-  const postBy = posting < sendBy && posting >= today() && t('postBy', { day: formatDayOfWeek(posting, language) });
+  const postBy =
+    holidaysKnown && posting < sendBy && posting >= today() && t('postBy', { day: formatDayOfWeek(posting, language) });
   const later = withdrawalFor(answers, today()).periods.filter((each) => each.sendBy > sendBy && !isMismatch(each.id));
+  // The others have conditions that can shorten the period or remove it, which must not wait behind a tap.
+  const conditions = !passed && period.id !== 'online' && period.id !== 'door' && PERIODS[period.id].terms[language];
   const pressing = passed || state === 'extended' || daysLeft <= 1;
   const stillPossible = laterStartsOf(period.id).length > 0 ? 'passedDetail' : 'passedPlain';
   return (
@@ -68,6 +71,7 @@ export function DeadlinePanel({ period, answers, note, children }: DeadlinePanel
               : t('sendByHeadline', { day: formatDayOfWeek(sendBy, language) })}
         </Text>
         <Text variant="detail">{[limitIs, shift, postBy, note].filter(Boolean).join(' ')}</Text>
+        {conditions && <Text variant="detail">{conditions}</Text>}
         {later.map((each) => (
           <LaterPeriod key={each.id} period={each} />
         ))}

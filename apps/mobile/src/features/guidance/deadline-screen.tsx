@@ -45,6 +45,7 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
   const { lead, periods } = withdrawalFor(answers, today());
   // The answer leads where it is known on arrival. Otherwise it comes beneath the fields, which then never move under a thumb.
   const [answerFirst] = useState(lead !== undefined);
+  const [panelHeight, setPanelHeight] = useState(0);
   const needed = daysNeeded(answers);
   const facts = withdrawalFacts(answers).map((id) => FACTS[id]);
   const panel = lead && <DeadlinePanel period={lead} answers={answers} />;
@@ -57,7 +58,13 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
     >
       <Page>
         {answerFirst ? (
-          (panel ?? <Notice text={t(needed.length > 0 ? 'needsDay' : 'noPeriod')} />)
+          // Its room is kept while a date is half typed, or the field would jump up and down.
+          <Column
+            style={!panel && { minHeight: panelHeight }}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          >
+            {panel ?? <Notice text={t(needed.length > 0 ? 'needsDay' : 'noPeriod')} />}
+          </Column>
         ) : (
           <Text variant="display" level={2}>
             {t('deadlineAsk')}

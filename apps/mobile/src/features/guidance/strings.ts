@@ -65,6 +65,7 @@ export const strings = defineStrings('guidance', {
     '리콜이면 공고에 환불·교환 방법이 있을 수 있어요',
     'A notice may say how to get a refund or a repair',
   ],
+  whoHandles: ['맡는 곳', 'Who handles this'],
   ifRefused: ['그래도 해결되지 않으면', 'If that does not settle it'],
   takes: ['맡는 일', 'What it takes'],
   doesNotTake: ['맡지 않는 일', 'What it does not take'],
