@@ -31,6 +31,7 @@ test('a forwarded address counts only behind a trusted proxy', async () => {
     codesOf([1, 2].map((host) => app.inject({ url: '/things/1', headers: { 'x-forwarded-for': `192.0.2.${host}` } })));
   expect(await from(await service({ RATE_LIMIT: '1' }))).toEqual([200, 429]);
   expect(await from(await service({ RATE_LIMIT: '1', TRUST_PROXY: '127.0.0.1' }))).toEqual([200, 200]);
+  await expect(service({ TRUST_PROXY: '1' })).rejects.toThrow('TRUST_PROXY must list');
 });
 
 test('a count starts again after a minute, and heavy clients do not spend the counts of others', () => {

@@ -29,6 +29,9 @@ export async function createHttpService(
   env: Environment,
   { shared = allocateShared(), metrics }: ServiceOptions = {},
 ): Promise<FastifyInstance> {
+  // These look like a switch or a count of hops, but would be read as addresses.
+  if (/^(?:true|false|yes|on|off|\d+)$/i.test(env.TRUST_PROXY ?? ''))
+    throw new Error('TRUST_PROXY must list the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8.');
   const app = Fastify({
     trustProxy: env.TRUST_PROXY || false,
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },

@@ -9,5 +9,7 @@ export const sqliteFile = (dataDir: string, { name }: Schema): string => join(da
 export async function openDatabase(schema: Schema, dataDir: string, env: Environment): Promise<Database> {
   if (!env.DATABASE_URL) return openSqlite(sqliteFile(dataDir, schema), schema);
   const { openPostgres } = await import('./postgres-database.ts');
-  return openPostgres(env.DATABASE_URL, env.DATABASE_REPLICA_URLS?.split(/[\s,]+/).filter(Boolean) ?? [], schema);
+  // A password may hold a comma, so one separates only before the next address.
+  const replicaUrls = env.DATABASE_REPLICA_URLS?.split(/,?\s+|,(?=postgres)/).filter(Boolean) ?? [];
+  return openPostgres(env.DATABASE_URL, replicaUrls, schema);
 }

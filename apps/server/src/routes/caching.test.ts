@@ -17,24 +17,27 @@ afterAll(async () => {
   await cleanUp();
 });
 
-test.each(PUBLIC)('%s is compressed as asked, may sit in a CDN, and revalidates', async (url) => {
-  const [plain, gzip, br] = await Promise.all(
-    ['identity', 'gzip, br;q=0', 'gzip, deflate, br'].map((accepted) => call(url, { 'accept-encoding': accepted })),
-  );
-  expect([String(gunzipSync(gzip.rawPayload)), String(brotliDecompressSync(br.rawPayload))]).toEqual([
-    plain.body,
-    plain.body,
-  ]);
-  const shared = {
-    'cache-control': 'public, max-age=0, s-maxage=30',
-    vary: 'accept-encoding',
-    etag: plain.headers.etag,
-  };
-  expect(br.headers).toMatchObject({ ...shared, 'content-encoding': 'br' });
-  // A CDN may ask with several validators, and may have dropped the mark of a weak one.
-  const again = await call(url, { 'if-none-match': `"other", ${plain.headers.etag.slice(2)}` });
-  expect(again).toMatchObject({ statusCode: 304, body: '', headers: shared });
-});
+test.each([...PUBLIC, '/sources', '/product-facts'])(
+  '%s is compressed as asked, may sit in a CDN, and revalidates',
+  async (url) => {
+    const [plain, gzip, br] = await Promise.all(
+      ['identity', 'gzip, br;q=0', 'gzip, deflate, br'].map((accepted) => call(url, { 'accept-encoding': accepted })),
+    );
+    expect([String(gunzipSync(gzip.rawPayload)), String(brotliDecompressSync(br.rawPayload))]).toEqual([
+      plain.body,
+      plain.body,
+    ]);
+    const shared = {
+      'cache-control': 'public, max-age=0, s-maxage=30',
+      vary: 'accept-encoding',
+      etag: plain.headers.etag,
+    };
+    expect(br.headers).toMatchObject({ ...shared, 'content-encoding': 'br' });
+    // A CDN may ask with several validators, and may have dropped the mark of a weak one.
+    const again = await call(url, { 'if-none-match': `"other", ${plain.headers.etag.slice(2)}` });
+    expect(again).toMatchObject({ statusCode: 304, body: '', headers: shared });
+  },
+);
 
 test.each(['/search?q=pram', '/check?code=8801234567893', '/requests/kca-1', '/health', '/items/missing'])(
   '%s is never stored',

@@ -7,8 +7,11 @@ import {
 import { readCode } from '@consumer-safety/core/check/read-code';
 import type { Api } from '@consumer-safety/service/api';
 import { badParameter } from '@consumer-safety/service/bad-parameter';
+import { PreparedReplies } from '@consumer-safety/service/prepared-replies';
 import { type CheckServices, check } from '../services/check.ts';
 import type { Content } from '../services/content.ts';
+
+const PREPARED_BYTES = 32 * 1024 * 1024;
 
 export function addCheckRoutes(
   api: Api,
@@ -16,6 +19,7 @@ export function addCheckRoutes(
   { factsFile, ...rest }: CheckServices & { factsFile: ProductFactsFile },
 ): void {
   const services = { ...rest, facts: [localProductFacts(factsFile), ...rest.facts] };
+  const prepared = new PreparedReplies(PREPARED_BYTES);
 
   api.route(
     {
@@ -35,6 +39,6 @@ export function addCheckRoutes(
 
   api.route(
     { path: '/product-facts', summary: 'Product facts by barcode', reply: ProductFactsFileSchema },
-    async () => factsFile,
+    ({ reply }) => prepared.serve(reply, 'facts', async () => factsFile),
   );
 }

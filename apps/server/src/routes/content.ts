@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { HealthReplySchema, type Mode } from '@consumer-safety/core/api/health';
 import { ItemReplySchema } from '@consumer-safety/core/api/items';
 import { Refusal } from '@consumer-safety/core/api/refusal';
@@ -12,10 +13,10 @@ import type { Content } from '../services/content.ts';
 import { sourceStatuses } from '../services/source-statuses.ts';
 import { serveFromStore } from './serve-from-store.ts';
 
-const PREPARED_ITEM_BYTES = 4 * 1024 * 1024;
+const PREPARED_BYTES = 4 * 1024 * 1024;
 
 export function addContentRoutes(api: Api, content: () => Promise<Content>, mode: Mode, roster: Roster): void {
-  const prepared = new PreparedReplies(PREPARED_ITEM_BYTES);
+  const prepared = new PreparedReplies(PREPARED_BYTES);
 
   api.route({ path: '/health', summary: 'The mode and the store, once ready', reply: HealthReplySchema }, async () => {
     const { store, sample } = await content();
@@ -42,8 +43,10 @@ export function addContentRoutes(api: Api, content: () => Promise<Content>, mode
 
   api.route(
     { path: '/sources', summary: 'Every known source, loaded or not', reply: SourcesReplySchema },
-    async () => ({
-      sources: await sourceStatuses((await content()).store, roster),
-    }),
+    async ({ reply }) => {
+      const json = Buffer.from(JSON.stringify({ sources: await sourceStatuses((await content()).store, roster) }));
+      // Freshness changes with the clock, so only the compression is spared.
+      return prepared.serve(reply, `sources ${hash('sha1', json)}`, async () => json);
+    },
   );
 }
