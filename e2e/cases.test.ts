@@ -216,7 +216,20 @@ test('a queued request that was exported may have arrived: delete-all keeps it, 
   })`);
   await setOffline(page, false);
   await page.goto('/app/requests');
-  await see(page, 'The body already has this request');
+  await press(page, /The body already has this request/, 'link');
+  await see(page, 'Delete from this device');
+  expect(await seen(page, 'Not sent yet').count()).toBe(0);
   const { cases } = (await intake('list', '--json')).json();
   expect(cases.filter(({ product }) => product === 'Moved while queued')).toHaveLength(1);
+});
+
+test('a case number that names no body is explained, and the proof is sent nowhere', async () => {
+  const page = await suite.phone(real.url);
+  const sent = recordRequests(page);
+  await page.goto('/app/redress/track');
+  await field(page, 'Case number').fill('2027-00123');
+  await field(page, 'Passcode').fill('not-it');
+  await press(page, 'Track');
+  await see(page, 'starts with its body, such as kca-');
+  expect(sent.join()).not.toContain('00123');
 });

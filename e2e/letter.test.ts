@@ -70,10 +70,10 @@ test('the PDF library loads only on use, and a character that the font lacks is 
   const page = await suite.phone(undefined, { serviceWorkers: 'block' });
   const sent = recordRequests(page);
   await page.goto('/app/letter?kind=refund');
-  await fill(page, { 'Name on the contract': '金 Nguyễn' });
+  await fill(page, { 'Name on the contract': '金 Nguyễn', 'Facts to add (optional)': '0000-0000-0000-0000' });
   expect(sent.join()).not.toMatch(/pdf-maker|\.ttf/);
   await press(page, 'Save as PDF');
-  await see(page, 'lacks these characters: 金');
+  await see(page, /resident or card number.*lacks these characters: 金/s);
   const { bytes } = await download(page, () => press(page, 'Save it anyway'));
   expect((await pagesOf(bytes))[0]).toContain('[U+91D1] Nguyễn');
   expect(sent.join()).toMatch(/pdf-maker.*\.ttf/);
@@ -89,10 +89,14 @@ test('a letter is filled in from a request, in the name of the parent, and is de
   await see(page, 'This is required.');
   await field(page, 'Their name, and how you are related').fill('Test Parent, my mother');
   await press(page, 'Prepare my case file');
+  await see(page, 'Nothing has been filed yet');
   await press(page, /Write a letter/);
   for (const line of ['수신인: Pipwick Shop', '금액: 35,000원', '대리인: Test Applicant', '제17조 제1항'])
     await see(page, line);
   expect(await seen(page, '발신인: Test Applicant').count()).toBe(0);
+  await press(page, /a seller abroad\?/);
+  await press(page, 'Seller abroad', 'radio');
+  await see(page, 'I ask to cancel this contract.');
   await fill(page, { 'Name on the contract': 'Test Parent' });
   await expect.poll(async () => (await storedTexts(page))['letters.json']).toContain('Test Parent');
   await press(page, 'Back');

@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   'marked',
   'entities',
   '@noble',
+  '@exodus',
 ];
 
 module.exports = {

@@ -5,7 +5,7 @@ import { DraftSchema } from '../redress/stored-request.ts';
 import { cautionsOf } from './cautions.ts';
 import { composeLetter, letterText } from './compose.ts';
 import { GROUNDS, LETTER_KINDS, newLetter, recipientsOf } from './letter.ts';
-import { fieldsFromDraft, fieldsFromSituation } from './prefill.ts';
+import { fieldsFromDraft, fieldsFromSituation, withBlanksFilled } from './prefill.ts';
 
 const TODAY = '2027-01-06';
 const letter = (kind, fields = {}, edits = {}) => ({ ...newLetter('a', kind, fields, 0), edits });
@@ -82,7 +82,7 @@ test('whatever is typed appears as it is', () => {
 
 test('an edit replaces one paragraph of one kind, and an emptied paragraph gives up its number', () => {
   const edits = { 'refund.purchase': ' ', 'refund.reply': '내일까지 답해 주십시오.' };
-  expect(textOf('refund', {}, edits)).toMatch(/\n1\. 공급받은 상품에 하자.*\n3\. 내일까지 답해 주십시오\.\n/s);
+  expect(textOf('refund', {}, edits)).toMatch(/\n1\. 공급받은 상품에 하자.*\n4\. 내일까지 답해 주십시오\.\n/s);
   expect(textOf('termination', {}, edits)).toBe(textOf('termination'));
 });
 
@@ -104,4 +104,17 @@ test('a gym that closed is told that the fault is its own, and a helper is not n
   const text = textOf('withdrawal', fieldsFromDraft(draft, {}));
   expect(text).toMatch(/발신인: _+\n.*대리인: 김자녀/s);
   expect(text).not.toContain('치매');
+});
+
+test('a letter states no reason that the answers contradict', () => {
+  const undelivered = textOf('refund', fieldsFromSituation({ dispute: 'not-delivered' }));
+  expect(undelivered).toContain('공급되지 않고');
+  expect(undelivered).not.toMatch(/하자|회수/);
+  expect(textOf('instalments', fieldsFromSituation({ dispute: 'gym' }))).not.toContain('공급되지 않고');
+});
+
+test('a request typed further fills the blanks of its letter, and replaces nothing', () => {
+  const { fields } = letter('refund', { seller: '편지의 상호' });
+  const later = { seller: '신청서의 상호', purchaseDate: '어제', typedOn: { purchaseDate: '2026-03-01' } };
+  expect(textOf('refund', withBlanksFilled(fields, later))).toMatch(/수신인: 편지의 상호.*계약일: 2026년 2월 28일/s);
 });

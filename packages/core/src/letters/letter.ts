@@ -12,7 +12,7 @@ export type LetterKind = (typeof LETTER_KINDS)[number];
 export const GROUNDS = {
   withdrawal: ['changed-mind', 'not-as-described'],
   termination: ['leaving', 'not-supplied'],
-  refund: ['defect', 'recall', 'not-as-described'],
+  refund: ['defect', 'recall', 'not-as-described', 'not-supplied'],
   instalments: ['not-supplied', 'ended', 'defect'],
 } as const satisfies Record<LetterKind, readonly string[]>;
 

@@ -13,6 +13,7 @@ export function likelyKind({ dispute }: Situation): LetterKind {
 
 function groundIn({ dispute, closed }: Situation): Ground | undefined {
   if (closed || dispute === 'not-delivered') return 'not-supplied';
+  if (dispute === 'cancel' || dispute === 'gym') return 'ended';
   return dispute === 'defect' ? 'defect' : undefined;
 }
 
@@ -41,4 +42,13 @@ export function fieldsFromDraft(draft: Draft, situation: Situation): Partial<Let
     ...(forAnother ? { agent: applicantName } : { senderName: applicantName }),
     senderContact: contact,
   };
+}
+
+/** Fills what is still blank, as when the request has been typed further since. Nothing in the letter is replaced. */
+export function withBlanksFilled(fields: LetterFields, from: Partial<LetterFields>): LetterFields {
+  const blanks = Object.entries(from).filter(([name, value]) => value && !fields[name as keyof LetterFields]);
+  const days = blanks.flatMap(([name]) =>
+    name === 'purchaseDate' || name === 'deliveryDate' ? [[name, from.typedOn?.[name]]] : [],
+  );
+  return { ...fields, ...Object.fromEntries(blanks), typedOn: { ...fields.typedOn, ...Object.fromEntries(days) } };
 }

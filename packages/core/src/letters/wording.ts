@@ -156,12 +156,12 @@ function termination(fields: LetterFields, ground: Ground): Clauses {
   };
 }
 
-function refund(): Clauses {
+function refund(_fields: LetterFields, ground: Ground): Clauses {
   return {
-    demand: both(
-      '이에 대금 전액의 환급을 요청합니다. 상품을 회수할 방법도 알려 주십시오.',
-      'I therefore ask for a full refund. Please also tell me how the goods will be collected.',
-    ),
+    demand: both('이에 대금 전액의 환급을 요청합니다.', 'I therefore ask for a full refund.'),
+    collection:
+      ground !== 'not-supplied' &&
+      both('상품을 회수할 방법을 알려 주십시오.', 'Please tell me how the goods will be collected.'),
     reply: REPLY_IN_A_WEEK,
   };
 }

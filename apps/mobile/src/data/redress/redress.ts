@@ -5,6 +5,7 @@ import { Tracking } from '@consumer-safety/core/redress/tracking';
 import { defineStrings } from '../../i18n/strings.ts';
 import { keptFiles } from '../../platform/kept-files';
 import { notifications } from '../../platform/notifications';
+import { reminders } from '../../platform/reminders';
 import { forgetGuidance } from '../guidance/reminders.ts';
 import { syncConnections } from './directory.ts';
 import { deleteLetters } from './letters.ts';
@@ -56,12 +57,15 @@ export async function sendAndRefresh(): Promise<void> {
   await Promise.all([refreshDue(notify).finally(syncConnections), send('all')]);
 }
 
+export const answerReminderId = ({ localId }: StoredRequest): string => `answer-${localId}`;
+
 export async function deleteRequest(request: StoredRequest): Promise<void> {
   await ports.requests.update(request.localId, () => undefined);
   await Promise.all([
     ports.secrets.delete(proofName(request)),
     ports.secrets.delete(tokenName(request)),
     ...filesOf(request).map(({ file }) => keptFiles.remove(file)),
+    reminders.cancel(answerReminderId(request)),
     deleteLetters(({ requestId }) => requestId === request.localId),
   ]);
 }

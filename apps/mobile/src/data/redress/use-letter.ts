@@ -1,6 +1,11 @@
 import { situationOfDraft } from '@consumer-safety/core/guidance/draft-situation';
 import { LETTER_KINDS, type Letter, newLetter } from '@consumer-safety/core/letters/letter';
-import { fieldsFromDraft, fieldsFromSituation, likelyKind } from '@consumer-safety/core/letters/prefill';
+import {
+  fieldsFromDraft,
+  fieldsFromSituation,
+  likelyKind,
+  withBlanksFilled,
+} from '@consumer-safety/core/letters/prefill';
 import { newId } from '../../platform/random.ts';
 import { currentSituation } from '../guidance/situation.ts';
 import { type Autosaved, changedIn, useAutosave } from '../storage/use-autosave.ts';
@@ -15,11 +20,17 @@ export async function openLetter(address: { id?: string; kind?: string; request?
   const all = await letters.read();
   const stored =
     all.find(({ id }) => id === address.id) ?? (request && all.find(({ requestId }) => requestId === request.localId));
-  if (stored) return { ...stored, kind: kind ?? stored.kind };
-
   const situation = request ? situationOfDraft(request.draft, request.bodyId, today()) : await currentSituation.read();
   const fields = request ? fieldsFromDraft(request.draft, situation) : fieldsFromSituation(situation);
-  return { ...newLetter(newId(), kind ?? likelyKind(situation), fields, Date.now()), requestId: request?.localId };
+  if (!stored)
+    return { ...newLetter(newId(), kind ?? likelyKind(situation), fields, Date.now()), requestId: request?.localId };
+
+  const opened = { ...stored, kind: kind ?? stored.kind };
+  // An address with an id is a reload, which must not bring back what the person has cleared.
+  if (!request || address.id) return opened;
+  const filled = { ...opened, fields: withBlanksFilled(stored.fields, fields) };
+  await letters.update((now) => now.map((each) => (each.id === filled.id ? filled : each)));
+  return filled;
 }
 
 export function useLetter(letter: Letter): Autosaved<Letter> {

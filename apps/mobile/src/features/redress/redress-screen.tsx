@@ -1,6 +1,7 @@
 import { bodyOrGeneral, GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { common } from '../../i18n/common.ts';
@@ -13,6 +14,7 @@ import { Page, Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { GuidanceRows } from '../guidance/guidance-rows.tsx';
 import { BodyContacts } from './body-contacts.tsx';
+import { strings as letter } from './letter/strings.ts';
 import { strings } from './strings.ts';
 
 export function RedressScreen(): ReactNode {
@@ -34,6 +36,13 @@ export function RedressScreen(): ReactNode {
             label={t('newRequest')}
             detail={t('newRequestDetail')}
             onPress={() => navigator.navigate('RequestForm')}
+          />
+          <MenuRow
+            glyph={Mail}
+            tone="accent"
+            label={letter.t('title')}
+            detail={letter.t('entryDetail')}
+            onPress={() => navigator.navigate('Letter')}
           />
           <MenuRow
             glyph={FileText}

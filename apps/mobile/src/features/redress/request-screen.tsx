@@ -20,6 +20,7 @@ import { toastFailure } from '../../ui/toast.tsx';
 import { ClockPanel } from './case/clock-panel.tsx';
 import { Documents } from './case/documents.tsx';
 import { NextActions } from './case/next-actions.tsx';
+import { RunningDeadline } from './case/running-deadline.tsx';
 import { CaseReceipt } from './case-receipt.tsx';
 import { DeleteRequest } from './delete-request.tsx';
 import { FiledButton } from './hand-off/filed-sheet.tsx';
@@ -36,6 +37,8 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
   const language = useLanguage();
   const navigator = useNavigator();
   const { status, caseNumber, problem, result, history, refreshedAt, selfTracked } = request;
+  // One that the body already has is not "not sent yet", and no cancel will ever release it.
+  const onItsWay = status === 'queued' && problem?.code !== 'already-filed';
   const takesDocuments = caseNumber && !selfTracked && !hasEnded(status);
   // It stays true, so that the section does not jump down the page the moment its files are sent.
   const [owesDocuments, setOwesDocuments] = useState(false);
@@ -62,7 +65,7 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
       {status === 'draft' && (
         <Button label={t('continueDraft')} onPress={() => navigator.replace('RequestForm', { id: request.localId })} />
       )}
-      {status === 'queued' && <QueuedPanel request={request} />}
+      {onItsWay && <QueuedPanel request={request} />}
       {status === 'prepared' && <HandOff request={request} />}
       <ClockPanel request={request} />
       {result ? (
@@ -74,6 +77,7 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
       ) : null}
       {takesDocuments && owesDocuments && <Documents request={request} />}
       {caseNumber && <CaseReceipt request={request} caseNumber={caseNumber} />}
+      {(caseNumber || status === 'queued') && !hasEnded(status) && <RunningDeadline request={request} />}
       {history.length > 0 && (
         <Section title={t('timeline')}>
           <Timeline history={history} selfTracked={selfTracked} />
@@ -92,7 +96,7 @@ function RequestDetail({ request, justSent }: { request: StoredRequest; justSent
           <Facts facts={facts} />
         </Section>
       )}
-      {status !== 'queued' && <DeleteRequest request={request} />}
+      {!onItsWay && <DeleteRequest request={request} />}
     </Page>
   );
 }

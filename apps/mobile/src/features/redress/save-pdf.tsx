@@ -7,7 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 
 const strings = defineStrings('savePdf', {
-  title: ['PDF에 그대로 담지 못한 것이 있어요', 'Something could not go into the PDF as it is'],
+  title: ['저장하기 전에 확인해 주세요', 'Before you save this PDF'],
   unprintable: [
     'PDF 글꼴에 없는 글자: {{characters}}\n그 자리에 [U+91D1] 같은 코드가 찍혀요. 한글이나 로마자로 바꿔 쓰는 것이 좋아요.',
     'The PDF’s font lacks these characters: {{characters}}\nEach is printed as a code, like [U+91D1]. It is best to write them in Hangul or Latin letters.',
@@ -26,11 +26,13 @@ interface SavePdfProps {
   /** The file's name. */
   name: string;
   kind?: 'main' | 'tinted';
+  /** Something else to hear before saving. */
+  warning?: string;
   paper(): Paper | Promise<Paper>;
 }
 
 /** Makes a PDF on the device. If anything is missing from it, the person hears so before it is saved. */
-export function SavePdf({ label, name, kind, paper }: SavePdfProps): ReactNode {
+export function SavePdf({ label, name, kind, warning, paper }: SavePdfProps): ReactNode {
   const t = strings.useT();
   const [busy, setBusy] = useState(false);
   const [flawed, setFlawed] = useState<MadePdf>();
@@ -42,7 +44,7 @@ export function SavePdf({ label, name, kind, paper }: SavePdfProps): ReactNode {
       // The library and its font are large, and load only now.
       const { pdfOf } = await import('../../data/pdf/pdf-maker.ts');
       const made = await pdfOf(await paper());
-      if (made.unprintable.length + made.leftOut.length > 0) setFlawed(made);
+      if (warning || made.unprintable.length + made.leftOut.length > 0) setFlawed(made);
       else await save(made);
     } finally {
       setBusy(false);
@@ -51,6 +53,7 @@ export function SavePdf({ label, name, kind, paper }: SavePdfProps): ReactNode {
 
   const flawsOf = ({ unprintable, leftOut }: MadePdf): string =>
     [
+      warning,
       unprintable.length > 0 && t('unprintable', { characters: unprintable.slice(0, MAX_SHOWN_CHARACTERS).join(' ') }),
       leftOut.length > 0 && t('leftOut', { files: leftOut.join(', ') }),
     ]

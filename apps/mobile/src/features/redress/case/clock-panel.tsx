@@ -1,4 +1,4 @@
-import { type Body, bodyOrGeneral, FACTS_CHECKED_ON, GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
+import { bodyOrGeneral, FACTS_CHECKED_ON, GENERAL_BODY_ID } from '@consumer-safety/core/redress/bodies';
 import { caseClock, type Due, type Step } from '@consumer-safety/core/redress/case-clock';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Block, Column, Section } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { dotted } from '../../content/describe.ts';
 import { BodyContacts } from '../body-contacts.tsx';
+import { AnswerReminder } from './answer-reminder.tsx';
 import { daysLeftText } from './days-left.ts';
 import { strings } from './strings.ts';
 
@@ -28,15 +29,16 @@ function Owed({ title, due, children }: { title: string; due?: Due; children: Re
   );
 }
 
-function Answer({ step, body }: { step: Extract<Step, { name: 'answer' }>; body: Body }): ReactNode {
+function Answer({ step, request }: { step: Extract<Step, { name: 'answer' }>; request: StoredRequest }): ReactNode {
   const t = strings.useT();
   const { due, days, silence } = step;
   return (
     <Owed title={t('answer')} due={due}>
       <Text strong>{t(silence)}</Text>
       {days && !due?.given && <Text variant="detail">{t('counted', { days })}</Text>}
-      {body.id === GENERAL_BODY_ID && <Text variant="detail">{t('binding')}</Text>}
+      {request.bodyId === GENERAL_BODY_ID && <Text variant="detail">{t('binding')}</Text>}
       <Text variant="detail">{t('answerThere')}</Text>
+      {due && <AnswerReminder request={request} day={due.day} />}
     </Owed>
   );
 }
@@ -73,7 +75,7 @@ export function ClockPanel({ request }: { request: StoredRequest }): ReactNode {
   const mustCall = step.name === 'answer' || (step.due?.daysLeft ?? 0) < 0;
   return (
     <Column gap={12}>
-      {step.name === 'answer' && <Answer step={step} body={body} />}
+      {step.name === 'answer' && <Answer step={step} request={request} />}
       {documents && (
         <Owed title={t('documentsAsked')} due={documents.due}>
           {documents.note ? <Text selectable>{documents.note}</Text> : null}

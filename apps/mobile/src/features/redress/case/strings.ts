@@ -3,7 +3,7 @@ import { defineStrings } from '../../../i18n/strings.ts';
 export const strings = defineStrings('caseClock', {
   next: ['다음 단계', 'What happens next'],
   counselling: [
-    '상담원의 답변을 기다려요. 상담에는 법으로 정한 기한이 없어요. 해결되지 않으면 피해구제를 신청할 수 있어요.',
+    '상담원의 답변을 기다려요. 상담은 정해진 기한을 확인하지 못했어요. 해결되지 않으면 피해구제를 신청할 수 있어요.',
     'A counsellor will reply. We know of no legal time limit for counselling. If it settles nothing, you can ask for redress.',
   ],
   waiting: [
@@ -58,6 +58,17 @@ export const strings = defineStrings('caseClock', {
   answerThere: [
     '답은 결정서에 적힌 방법으로 기관에 직접 보내세요. 앱으로는 보낼 수 없어요.',
     'Give your answer to the body itself, as its notice says. The app cannot send it.',
+  ],
+  remind: ['기한 전에 알려 주세요', 'Remind me before then'],
+  reminderTitle: ['조정 결정에 답할 기한이 다가와요', 'The day to answer a decision is near'],
+  notification: [
+    '기한이 다가오면 오전 9시(한국 시간)에 알려 드릴게요.',
+    'We will remind you at 9:00, Korean time, as it nears.',
+  ],
+  calendar: ['내려받은 파일을 열면 달력에 알림이 생겨요.', 'Open the downloaded file to add it to your calendar.'],
+  refused: [
+    '알림이 꺼져 있어요. 기기 설정에서 허용해 주세요.',
+    'Notifications are off. Allow them in your device’s settings.',
   ],
   general: ['일반적인 정보예요. {{article}}, {{day}} 기준.', 'General information. {{article}}, as of {{day}}.'],
 

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { keepAttachment, UnusableFile } from '../../../data/storage/kept-attachments.ts';
 import { formatNumber } from '../../../i18n/format.ts';
+import { defineStrings } from '../../../i18n/strings.ts';
 import { keptFiles } from '../../../platform/kept-files';
 import { CameraRefused, type Picked, pickDocuments, pickPhotos } from '../../../platform/pick-files.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
@@ -13,7 +14,24 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { FieldNote } from '../../../ui/text-field.tsx';
-import { strings } from './strings.ts';
+
+// Apart from the form's own: My products uses this too, and what two screens share loads with the first screen.
+const strings = defineStrings('attachmentPicker', {
+  camera: ['촬영', 'Camera'],
+  library: ['사진', 'Photos'],
+  files: ['파일', 'Files'],
+  removeFile: ['첨부 삭제: {{name}}', 'Remove {{name}}'],
+  fileType: [
+    '{{name}}: 열 수 없는 파일이에요. JPEG, PNG, PDF로 저장해 첨부해 주세요.',
+    '{{name}} could not be opened. Save it as a JPEG, PNG or PDF, and attach that.',
+  ],
+  fileSize: ['{{name}}: 10MB를 넘어요.', '{{name}} is over 10 MB.'],
+  fileCount: ['{{name}}: 더 첨부할 수 없어요.', '{{name}} was left out: there is no room for more files.'],
+  cameraRefused: [
+    '카메라 권한이 꺼져 있어요. 설정에서 허용하거나 사진에서 골라 주세요.',
+    'Camera permission is off. Allow it in settings, or choose from your photos.',
+  ],
+});
 
 const SOURCES = [
   { name: 'camera', glyph: Camera },

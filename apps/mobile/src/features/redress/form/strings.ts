@@ -65,20 +65,6 @@ export const strings = defineStrings('requestForm', {
     'JPEG, PNG, PDF를 5개까지, 하나에 10MB까지. 사진의 위치 정보는 지우고 보내요.',
     'Up to 5 JPEG, PNG or PDF files of 10 MB each. Location data is removed from photos.',
   ],
-  camera: ['촬영', 'Camera'],
-  library: ['사진', 'Photos'],
-  files: ['파일', 'Files'],
-  removeFile: ['첨부 삭제: {{name}}', 'Remove {{name}}'],
-  fileType: [
-    '{{name}}: 열 수 없는 파일이에요. JPEG, PNG, PDF로 저장해 첨부해 주세요.',
-    '{{name}} could not be opened. Save it as a JPEG, PNG or PDF, and attach that.',
-  ],
-  fileSize: ['{{name}}: 10MB를 넘어요.', '{{name}} is over 10 MB.'],
-  fileCount: ['{{name}}: 더 첨부할 수 없어요.', '{{name}} was left out: there is no room for more files.'],
-  cameraRefused: [
-    '카메라 권한이 꺼져 있어요. 설정에서 허용하거나 사진에서 골라 주세요.',
-    'Camera permission is off. Allow it in settings, or choose from your photos.',
-  ],
 
   body: ['받는 기관', 'Who receives it'],
   changeBody: ['다른 기관 고르기', 'Choose another body'],

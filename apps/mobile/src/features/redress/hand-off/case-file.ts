@@ -63,7 +63,7 @@ export async function caseFileOf(request: StoredRequest, language: Language): Pr
     filesOf(request).map(async ({ file, label: name, mime }, index) => ({
       type: 'file' as const,
       caption: strings.t('attachment', { number: index + 1, name }, 'ko'),
-      failure: label(strings, 'followsOrMissing'),
+      failure: label(strings, 'leftOut'),
       mime,
       bytes: await keptFiles.read(file).catch(() => undefined),
     })),
@@ -83,7 +83,11 @@ export async function caseFileOf(request: StoredRequest, language: Language): Pr
       { type: 'paragraph', text: files.map(({ caption }) => caption).join('\n') || label(strings, 'noneAttached') },
       heading('usualEvidence'),
       ...evidenceFor(situationOfDraft(draft, bodyId, today())).map(
-        ({ text }): Block => ({ type: 'item', marker: '□', text: pair(text.ko, text.en, '\n') }),
+        ({ id, text }): Block => ({
+          type: 'item',
+          marker: draft.answers?.gathered?.includes(id) ? '✓' : '□',
+          text: pair(text.ko, text.en, '\n'),
+        }),
       ),
       ...(isForAnother(draft) ? letterOfAuthority(request, language) : []),
       ...files,

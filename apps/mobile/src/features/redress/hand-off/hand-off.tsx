@@ -12,6 +12,7 @@ import { Button } from '../../../ui/button.tsx';
 import { Block, Section } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { BodyContacts } from '../body-contacts.tsx';
+import { RunningDeadline } from '../case/running-deadline.tsx';
 import { CopyFields } from './copy-fields.tsx';
 import { SaveCaseFile } from './save-case-file.tsx';
 import { strings } from './strings.ts';
@@ -41,6 +42,7 @@ export function HandOff({ request }: { request: StoredRequest }): ReactNode {
         </Text>
         <Text>{t('notFiledHint', { body: body.name[language] })}</Text>
       </Block>
+      <RunningDeadline request={request} />
       <Section title={t('saveStep')}>
         <Text variant="detail" color="muted">
           {t('saveHint')}

@@ -44,6 +44,7 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
   const editor = useLetter(opened);
   const letter = editor.value;
   const composed = composeLetter(letter, today());
+  const cautions = cautionsOf(letter, today());
   const stored = useStored(letters) ?? [];
   const isStored = stored.some(({ id }) => id === letter.id);
   const earlier = isStored || letter.requestId ? undefined : stored[0];
@@ -78,7 +79,12 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
       footer={
         <>
           {editor.saving === 'failed' && <Notice tone="danger" text={formStrings.t('saveFailed')} />}
-          <SavePdf label={t('savePdf')} name={`${letter.kind}-notice-${today()}.pdf`} paper={paper} />
+          <SavePdf
+            label={t('savePdf')}
+            name={`${letter.kind}-notice-${today()}.pdf`}
+            paper={paper}
+            warning={cautions.includes('sensitive') ? t('sensitive') : undefined}
+          />
         </>
       }
     >
@@ -132,7 +138,7 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
               />
             )}
           </Row>
-          {cautionsOf(letter, today()).map((caution) => (
+          {cautions.map((caution) => (
             <Notice key={caution} tone={caution === 'sensitive' ? 'danger' : 'caution'} text={t(caution)} />
           ))}
         </Section>

@@ -17,6 +17,7 @@ import { ReadField } from '../../../ui/read-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { TextField, type TextFieldProps } from '../../../ui/text-field.tsx';
 import { strings as formStrings } from '../form/strings.ts';
+import { DealChoice } from './deal-choice.tsx';
 import { strings } from './strings.ts';
 
 type TextName = { [Name in keyof Fields]-?: string extends Fields[Name] ? Name : never }[keyof Fields];
@@ -76,6 +77,7 @@ export function LetterFields({
           value={fields.payment}
           onChange={(payment) => onChange({ payment })}
         />
+        <DealChoice fields={fields} onChange={onChange} />
         <TextField {...text('story', t('story'))} multiline maxLength={MAX_LETTER_PARAGRAPH} hint={t('storyHint')} />
       </Section>
       <Section title={t('sender')} gap={16}>
