@@ -76,5 +76,6 @@ export async function sourceStatuses(store: ContentStore, roster: Roster): Promi
 /** The sources that a product check searches. */
 export async function recallSources(store: ContentStore, roster: Roster): Promise<SourceStatus[]> {
   const totals = (await store.totals()).filter(({ recalls }) => recalls > 0);
-  return (await statusesOf(store, roster, totals)).filter(({ records }) => records > 0);
+  const sources = roster.sources.filter(({ id }) => totals.some(({ sourceId }) => sourceId === id));
+  return statusesOf(store, { ...roster, sources }, totals);
 }
