@@ -7,6 +7,7 @@ import { INVENTED_SERVICES } from '@consumer-safety/connectors/testing/overseas/
 import { NO_REAL_DATA } from '@consumer-safety/connectors/testing/real-data';
 import { HANG, replayServer } from '@consumer-safety/connectors/testing/replay';
 import { addDays, dayInSeoul } from '@consumer-safety/core/values/day';
+import { describeEachEngine } from '@consumer-safety/service/testing/engines';
 import { afterAll, expect, test, vi } from 'vitest';
 import { openStore } from '../store/open-store.ts';
 import { cleanUp, cli, kill, launch, start, tempDir } from '../testing/processes.ts';
@@ -155,4 +156,19 @@ test('serve --live fills an empty store, restarts a dead aggregator, and takes i
   await server.stop();
   await bothEnded;
   expect(aggregators()).toHaveLength(2);
+});
+
+describeEachEngine('two processes on one store', (freshEnv) => {
+  test('never sync a source at once, and a killed one leaves it free', async () => {
+    let asked = 0;
+    const services = invented(daysAgo(3, 100), ['us-cpsc']);
+    const env = { ...(await freshEnv()), ...(await serve(services, () => (++asked === 3 ? HANG : undefined))) };
+    const args = ['sync', '--json', '--data', tempDir()];
+    const first = launch(args, env);
+    await vi.waitFor(() => expect(asked).toBe(3), PATIENCE);
+    const second = await run(env, ...args);
+    expect([second.code, JSON.parse(second.stdout), asked]).toEqual([1, { sources: [], busy: ['us-cpsc'] }, 3]);
+    await kill(first);
+    expect(JSON.parse((await run(env, ...args)).stdout).sources).toMatchObject([{ outcome: 'done', added: 2 }]);
+  });
 });
