@@ -314,6 +314,7 @@ describe('us-nhtsa', () => {
       4096,
     );
     expect(results.map(({ item }) => item.id)).toEqual(['us-nhtsa-26V481000', 'us-nhtsa-26V421000']);
+    expect(results[1].item.title).toMatch(/LIGHTING, HEADLIGHTS$/);
     expect(results[0].rows + results[1].rows).toBe(41);
   });
 });

@@ -60,7 +60,8 @@ function recordOf({ position, first, rows, makes, yearsByModel }: Group): RowRes
         number: first.required('CAMPNO'),
         receivedOn: first.day('RCDATE'),
         manufacturer: first.required('MFGNAME'),
-        component: first.text('COMPNAME'),
+        // It is a path with no spaces, which a title could not wrap.
+        component: first.text('COMPNAME')?.replace(/\s*:\s*/g, ', '),
         makes: joinPresent(', ', ...makes),
         models: joinPresent(', ', ...models),
         // Every row repeats the count of the whole campaign.
