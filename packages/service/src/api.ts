@@ -95,7 +95,9 @@ export class Api {
           request,
           reply,
         });
-        return reply.type(operation.mediaType ?? 'application/json; charset=utf-8').send(result);
+        // Returning the reply itself would make Fastify watch its stream to the end.
+reply.type(operation.mediaType ?? 'application/json; charset=utf-8');
+return result ?? reply.send();
       },
     });
 
