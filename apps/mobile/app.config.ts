@@ -29,15 +29,22 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Push messages and install tracking, which come with expo-notifications.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   web: { output: 'single' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     './plugins/local-notifications-only',
     './plugins/exclude-from-backup',
+    './plugins/no-third-party-reports',
+    './plugins/privacy-manifest',
     'expo-background-task',
     [
       'expo-image-picker',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
+import { steady } from './steady.tsx';
 import { Text } from './text.tsx';
 import { type ColorName, RADIUS, useTheme } from './theme.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
@@ -21,7 +22,16 @@ interface ButtonProps extends TouchableProps {
   busy?: boolean;
 }
 
-export function Button({ label, kind = 'main', glyph, small, busy, disabled, style, ...rest }: ButtonProps): ReactNode {
+export const Button = steady(function Button({
+  label,
+  kind = 'main',
+  glyph,
+  small,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { ink, fill } = KINDS[kind];
   return (
@@ -38,7 +48,7 @@ export function Button({ label, kind = 'main', glyph, small, busy, disabled, sty
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps extends TouchableProps {
   label: string;
@@ -47,13 +57,20 @@ interface IconButtonProps extends TouchableProps {
   filled?: boolean;
 }
 
-export function IconButton({ label, glyph, color, filled, style, ...rest }: IconButtonProps): ReactNode {
+export const IconButton = steady(function IconButton({
+  label,
+  glyph,
+  color,
+  filled,
+  style,
+  ...rest
+}: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} style={[styles.icon, style]} {...rest}>
       <Icon glyph={glyph} size={24} color={color} filled={filled} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

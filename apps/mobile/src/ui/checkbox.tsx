@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon.tsx';
+import { steady } from './steady.tsx';
 import { Text } from './text.tsx';
 import { FieldNote } from './text-field.tsx';
 import { Touchable } from './touchable.tsx';
@@ -15,7 +16,7 @@ interface CheckboxProps {
   ref?: Ref<View>;
 }
 
-export function Checkbox({ label, checked, error, onChange, ref }: CheckboxProps): ReactNode {
+export const Checkbox = steady(function Checkbox({ label, checked, error, onChange, ref }: CheckboxProps): ReactNode {
   return (
     <View>
       <Touchable
@@ -35,4 +36,4 @@ export function Checkbox({ label, checked, error, onChange, ref }: CheckboxProps
       {error && <FieldNote error text={error} />}
     </View>
   );
-}
+});

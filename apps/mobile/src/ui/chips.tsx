@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
+import { steady } from './steady.tsx';
 import { Text } from './text.tsx';
 import { MARGIN, RADIUS, useTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -14,7 +15,7 @@ interface ChipProps {
   onPress(): unknown;
 }
 
-export function Chip({ label, selected, role, glyph, onPress }: ChipProps): ReactNode {
+export const Chip = steady(function Chip({ label, selected, role, glyph, onPress }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const ink = selected ? 'onAccent' : 'ink';
   return (
@@ -32,7 +33,7 @@ export function Chip({ label, selected, role, glyph, onPress }: ChipProps): Reac
       </View>
     </Touchable>
   );
-}
+});
 
 export interface Choice<T> {
   value: T;

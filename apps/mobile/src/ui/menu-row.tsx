@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type Glyph, Icon, IconPlate } from './icon.tsx';
 import { Column } from './layout.tsx';
+import { steady } from './steady.tsx';
 import { Text } from './text.tsx';
 import type { Tone } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -14,7 +15,7 @@ interface MenuRowProps {
   onPress(): unknown;
 }
 
-export function MenuRow({ label, detail, glyph, tone, onPress }: MenuRowProps): ReactNode {
+export const MenuRow = steady(function MenuRow({ label, detail, glyph, tone, onPress }: MenuRowProps): ReactNode {
   return (
     <Touchable onPress={onPress} style={{ flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 8 }}>
       <IconPlate glyph={glyph} tone={tone} size={40} />
@@ -29,4 +30,4 @@ export function MenuRow({ label, detail, glyph, tone, onPress }: MenuRowProps): 
       <Icon glyph={ChevronRight} size={20} color="muted" />
     </Touchable>
   );
-}
+});

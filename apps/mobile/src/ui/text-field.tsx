@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout.tsx';
+import { steady } from './steady.tsx';
 import { Text, useTextStyle } from './text.tsx';
 import { RADIUS, themedStyles, useStyles, useTheme } from './theme.ts';
 
@@ -12,7 +13,13 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, multiline, ...input }: TextFieldProps): ReactNode {
+export const TextField = steady(function TextField({
+  label,
+  hint,
+  error,
+  multiline,
+  ...input
+}: TextFieldProps): ReactNode {
   const styles = useStyles(sheet);
   const noteId = useId();
   const { fontSize, color } = useTextStyle('body');
@@ -35,7 +42,7 @@ export function TextField({ label, hint, error, multiline, ...input }: TextField
       {note ? <FieldNote id={noteId} text={note} error={Boolean(error)} /> : null}
     </Column>
   );
-}
+});
 
 export function FieldNote({ id, text, error }: { id?: string; text: string; error: boolean }): ReactNode {
   return (

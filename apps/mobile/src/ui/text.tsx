@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { type ColorName, TYPE, useTheme } from './theme.ts';
 
@@ -17,7 +17,15 @@ export function useTextStyle(variant: keyof typeof TYPE, color: ColorName = 'ink
   return { fontSize: fontSize * textScale, lineHeight: lineHeight * textScale, fontWeight, color: colors[color] };
 }
 
-export function Text({ variant = 'body', color, strong, centered, level, style, ...rest }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  strong,
+  centered,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -32,4 +40,4 @@ export function Text({ variant = 'body', color, strong, centered, level, style, 
       {...rest}
     />
   );
-}
+});

@@ -6,10 +6,17 @@ import { Chip } from '../../ui/chips.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
 import { EmptyState } from '../../ui/states.tsx';
+import { steady } from '../../ui/steady.tsx';
 import { strings } from './strings.ts';
 
 /** From the lexicon on the device: nothing is sent while a person types. */
-export function Suggestions({ text, onChoose }: { text: string; onChoose(text: string): void }): ReactNode {
+export const Suggestions = steady(function Suggestions({
+  text,
+  onChoose,
+}: {
+  text: string;
+  onChoose(text: string): void;
+}): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const tools = useLanguageTools();
@@ -41,4 +48,4 @@ export function Suggestions({ text, onChoose }: { text: string; onChoose(text: s
       ))}
     </Column>
   );
-}
+});
