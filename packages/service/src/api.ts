@@ -96,8 +96,8 @@ export class Api {
           reply,
         });
         // Returning the reply itself would make Fastify watch its stream to the end.
-reply.type(operation.mediaType ?? 'application/json; charset=utf-8');
-return result ?? reply.send();
+        reply.type(operation.mediaType ?? 'application/json; charset=utf-8');
+        return result ?? reply.send();
       },
     });
 
