@@ -15,9 +15,12 @@ config.transformer.getTransformOptions = async (entries, options, getDependencie
   return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
 };
 
+// The same icons as plain SVG elements, which a browser draws without react-native-svg.
+const forTheWeb = (name) => name.replace(/^lucide-react-native\//, 'lucide-react/');
+
 // The files in src/data/bundled hold `null`. Where `consumer-safety snapshot` has written the real one, it is bundled instead.
 config.resolver.resolveRequest = (context, name, platform) => {
-  const resolved = context.resolveRequest(context, name, platform);
+  const resolved = context.resolveRequest(context, platform === 'web' ? forTheWeb(name) : name, platform);
   if (resolved.type !== 'sourceFile' || path.dirname(resolved.filePath) !== ABSENT) return resolved;
   const real = path.join(SNAPSHOT, path.basename(resolved.filePath));
   return existsSync(real) ? { type: 'sourceFile', filePath: real } : resolved;

@@ -42,13 +42,6 @@
           outline-color: #86aeff;
         }
       }
-      /* The navigator takes a covered screen out of the layout. Its list would then measure every row as empty,
-         lose its place, and load page after page. */
-      div[aria-hidden="true"][style*="display: none"] {
-        /* biome-ignore lint/complexity/noImportantStyles: the navigator sets its style inline. */
-        display: flex !important;
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

@@ -8,8 +8,9 @@ import { queryClient } from '../data/api/query-client.ts';
 import { feedOf } from '../data/content/feed.ts';
 import { prefetchItemList } from '../data/content/use-item-list.ts';
 import { preferences, usePreferences } from '../data/preferences.ts';
+import { refreshBackend } from '../data/sync.ts';
 import { common } from '../i18n/common.ts';
-import { i18n } from '../i18n/strings.ts';
+import { i18n, LanguageProvider } from '../i18n/strings.ts';
 import { deviceLanguage } from '../platform/device-language.ts';
 import { announceLanguage } from '../platform/page-language';
 import { COLUMN_WIDTH, PALETTES, ThemeContext } from '../ui/theme.ts';
@@ -37,8 +38,9 @@ export function App(): ReactNode {
       // If storage cannot be read, the app still opens, with its defaults.
       .catch(() => undefined)
       .then(() => setReady(true));
-    return startUpkeep();
+    refreshBackend().catch(() => undefined);
   }, []);
+  useEffect(() => (ready ? startUpkeep() : undefined), [ready]);
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
     announceLanguage(language);
@@ -48,19 +50,21 @@ export function App(): ReactNode {
     <SafeAreaProvider style={{ backgroundColor: theme.colors.ground }}>
       <QueryClientProvider client={queryClient}>
         <ThemeContext value={theme}>
-          <StatusBar style="auto" />
-          <View style={{ flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}>
-            {ready && (
-              <NavigationContainer
-                linking={linking}
-                documentTitle={PAGE_TITLE}
-                theme={{ ...base, colors: { ...base.colors, background: theme.colors.ground } }}
-              >
-                <RootNavigator />
-              </NavigationContainer>
-            )}
-          </View>
-          <ToastHost />
+          <LanguageProvider>
+            <StatusBar style="auto" />
+            <View style={{ flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}>
+              {ready && (
+                <NavigationContainer
+                  linking={linking}
+                  documentTitle={PAGE_TITLE}
+                  theme={{ ...base, colors: { ...base.colors, background: theme.colors.ground } }}
+                >
+                  <RootNavigator />
+                </NavigationContainer>
+              )}
+            </View>
+            <ToastHost />
+          </LanguageProvider>
         </ThemeContext>
       </QueryClientProvider>
     </SafeAreaProvider>

@@ -1,5 +1,6 @@
 import type { Language } from '@consumer-safety/core/values/language';
 import { createInstance } from 'i18next';
+import { createContext, createElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceLanguage } from '../platform/device-language.ts';
 
@@ -52,6 +53,14 @@ export function defineStrings<Key extends string>(
   };
 }
 
+const LanguageContext = createContext(deviceLanguage());
+
+/** One subscription for the whole app: `useTranslation` copies the instance for each component that calls it. */
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  const value = useTranslation(undefined, { i18n, useSuspense: false }).i18n.language as Language;
+  return createElement(LanguageContext, { value }, children);
+}
+
 export function useLanguage(): Language {
-  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language as Language;
+  return useContext(LanguageContext);
 }

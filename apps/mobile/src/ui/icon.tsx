@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ColorName, TONES, type Tone, useTheme } from './theme.ts';
+import { type ColorName, fillOf, styleFor, TONES, type Tone, useTheme } from './theme.ts';
 
 /** Import each from `lucide-react-native/icons/NAME`: the package's root would bundle them all. */
 export type Glyph = LucideIcon;
@@ -28,19 +28,17 @@ export const IconPlate = memo(function IconPlate({
   tone = 'neutral',
   size = 44,
 }: IconProps & { tone?: Tone }): ReactNode {
-  const backgroundColor = useTheme().colors[TONES[tone].fill];
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 3,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor,
-      }}
-    >
+    <View style={[plateOf(size), fillOf(useTheme().colors[TONES[tone].fill])]}>
       <Icon glyph={glyph} size={size / 2} color={TONES[tone].ink} />
     </View>
   );
 });
+
+const plateOf = styleFor((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 3,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text.tsx';
-import { MARGIN, RADIUS, TONES, type Tone, useTheme } from './theme.ts';
+import { fillOf, MARGIN, RADIUS, styleFor, TONES, type Tone, useTheme } from './theme.ts';
 
 interface GroupProps extends ViewProps {
   gap?: number;
@@ -10,23 +10,16 @@ interface GroupProps extends ViewProps {
 }
 
 export function Column({ gap = 0, inset, style, ...rest }: GroupProps): ReactNode {
-  return <View style={[{ gap }, inset && { paddingHorizontal: MARGIN }, style]} {...rest} />;
+  return <View style={[gapOf(gap), inset && styles.inset, style]} {...rest} />;
 }
 
 export function Row({ gap = 8, wrap, style, ...rest }: GroupProps & { wrap?: boolean }): ReactNode {
-  return (
-    <Column
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...rest}
-    />
-  );
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
 
 /** A filled block, for what must be read first. */
 export function Block({ tone = 'neutral', gap = 8, style, ...rest }: GroupProps & { tone?: Tone }): ReactNode {
-  const backgroundColor = useTheme().colors[TONES[tone].fill];
-  return <Column gap={gap} style={[{ backgroundColor, borderRadius: RADIUS.block, padding: 16 }, style]} {...rest} />;
+  return <Column gap={gap} style={[styles.block, fillOf(useTheme().colors[TONES[tone].fill]), style]} {...rest} />;
 }
 
 export function Section({ title, gap = 8, children }: { title: string; gap?: number; children: ReactNode }): ReactNode {
@@ -44,3 +37,11 @@ export function Section({ title, gap = 8, children }: { title: string; gap?: num
 export function Band(): ReactNode {
   return <View style={{ height: 10, backgroundColor: useTheme().colors.fill }} />;
 }
+
+const gapOf = styleFor((gap: number) => ({ gap }));
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: MARGIN },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  block: { borderRadius: RADIUS.block, padding: 16 },
+});

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -79,15 +79,25 @@ export function useTheme(): Theme {
 
 export type ThemedStyles<T> = (colors: Colors) => T;
 
-/** Styles that depend on the palette. Each palette's sheet is made once. */
-export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: ThemedStyles<T>): ThemedStyles<T> {
-  const sheets = new Map<Colors, T>();
-  return (colors) => {
-    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
-    sheets.set(colors, sheet);
-    return sheet;
+export function perValue<Value, Made>(make: (value: Value) => Made): (value: Value) => Made {
+  const made = new Map<Value, Made>();
+  return (value) => {
+    if (!made.has(value)) made.set(value, make(value));
+    return made.get(value) as Made;
   };
 }
+
+/** Styles that depend on the palette. Each palette's sheet is made once. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: ThemedStyles<T>): ThemedStyles<T> {
+  return perValue((colors) => StyleSheet.create(build(colors)));
+}
+
+/** A style that takes one of a few values. On the web it becomes a class, where an inline one is converted at every draw. */
+export function styleFor<Value, Style extends TextStyle>(build: (value: Value) => Style): (value: Value) => Style {
+  return perValue((value) => StyleSheet.create({ style: build(value) }).style);
+}
+
+export const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
 
 export function useStyles<T>(styles: ThemedStyles<T>): T {
   return styles(useTheme().colors);

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
 import { TARGET } from './theme.ts';
 import { toastFailure } from './toast.tsx';
 
@@ -32,12 +32,15 @@ export function Touchable({ style, role = 'button', onPress, disabled, ...rest }
       role={role}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET, opacity: disabled ? 0.45 : pressed ? 0.6 : 1 },
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, disabled ? styles.disabled : pressed && styles.pressed, style]}
       {...spaceBar}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.6 },
+});

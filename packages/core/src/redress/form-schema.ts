@@ -96,7 +96,7 @@ export type RequestForm = InferType<typeof formSchema>;
 /** Each field's first problem, by its path. Empty for a valid form. */
 export function problemsOf(form: object, today: Day): Record<string, Problem> {
   try {
-    formSchema.validateSync(form, { abortEarly: false, context: { today } });
+    formSchema.validateSync(form, { abortEarly: false, disableStackTrace: true, context: { today } });
     return {};
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;

@@ -1,5 +1,4 @@
 import { toListRow } from '@consumer-safety/core/content/list-row';
-import { FlashList } from '@shopify/flash-list';
 import BookmarkGlyph from 'lucide-react-native/icons/bookmark';
 import Trash2 from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
@@ -11,6 +10,7 @@ import { useStored } from '../../data/storage/stored.ts';
 import { common } from '../../i18n/common.ts';
 import { defineStrings, useLanguage } from '../../i18n/strings.ts';
 import { useNavigator } from '../../navigation/routes.ts';
+import { LongList } from '../../platform/long-list';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -63,6 +63,10 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactNode {
   );
 }
 
+const idOf = ({ item }: Bookmark): string => item.id;
+// The key stops a recycled row from keeping another's swipe.
+const rowOf = (bookmark: Bookmark): ReactNode => <BookmarkRow key={idOf(bookmark)} bookmark={bookmark} />;
+
 export function BookmarksScreen(): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
@@ -76,15 +80,7 @@ export function BookmarksScreen(): ReactNode {
     <Screen tab title={common.t('bookmarks')}>
       {/* Here and not at the root, so that gestures and Reanimated load only with this screen. */}
       <GestureHandlerRootView>
-        <FlashList
-          data={saved ?? []}
-          keyExtractor={({ item }) => item.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          // The key stops a recycled row from keeping another's swipe.
-          renderItem={({ item }) => <BookmarkRow key={item.item.id} bookmark={item} />}
-          maxItemsInRecyclePool={0}
-          ListEmptyComponent={saved ? empty : <LoadingState />}
-        />
+        <LongList rows={saved ?? []} keyOf={idOf} renderRow={rowOf} empty={saved ? empty : <LoadingState />} />
       </GestureHandlerRootView>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import type { ListRow } from '@consumer-safety/core/content/list-row';
-import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ItemList } from '../../data/content/use-item-list.ts';
 import { common } from '../../i18n/common.ts';
+import { LongList } from '../../platform/long-list';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states.tsx';
@@ -49,37 +49,23 @@ function Footer({ list }: { list: ItemList }): ReactNode {
 
 /** A paged list with its notices and its loading, empty and failed states. Give it a `key` to start again at the top. */
 export function ItemListView({ list, header, empty, renderRow }: ItemListViewProps): ReactNode {
-  const [refreshing, setRefreshing] = useState(false);
   const highlights = list.reading?.highlights;
-  const plainRow = useCallback(
-    ({ item }: { item: ListRow }) => <ItemRow row={item} highlights={highlights} />,
-    [highlights],
-  );
+  const plainRow = useCallback((row: ListRow) => <ItemRow row={row} highlights={highlights} />, [highlights]);
   return (
-    <FlashList
-      data={list.rows}
-      keyExtractor={idOf}
-      renderItem={
-        renderRow ? ({ item, index }) => <>{renderRow(item, list.rows[index - 1]) ?? plainRow({ item })}</> : plainRow
-      }
-      // New records belong in view at the top, not hidden above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+    <LongList
+      rows={list.rows}
+      keyOf={idOf}
+      renderRow={renderRow ?? plainRow}
       onEndReached={() => list.more === 'available' && list.loadMore()}
-      refreshing={refreshing}
-      onRefresh={() => {
-        setRefreshing(true);
-        void list.refresh().finally(() => setRefreshing(false));
-      }}
-      ListHeaderComponent={
+      onRefresh={list.refresh}
+      header={
         <>
           {header}
           <ContentNotices offline={list.offline} />
         </>
       }
-      ListEmptyComponent={<NoRows list={list} empty={empty} />}
-      ListFooterComponent={<Footer list={list} />}
+      empty={<NoRows list={list} empty={empty} />}
+      footer={<Footer list={list} />}
     />
   );
 }
