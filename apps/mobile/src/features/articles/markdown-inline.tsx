@@ -1,10 +1,11 @@
 import { decodeHTMLStrict } from 'entities';
 import type { MarkedToken, Token } from 'marked';
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text as Span } from 'react-native';
 import { openLink } from '../../platform/open-link.ts';
 import { useTheme } from '../../ui/theme.ts';
 import { toastFailure } from '../../ui/toast.tsx';
+import { inOrder } from './in-order.ts';
 
 function Link({ href, children }: { href: string; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
@@ -49,5 +50,5 @@ function span(token: MarkedToken): ReactNode {
 }
 
 export function inline(tokens: Token[]): ReactNode {
-  return Children.toArray(tokens.map((token) => span(token as MarkedToken)));
+  return inOrder(tokens.map((token) => span(token as MarkedToken)));
 }

@@ -1,52 +1,49 @@
 import { Marked, type MarkedToken, type Token, type Tokens } from 'marked';
-import { Children, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Block, Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
+import { inOrder } from './in-order.ts';
 import { inline } from './markdown-inline.tsx';
 
 // Korean writes ranges with a tilde (1~3일, 5~7일), which GitHub's Markdown would strike out.
 const lexer = new Marked({ tokenizer: { del: () => undefined } });
 
 function List({ token }: { token: Tokens.List }): ReactNode {
-  const items = token.items.map((item, index) => (
-    <Row role="listitem" style={{ alignItems: 'flex-start' }} key={`${token.start}${item.raw}`}>
+  const item = ({ tokens }: Tokens.ListItem, index: number): ReactNode => (
+    <Row role="listitem" style={{ alignItems: 'flex-start' }}>
       <Text color="muted" strong style={{ flexShrink: 0 }}>
         {token.ordered ? `${Number(token.start) + index}.` : '•'}
       </Text>
       <Column gap={6} style={{ flex: 1 }}>
-        {blocks(item.tokens)}
+        {blocks(tokens)}
       </Column>
     </Row>
-  ));
+  );
   return (
     <Column role="list" gap={8}>
-      {Children.toArray(items)}
+      {inOrder(token.items.map(item))}
     </Column>
+  );
+}
+
+function cell({ header, tokens }: Tokens.TableCell): ReactNode {
+  return (
+    <Text role={header ? 'columnheader' : 'cell'} variant="detail" color={header ? 'muted' : 'ink'} style={{ flex: 1 }}>
+      {inline(tokens)}
+    </Text>
   );
 }
 
 function Table({ token }: { token: Tokens.Table }): ReactNode {
   const line = { paddingVertical: 10, borderBottomWidth: 1, borderBottomColor: useTheme().colors.line };
-  const rows = [token.header, ...token.rows].map((cells) => (
-    <Row role="row" gap={12} style={[line, { alignItems: 'flex-start' }]} key={cells.map(({ text }) => text).join()}>
-      {Children.toArray(
-        cells.map(({ header, tokens }) => (
-          // biome-ignore lint/correctness/useJsxKeyInIterable: toArray keys them by place, and cells never move.
-          <Text
-            role={header ? 'columnheader' : 'cell'}
-            variant="detail"
-            color={header ? 'muted' : 'ink'}
-            style={{ flex: 1 }}
-          >
-            {inline(tokens)}
-          </Text>
-        )),
-      )}
+  const row = (cells: Tokens.TableCell[]): ReactNode => (
+    <Row role="row" gap={12} style={[line, { alignItems: 'flex-start' }]}>
+      {inOrder(cells.map(cell))}
     </Row>
-  ));
-  return <View role="table">{rows}</View>;
+  );
+  return <View role="table">{inOrder([token.header, ...token.rows].map(row))}</View>;
 }
 
 function block(token: MarkedToken): ReactNode {
@@ -77,7 +74,7 @@ function block(token: MarkedToken): ReactNode {
 }
 
 function blocks(tokens: Token[]): ReactNode {
-  return Children.toArray(tokens.map((token) => block(token as MarkedToken)));
+  return inOrder(tokens.map((token) => block(token as MarkedToken)));
 }
 
 export function Markdown({ source }: { source: string }): ReactNode {
