@@ -98,6 +98,8 @@ test('hand-off: prepared and not filed, a case file, the real number, an own tim
   await press(page, 'Add an update');
   await press(page, 'I got a decision', 'radio');
   await field(page, 'Day you heard').fill('3 days ago');
+  await press(page, 'Close');
+  await press(page, 'Add an update');
   await press(page, 'Save');
   for (const text of ['17 days left', 'silence means that you refuse', 'Kept by you']) await see(page, text);
   expect(await seen(page, /submitted|not filed/i).count()).toBe(0);

@@ -51,7 +51,7 @@ test('a door-to-door sale to a parent ends in a withdrawal letter, and no answer
   await enter(page, '받은 날', '열흘 전');
   await enter(page, '상품 또는 서비스', '나들표 건강식품');
   await choose(page, '부모님이나');
-  await see(page, '방문판매 · 14일 · 4일 남았어요');
+  await see(page, '방문판매(14일) · 4일 남았어요');
   await see(page, '계약한 분의 이름으로');
   await press(page, '철회 통지서 쓰기');
   await field(page, '계약한 사람의 이름').fill('시험 어머니');
@@ -126,7 +126,7 @@ test('an English reader withdraws from an online order, offline, with the meanin
   await choose(page, 'Online, from', 'All at once', 'Yesterday', 'Next');
   await enter(page, 'Product or service', 'Winter coat');
   await choose(page, 'For me');
-  await see(page, 'Online or TV shopping · 7 days · 6 days left');
+  await see(page, 'Online or TV shopping (7 days) · 6 days left');
   await see(page, '043-880-5400');
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate("axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag22aa'] })");
@@ -164,6 +164,53 @@ test('past the period there are exceptions and 1372, and the form shows a deadli
   await press(page, 'Write the withdrawal letter');
   await see(page, 'Name on the contract');
   expect(await field(page, 'Seller').inputValue()).toBe('Pipwick Shop');
+});
+
+/** Reloads once `text` is on disk, which takes a moment that no person could beat. */
+async function reloadWith(page, text) {
+  await expect.poll(async () => JSON.stringify(await storedTexts(page))).toContain(text);
+  await page.reload();
+}
+
+test('what was typed into the guide and the calculators outlasts going back and a reload', async () => {
+  const { page } = await atHome(real.url);
+  await choose(page, 'I want to cancel', 'Door-to-door', 'All at once');
+  await enter(page, 'Day it arrived', daysAgo(2));
+  await field(page, 'Product or service').fill('Massage bed');
+  for (const title of ['When did it arrive?', 'How was it paid for?']) {
+    await press(page, 'Back');
+    await see(page, title);
+  }
+  await choose(page, 'I am not sure');
+  expect(await field(page, 'Day it arrived').inputValue()).toBe(daysAgo(2));
+  await choose(page, 'Next');
+  await see(page, 'What was bought?');
+  await reloadWith(page, 'Massage bed');
+  expect(await field(page, 'Product or service').inputValue()).toBe('Massage bed');
+  await choose(page, 'Next', 'For me');
+  await see(page, '12 days left');
+
+  await page.goto('/app/deadline');
+  await press(page, 'Online', 'radio');
+  await field(page, 'Day it arrived').fill('3 days ago');
+  await reloadWith(page, daysAgo(3));
+  await see(page, '4 days left');
+  await page.goto('/app/gym-refund');
+  await field(page, 'Amount paid').fill('612000');
+  await reloadWith(page, '612000');
+  expect(await field(page, 'Amount paid').inputValue()).toBe('612,000');
+});
+
+test('the form that the answers began keeps its body on a reload, and is returned to', async () => {
+  const { page } = await atHome(real.url);
+  await choose(page, 'Insurance, a bank', 'An insurer will not pay', 'For me', 'Write a request');
+  await field(page, 'Seller').fill('Pipwick Life');
+  await press(page, 'Back');
+  await press(page, 'Write a request');
+  await expect.poll(() => field(page, 'Seller').inputValue()).toBe('Pipwick Life');
+  await page.reload();
+  await see(page, 'Recipient: Financial Supervisory Service');
+  await page.getByRole('radio', { name: 'Redress', checked: true }).waitFor();
 });
 
 test('a reminder goes to the calendar and to Home, until local requests are deleted', async () => {

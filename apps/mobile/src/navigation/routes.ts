@@ -35,13 +35,11 @@ export type Routes = {
   Chat: undefined;
   Redress: undefined;
   /** With no id, a new draft. */
-  RequestForm:
-    | { id?: string; unlisted?: { draft: Partial<Draft>; bodyId?: string; evidence?: Attachment } }
-    | undefined;
+  RequestForm: { id?: string; unlisted?: { draft: Partial<Draft>; evidence?: Attachment } } | undefined;
   Request: { id: string; unlisted?: { justSent: true } };
   AddCase: undefined;
   /** One question, with the answers so far. */
-  Guide: { unlisted?: { question: QuestionId; answers: Situation; asked: QuestionId[] } } | undefined;
+  Guide: { step?: number; unlisted?: { question: QuestionId; answers: Situation; asked: QuestionId[] } } | undefined;
   /** With no answers, those last given. */
   Advice: { unlisted?: { answers: Situation } } | undefined;
   Deadline: { channel?: string; received?: string; reminder?: string; unlisted?: { answers: Situation } } | undefined;

@@ -41,6 +41,12 @@ const BY_DISPUTE: Partial<Record<Dispute, CaseKind>> = {
     categories: ['food'],
   },
   gym: { searches: ['헬스장 해지'], signs: [CLUB, MONEY_BACK], closer: [/중도|위약금|해지/] },
+  ongoing: {
+    searches: ['해지 위약금', '중도 해지'],
+    signs: [/해지|해약/],
+    closer: [/중도|위약금/, /렌[탈털]|회원/],
+    further: CLUB,
+  },
   finance: {
     searches: ['신용카드', '은행'],
     signs: [/카드|은행|대출|예금|증권|펀드|보험/],

@@ -6,6 +6,8 @@ export const DISPUTES = [
   'injury',
   'food',
   'gym',
+  // Any other contract of a month or more, such as a rental. The gym's yardstick does not apply to it.
+  'ongoing',
   'finance',
   'telecom',
   'content',

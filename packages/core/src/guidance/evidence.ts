@@ -65,6 +65,7 @@ const BY_DISPUTE: Record<Dispute, EvidenceId[]> = {
   injury: ['product', 'scene', 'diagnosis', 'fire'],
   food: ['food', 'pack', 'diagnosis'],
   gym: ['terms', 'attendance', 'termination'],
+  ongoing: ['terms', 'bills', 'termination'],
   finance: ['application', 'bills', 'recording', 'refusal'],
   telecom: ['application', 'bills', 'recording', 'refusal'],
   content: ['terms', 'bills'],

@@ -1,5 +1,5 @@
 import { type Bilingual, both } from '../values/language.ts';
-import type { Fact } from './law.ts';
+import { type Fact, fact, law, practice } from './law.ts';
 import { PERIODS, type PeriodId } from './periods.ts';
 
 type Regime = 'online' | 'door' | 'instalments';
@@ -74,6 +74,20 @@ const BARS: Rule[] = [
   [['instalments'], both('주문 제작품일 때', 'It was made to order')],
 ];
 
+/** What an Act leaves out altogether, in another article than the period's own. */
+const OUTSIDE_THE_ACT: Partial<Record<PeriodId, Fact>> = {
+  online: fact(
+    law('ecommerce', '3'),
+    '개인에게서 샀거나, 가까운 가게에서 음식이나 생활용품을 배달시켰을 때',
+    'You bought from a private person, or had food or daily goods delivered from a nearby shop',
+  ),
+  instalments: fact(
+    practice('할부거래법의 적용 제외', 'Outside the Instalment Transactions Act'),
+    '가공하지 않은 농수산물, 의약품, 보험, 증권, 부동산일 때',
+    'It is unprocessed produce, a medicine, insurance, securities or real estate',
+  ),
+};
+
 /** What the `*` on a bar means. */
 export const UNLESS_MARKED = both(
   '* 판매자가 미리 분명히 표시했거나 써 볼 상품을 줬을 때만 해당돼요.',
@@ -94,5 +108,6 @@ export function laterStartsOf(id: PeriodId): Fact[] {
 
 /** The cases in which a seller may refuse a withdrawal that is in time. */
 export function barsTo(id: PeriodId): Fact[] {
-  return applying(BARS, id);
+  const outside = OUTSIDE_THE_ACT[id];
+  return [...applying(BARS, id), ...(outside ? [outside] : [])];
 }

@@ -23,6 +23,11 @@ export const FACTS = {
     '판매자는 물건을 돌려받고 3영업일 안에 환급해야 해요. 반품비는 판매자가 내고, 위약금은 없어요.',
     'The seller must refund within 3 business days of getting the goods back, and pays for the return. There is no penalty.',
   ),
+  'late-refund': fact(
+    law('ecommerce', '18'),
+    '온라인 구매를 철회했다면 판매자는 물건을 돌려받고 3영업일 안에 환급해야 하고, 늦으면 연 15%의 지연이자를 더해야 해요.',
+    'After you withdraw from an online order, the seller must refund within 3 business days of getting the goods back, and owes 15% a year on a late refund.',
+  ),
   'not-started': fact(
     law('ecommerce', '17'),
     '철회 기간은 물건을 받은 날부터 계산해요. 받기 전에도 철회를 알릴 수 있어요.',
@@ -57,6 +62,11 @@ export const FACTS = {
     law('doorToDoor', '31'),
     '한 달 이상 이어지는 계약은 언제든 해지할 수 있어요. 위약금이 붙을 수 있어요.',
     'A contract of a month or more can be ended at any time. A penalty may apply.',
+  ),
+  'withdraw-instead': fact(
+    law('instalments', '8'),
+    '할부로 계약하고 계약서를 받은 지 7일이 안 됐다면, 해지 대신 청약철회를 할 수 있는지 먼저 확인하세요.',
+    'If you got an instalment contract less than 7 days ago, first check whether you can withdraw from it instead.',
   ),
   'counts-on-arrival': fact(
     law('civil', '111'),

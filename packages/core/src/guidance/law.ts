@@ -17,7 +17,7 @@ const ACTS = {
   phishing: { ko: '통신사기피해환급법', en: 'Telecom Fraud Refund Act' },
 } satisfies Record<string, Bilingual>;
 
-type Act = keyof typeof ACTS;
+export type Act = keyof typeof ACTS;
 
 const Text = v.pipe(v.string(), v.nonEmpty());
 export const WordingSchema = v.object({ ko: Text, en: Text });

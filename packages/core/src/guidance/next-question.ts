@@ -1,14 +1,29 @@
 import type { Dispute } from './disputes.ts';
 import { PERIODS } from './periods.ts';
-import type { ChoiceQuestionId } from './questions.ts';
+import { type ChoiceQuestionId, QUESTIONS } from './questions.ts';
 import { rightBodyFor } from './right-body.ts';
 import type { Situation } from './situation.ts';
 import { periodIdsFor } from './withdrawal.ts';
 
-export type QuestionId = ChoiceQuestionId | 'received' | 'contracted' | 'product';
+export const QUESTION_IDS = [
+  ...(Object.keys(QUESTIONS) as ChoiceQuestionId[]),
+  'received',
+  'contracted',
+  'product',
+] as const;
 
-const PAYMENT_MATTERS: (Dispute | undefined)[] = ['cancel', 'not-delivered', 'defect', 'gym'];
-const PRODUCT_MATTERS: (Dispute | undefined)[] = ['cancel', 'not-delivered', 'defect', 'injury', 'food', 'other'];
+export type QuestionId = (typeof QUESTION_IDS)[number];
+
+const PAYMENT_MATTERS: (Dispute | undefined)[] = ['cancel', 'not-delivered', 'defect', 'gym', 'ongoing'];
+const PRODUCT_MATTERS: (Dispute | undefined)[] = [
+  'cancel',
+  'not-delivered',
+  'defect',
+  'injury',
+  'food',
+  'ongoing',
+  'other',
+];
 
 /** The days that this situation's periods are counted from. */
 export function daysNeeded(situation: Situation): ('received' | 'contracted')[] {

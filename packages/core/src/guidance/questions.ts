@@ -61,8 +61,8 @@ export const QUESTIONS: Record<ChoiceQuestionId, ChoiceQuestion> = {
       ]),
       option('finance', ['보험·은행·카드 문제예요', 'Insurance, a bank or a card'], { dispute: 'finance' }, 'finance'),
       option('sector', ['다른 문제예요', 'Something else'], {}, 'sector', [
-        '통신, 게임, 병원, 택배, 전월세',
-        'Phone, games, hospital, parcel, rent',
+        '통신, 렌탈, 게임, 병원, 택배, 전월세',
+        'Phone, rentals, games, hospital, parcel, housing',
       ]),
     ],
   },
@@ -143,6 +143,13 @@ export const QUESTIONS: Record<ChoiceQuestionId, ChoiceQuestion> = {
     title: both('어느 분야인가요?', 'What is it about?'),
     options: [
       option('telecom', ['휴대전화·인터넷 요금과 계약', 'A phone or internet contract'], { dispute: 'telecom' }),
+      option(
+        'ongoing',
+        ['렌탈, 회원권 등 계속되는 계약 해지', 'Ending a rental, membership or other running contract'],
+        {
+          dispute: 'ongoing',
+        },
+      ),
       option('content', ['게임, 웹툰, 스트리밍', 'Games, webtoons or streaming'], { dispute: 'content' }),
       option('medical', ['병원 진료나 수술', 'Medical treatment'], { dispute: 'medical' }),
       option('parcel', ['택배 분실이나 파손', 'A lost or damaged parcel'], { dispute: 'parcel' }, 'parcel'),

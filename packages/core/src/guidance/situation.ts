@@ -53,3 +53,8 @@ export const SituationSchema = v.object({
 });
 
 export type Situation = v.InferOutput<typeof SituationSchema>;
+
+/** A contract that is ended, where a purchase is withdrawn from. */
+export function isContinuing(situation: Situation | undefined): boolean {
+  return situation?.dispute === 'gym' || situation?.dispute === 'ongoing';
+}

@@ -1,7 +1,8 @@
+import { isCoveredInstalment } from '../guidance/withdrawal.ts';
 import type { Day } from '../values/day.ts';
 import { removePersonal } from '../values/personal-numbers.ts';
 import { composeLetter, letterText } from './compose.ts';
-import { groundOf, isBelowInstalmentLaw, isOnInstalments, type Letter } from './letter.ts';
+import { groundOf, isOnInstalments, type Letter, purchaseIn } from './letter.ts';
 import { withdrawalArticles } from './wording.ts';
 
 export type Caution = 'blanks' | 'sensitive' | 'no-article' | 'small-instalments' | 'paid-at-once' | 'abroad';
@@ -13,12 +14,13 @@ export function cautionsOf(letter: Letter, today: Day): Caution[] {
   const abroad = fields.sellerKind === 'abroad';
   const leansOnInstalments =
     kind === 'instalments' || (kind === 'withdrawal' && fields.channel === 'shop' && isOnInstalments(fields));
+  const payment = isOnInstalments(fields) ? fields.payment : 'card-instalments';
   const found: Record<Caution, boolean> = {
     sensitive: removePersonal(letterText(composed)).removed.some((each) => each === 'resident' || each === 'card'),
     abroad,
     'no-article': kind === 'withdrawal' && !abroad && withdrawalArticles(fields, groundOf(letter)).length === 0,
     'paid-at-once': kind === 'instalments' && fields.payment === 'once',
-    'small-instalments': leansOnInstalments && isBelowInstalmentLaw(fields),
+    'small-instalments': leansOnInstalments && !isCoveredInstalment({ payment, amount: purchaseIn(fields).amount }),
     blanks: composed.groups.flat().some(({ value }) => value.ko === ''),
   };
   return (Object.keys(found) as Caution[]).filter((caution) => found[caution]);

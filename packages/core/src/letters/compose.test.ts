@@ -19,6 +19,12 @@ const INSTALMENTS = '「할부거래에 관한 법률」';
 test.each([
   ['withdrawal', { channel: 'online' }, [`${ONLINE} 제17조 제1항`]],
   ['withdrawal', { channel: 'online', ground: 'not-as-described' }, [`${ONLINE} 제17조 제3항`]],
+  ['withdrawal', { channel: 'online', ground: 'defect' }, [`${ONLINE} 제17조`]],
+  [
+    'withdrawal',
+    { contract: 'multi-level', payment: 'card-instalments' },
+    [`${DOOR} 제17조 제1항`, `${INSTALMENTS} 제8조`],
+  ],
   ['withdrawal', { channel: 'phone' }, [`${DOOR} 제8조 제1항`]],
   ['withdrawal', { channel: 'door', payment: 'card-instalments' }, [`${DOOR} 제8조 제1항`, `${INSTALMENTS} 제8조`]],
   ['withdrawal', { channel: 'shop', payment: 'card-instalments' }, [`${INSTALMENTS} 제8조`]],
@@ -48,6 +54,18 @@ test('the card company is told of a withdrawal from card instalments, and alone 
     ['seller'],
     ['lender'],
   ]);
+});
+
+test('with other instalments, a lender is told once it is named', () => {
+  const told = (lender) => recipientsOf(letter('withdrawal', { payment: 'other-instalments', lender }));
+  expect([told(''), told('시험캐피탈')]).toEqual([['seller'], ['seller', 'lender']]);
+});
+
+test('a withdrawal over faulty or missing goods is not written as a change of mind', () => {
+  const over = (dispute) => textOf('withdrawal', fieldsFromSituation({ dispute, channel: 'online' }));
+  expect(over('defect')).toMatch(/하자가 있습니다.*비용은 판매자가 부담/s);
+  expect(over('not-delivered')).toMatch(/공급되지 않고.*철회한 날부터 3영업일/s);
+  expect(over('not-delivered')).not.toContain('반환');
 });
 
 test('every paragraph of ours is Korean, and has its meaning in English', () => {

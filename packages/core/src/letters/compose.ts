@@ -1,5 +1,5 @@
 import type { Day } from '../values/day.ts';
-import type { Bilingual, Language } from '../values/language.ts';
+import { type Bilingual, both, type Language } from '../values/language.ts';
 import { type Reading, valueIn } from '../values/reading.ts';
 import { readDay } from '../values/typed-day.ts';
 import { readWon } from '../values/won.ts';
@@ -30,11 +30,10 @@ export interface ComposedLetter {
   signature: Line;
 }
 
-const both = (ko: string, en = ko): Bilingual => ({ ko, en });
 const tidy = (typed: string): string => typed.normalize('NFC').trim();
 const line = (ko: string, en: string, value: string | Bilingual): Line => ({
   label: both(ko, en),
-  value: typeof value === 'string' ? both(tidy(value)) : value,
+  value: typeof value === 'string' ? both(tidy(value), tidy(value)) : value,
 });
 const ifGiven = (each: Line): Line[] => (each.value.ko ? [each] : []);
 

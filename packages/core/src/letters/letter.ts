@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { CONTRACTS, SELLERS } from '../guidance/situation.ts';
-import { CHANNELS, PAYMENTS } from '../redress/vocabulary.ts';
+import { CONTRACTS, SELLERS, type Situation } from '../guidance/situation.ts';
+import { CHANNELS, MAX_AMOUNT, PAYMENTS } from '../redress/vocabulary.ts';
 import { DaySchema } from '../values/day.ts';
 import { valueIn } from '../values/reading.ts';
 import { readWon } from '../values/won.ts';
@@ -10,7 +10,7 @@ export type LetterKind = (typeof LETTER_KINDS)[number];
 
 /** Why each kind of notice may be sent. The first is the usual reason. */
 export const GROUNDS = {
-  withdrawal: ['changed-mind', 'not-as-described'],
+  withdrawal: ['changed-mind', 'not-as-described', 'defect', 'not-supplied'],
   termination: ['leaving', 'not-supplied'],
   refund: ['defect', 'recall', 'not-as-described', 'not-supplied'],
   instalments: ['not-supplied', 'ended', 'defect'],
@@ -74,18 +74,21 @@ export function isOnInstalments({ payment }: LetterFields): boolean {
   return payment === 'card-instalments' || payment === 'other-instalments';
 }
 
-/** 할부거래법 시행령 제6조 and 제11조: the least price at which the Act's withdrawal and its stopping of payment apply. */
-const LEAST_INSTALMENT_PRICE = { card: 200_000, other: 100_000 };
-
-export function isBelowInstalmentLaw({ amount, payment }: LetterFields): boolean {
+/** The purchase, as the rules on withdrawal take it. */
+export function purchaseIn({ sellerKind, channel, payment, contract, amount }: LetterFields): Situation {
   const price = valueIn(readWon(amount));
-  return price !== undefined && price < LEAST_INSTALMENT_PRICE[payment === 'other-instalments' ? 'other' : 'card'];
+  return { seller: sellerKind, channel, payment, contract, amount: price && Math.min(price, MAX_AMOUNT) };
 }
 
-/** A withdrawal from a purchase on card instalments goes to both (할부거래법 제8조, 제9조). */
-export function recipientsOf({ kind, fields }: Letter): ('seller' | 'lender')[] {
+/** A withdrawal from a purchase on instalments goes to whoever lent the money too (할부거래법 제8조, 제9조). */
+export function mayTellLender({ kind, fields }: Letter): boolean {
+  return kind === 'withdrawal' && isOnInstalments(fields) && fields.sellerKind === 'business';
+}
+
+export function recipientsOf(letter: Letter): ('seller' | 'lender')[] {
+  const { kind, fields } = letter;
   if (kind === 'instalments') return ['lender'];
-  const tellsLender =
-    kind === 'withdrawal' && fields.payment === 'card-instalments' && fields.sellerKind === 'business';
-  return tellsLender ? ['seller', 'lender'] : ['seller'];
+  // Instalments that are not on a card may be owed to the seller itself.
+  const hasLender = fields.payment === 'card-instalments' || fields.lender.trim() !== '';
+  return mayTellLender(letter) && hasLender ? ['seller', 'lender'] : ['seller'];
 }

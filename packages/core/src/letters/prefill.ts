@@ -1,19 +1,21 @@
-import type { Situation } from '../guidance/situation.ts';
+import { isContinuing, type Situation } from '../guidance/situation.ts';
 import { isForAnother } from '../redress/read-draft.ts';
 import type { Draft } from '../redress/stored-request.ts';
 import type { Ground, LetterFields, LetterKind } from './letter.ts';
 
 /** The notice that most likely fits. The person can choose another. */
-export function likelyKind({ dispute }: Situation): LetterKind {
-  if (dispute === 'gym' || dispute === 'telecom') return 'termination';
+export function likelyKind(situation: Situation): LetterKind {
+  const { dispute } = situation;
+  if (isContinuing(situation) || dispute === 'telecom') return 'termination';
   return dispute === 'defect' || dispute === 'injury' || dispute === 'food' || dispute === 'car'
     ? 'refund'
     : 'withdrawal';
 }
 
-function groundIn({ dispute, closed }: Situation): Ground | undefined {
+function groundIn(situation: Situation): Ground | undefined {
+  const { dispute, closed } = situation;
   if (closed || dispute === 'not-delivered') return 'not-supplied';
-  if (dispute === 'cancel' || dispute === 'gym') return 'ended';
+  if (dispute === 'cancel' || isContinuing(situation)) return 'ended';
   return dispute === 'defect' ? 'defect' : undefined;
 }
 

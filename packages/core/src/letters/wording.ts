@@ -1,64 +1,57 @@
-import type { Contract } from '../guidance/situation.ts';
-import type { Bilingual } from '../values/language.ts';
+import { FACTS } from '../guidance/facts.ts';
+import type { Act, Source } from '../guidance/law.ts';
+import { PERIODS, type PeriodId } from '../guidance/periods.ts';
+import { isMismatch, periodIdsFor } from '../guidance/withdrawal.ts';
+import { type Bilingual, both } from '../values/language.ts';
 import {
   type Ground,
   groundOf,
-  isBelowInstalmentLaw,
   isOnInstalments,
   type Letter,
   type LetterFields,
   type LetterKind,
+  purchaseIn,
 } from './letter.ts';
-
-const both = (ko: string, en: string): Bilingual => ({ ko, en });
 
 export const TITLES: Record<LetterKind, Bilingual> = {
   withdrawal: both('청약철회 통지서', 'Notice of withdrawal'),
   termination: both('계약 해지 통지서', 'Notice ending a contract'),
-  refund: both('환급 요청서', 'Request for a refund'),
+  refund: both('환불 요청서', 'Request for a refund'),
   instalments: both('할부금 지급 거절(항변권 행사) 통지서', 'Notice stopping instalments'),
 };
 
-const ACTS = {
-  online: both('「전자상거래 등에서의 소비자보호에 관한 법률」', 'the E-Commerce Consumer Protection Act'),
-  door: both('「방문판매 등에 관한 법률」', 'the Door-to-Door Sales Act'),
+/** A letter gives each Act its whole name. */
+const ACTS: Partial<Record<Act, Bilingual>> = {
+  ecommerce: both('「전자상거래 등에서의 소비자보호에 관한 법률」', 'the E-Commerce Consumer Protection Act'),
+  doorToDoor: both('「방문판매 등에 관한 법률」', 'the Door-to-Door Sales Act'),
   instalments: both('「할부거래에 관한 법률」', 'the Instalment Transactions Act'),
   finance: both('「금융소비자 보호에 관한 법률」', 'the Financial Consumer Protection Act'),
 };
 
-function article(act: keyof typeof ACTS, number: number, paragraph?: number): Bilingual {
-  return both(
-    `${ACTS[act].ko} 제${number}조${paragraph ? ` 제${paragraph}항` : ''}`,
-    `article ${number}${paragraph ? `(${paragraph})` : ''} of ${ACTS[act].en}`,
-  );
+function cited(source: Source, paragraph?: number): Bilingual[] {
+  const act = 'act' in source && ACTS[source.act];
+  if (!act) return [];
+  return [
+    both(
+      `${act.ko} 제${source.article}조${paragraph ? ` 제${paragraph}항` : ''}`,
+      `article ${source.article}${paragraph ? `(${paragraph})` : ''} of ${act.en}`,
+    ),
+  ];
 }
 
-const ARTICLE_OF_CONTRACT: Record<Contract, Bilingual> = {
-  'multi-level': article('door', 17, 1),
-  distributor: article('door', 17, 2),
-  'prepaid-plan': article('instalments', 24),
-  insurance: article('finance', 46),
-  loan: article('finance', 46),
-  investment: article('finance', 46),
-};
+const isDistanceSale = (id: PeriodId): boolean => id === 'online' || id === 'door' || id === 'phone';
 
-const isFinancial = ({ contract }: LetterFields): boolean =>
-  contract === 'insurance' || contract === 'loan' || contract === 'investment';
-
-function distanceActOf({ channel, contract, sellerKind }: LetterFields): 'online' | 'door' | undefined {
-  if (contract || sellerKind !== 'business' || !channel || channel === 'shop') return undefined;
-  return channel === 'online' ? 'online' : 'door';
+function paragraphOf(id: PeriodId, ground: Ground): number | undefined {
+  if (!isDistanceSale(id)) return id === 'multi-level' ? 1 : id === 'distributor' ? 2 : undefined;
+  // Faulty or missing goods may come under either paragraph, so the letter leans on the whole article.
+  return ground === 'changed-mind' ? 1 : ground === 'not-as-described' ? 3 : undefined;
 }
 
 /** The articles that give this purchase a right of withdrawal. Where we know of none, the letter cites none. */
 export function withdrawalArticles(fields: LetterFields, ground: Ground): Bilingual[] {
-  if (fields.sellerKind !== 'business') return [];
-  if (fields.contract) return [ARTICLE_OF_CONTRACT[fields.contract]];
-  const act = distanceActOf(fields);
-  return [
-    ...(act ? [article(act, act === 'online' ? 17 : 8, ground === 'not-as-described' ? 3 : 1)] : []),
-    ...(isOnInstalments(fields) && !isBelowInstalmentLaw(fields) ? [article('instalments', 8)] : []),
-  ];
+  return periodIdsFor(purchaseIn(fields))
+    .filter((id) => !isMismatch(id))
+    .flatMap((id) => cited(PERIODS[id].source, paragraphOf(id, ground)));
 }
 
 function under(articles: Bilingual[]): Bilingual {
@@ -100,30 +93,39 @@ const REPAY_LOAN = both(
   'Please tell me at once how much principal, interest and costs I must repay, and how.',
 );
 
+function refundOnWithdrawal(hasGoods: boolean, atADistance: boolean): Bilingual {
+  if (atADistance && hasGoods)
+    return both(
+      '상품을 반환할 방법을 알려 주시고, 반환받은 날(반환할 상품이 없으면 철회한 날)부터 3영업일 이내에 대금을 환급해 주십시오.',
+      'Please tell me how to return the goods, and refund the price within 3 business days of getting them back or, if there is nothing to return, of this withdrawal.',
+    );
+  if (atADistance)
+    return both(
+      '철회한 날부터 3영업일 이내에 대금을 환급해 주십시오.',
+      'Please refund the price within 3 business days of this withdrawal.',
+    );
+  return both(
+    `${hasGoods ? '상품을 반환할 방법을 알려 주시고, ' : ''}이미 지급한 금액을 지체 없이 환급해 주십시오.`,
+    `Please ${hasGoods ? 'tell me how to return the goods, and ' : ''}refund what I have paid without delay.`,
+  );
+}
+
 function withdrawal(fields: LetterFields, ground: Ground): Clauses {
+  const { contract } = fields;
   const articles = withdrawalArticles(fields, ground);
   const basis = under(articles);
-  const act = distanceActOf(fields);
-  const hasGoods = !isFinancial(fields) && fields.contract !== 'prepaid-plan';
+  const sale = periodIdsFor(purchaseIn(fields)).find(isDistanceSale);
+  const hasGoods = ground !== 'not-supplied' && (!contract || contract === 'multi-level' || contract === 'distributor');
   return {
     notice:
       articles.length > 0
         ? both(`본인은 ${basis.ko}이 계약의 청약을 철회합니다.`, `I withdraw from this contract${basis.en}.`)
         : both('본인은 이 계약의 취소를 요청합니다.', 'I ask to cancel this contract.'),
-    demand:
-      fields.contract === 'loan'
-        ? REPAY_LOAN
-        : act
-          ? both(
-              '상품을 반환할 방법을 알려 주시고, 반환받은 날(반환할 상품이 없으면 철회한 날)부터 3영업일 이내에 대금을 환급해 주십시오.',
-              'Please tell me how to return the goods, and refund the price within 3 business days of getting them back or, if there is nothing to return, of this withdrawal.',
-            )
-          : both(
-              `${hasGoods ? '상품을 반환할 방법을 알려 주시고, ' : ''}이미 지급한 금액을 지체 없이 환급해 주십시오.`,
-              `Please ${hasGoods ? 'tell me how to return the goods, and ' : ''}refund what I have paid without delay.`,
-            ),
+    demand: contract === 'loan' ? REPAY_LOAN : refundOnWithdrawal(hasGoods, sale !== undefined),
     costs:
-      (act === 'door' || (act === 'online' && ground === 'not-as-described')) &&
+      sale &&
+      hasGoods &&
+      (sale !== 'online' || ground !== 'changed-mind') &&
       both(
         '반환에 드는 비용은 판매자가 부담하며, 위약금은 청구할 수 없습니다.',
         'The seller bears the cost of the return, and may charge no penalty.',
@@ -135,7 +137,7 @@ function withdrawal(fields: LetterFields, ground: Ground): Clauses {
 }
 
 function termination(fields: LetterFields, ground: Ground): Clauses {
-  const basis = under(fields.sellerKind !== 'business' || fields.contract ? [] : [article('door', 31)]);
+  const basis = under(fields.sellerKind !== 'business' || fields.contract ? [] : cited(FACTS['end-any-time'].source));
   return {
     notice: both(
       `본인은 ${basis.ko}이 통지가 도달한 날로 이 계약을 해지합니다.`,
@@ -167,7 +169,7 @@ function refund(_fields: LetterFields, ground: Ground): Clauses {
 }
 
 function instalments(): Clauses {
-  const basis = under([article('instalments', 16)]);
+  const basis = under(cited(FACTS['stop-instalments'].source));
   return {
     notice: both(
       `본인은 ${basis.ko}아직 지급하지 않은 나머지 할부금의 지급을 거절합니다.`,

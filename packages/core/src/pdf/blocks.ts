@@ -17,7 +17,7 @@ export interface Paper {
 
 export interface MadePdf {
   bytes: Uint8Array<ArrayBuffer>;
-  /** The characters that the font lacks. Each is printed as its code, such as [U+91D1]. */
+  /** The characters that the font lacks. Each is printed as a box. */
   unprintable: string[];
   /** The captions of the files that could not be put in. */
   leftOut: string[];

@@ -36,6 +36,8 @@ function drawText(pen: Pen, block: Exclude<Block, { type: 'file' }>): void {
       return;
     case 'table':
       for (const [label, value] of block.rows) {
+        // Handwriting needs more room than print.
+        pen.y -= value ? 3 : 9;
         pen.row(
           { size: 10, grey: true, text: label, left: 0, width: LABEL_WIDTH - 8 },
           { ...BODY, text: value || LINE_TO_WRITE_ON, left: LABEL_WIDTH, width: WIDTH - LABEL_WIDTH },

@@ -13,6 +13,8 @@ export const BodySchema = v.object({
   phone: v.optional(Phone),
   hours: v.optional(BilingualSchema),
   site: v.pipe(v.string(), v.startsWith('https://')),
+  /** We have seen no official page that gives this address. */
+  siteUnconfirmed: v.optional(v.literal(true)),
   /** Its statutory procedure, where we have read it. */
   procedure: v.optional(
     v.object({
@@ -82,6 +84,7 @@ export const BODIES: readonly Body[] = [
     ),
     phone: '1332',
     site: 'https://www.fss.or.kr',
+    siteUnconfirmed: true,
     procedure: { decidesInDays: 90, answerInDays: 20, silence: 'refuses', article: '금융소비자보호법 제36조' },
   },
   {
@@ -187,6 +190,11 @@ export const BODIES: readonly Body[] = [
     procedure: { decidesInDays: 60, answerInDays: 14, silence: 'refuses', article: '주택임대차보호법 제23조, 제26조' },
   },
 ];
+
+/** Where counselling is the usual first step. At the other bodies a request starts the statutory clock. */
+export function offersCounselling(bodyId: string): boolean {
+  return bodyId === GENERAL_BODY_ID || bodyId === 'crossborder';
+}
 
 export function findBody(id: string | undefined): Body | undefined {
   return BODIES.find((body) => body.id === id);

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { reminders } from '../../platform/reminders';
 import { defineStored } from '../storage/stored.ts';
 import { currentSituation } from './situation.ts';
+import { unfinished } from './unfinished.ts';
 
 const KeptDeadlineSchema = v.object({ id: v.string(), sendBy: DaySchema, limit: DaySchema, answers: SituationSchema });
 
@@ -25,4 +26,5 @@ export async function forgetDeadline(id: string): Promise<void> {
 export async function forgetGuidance(): Promise<void> {
   for (const { id } of await keptDeadlines.read()) await forgetDeadline(id);
   await currentSituation.clear();
+  await unfinished.clear();
 }

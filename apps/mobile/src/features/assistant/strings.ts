@@ -18,7 +18,7 @@ export const strings = defineStrings('assistant', {
   deadline: ['기한 계산하기', 'Count the deadline'],
   gym: ['환급액 계산하기', 'Estimate the refund'],
   letter: ['통지서 쓰기', 'Write a letter'],
-  refundLetter: ['환불 요구서 쓰기', 'Write a refund letter'],
+  refundLetter: ['환불 요청서 쓰기', 'Write a refund letter'],
   general: ['일반적인 정보이고 법률 판단이 아니에요.', 'General information, not a ruling.'],
   call: ['{{phone}} 전화하기', 'Call {{phone}}'],
   emergency: ['먼저 이렇게 하세요', 'Do this first'],
@@ -43,6 +43,10 @@ export const strings = defineStrings('assistant', {
   offline: [
     '서버에 연결하지 못해 저장된 항목만 찾아봤어요.',
     'The server could not be reached, so only saved items were searched.',
+  ],
+  ifUrgent: [
+    '제가 잘못 알아들었을 수 있어요. 다쳤거나 위험하면 119에, 사기나 위협이면 112에 먼저 전화하세요.',
+    'I may have misunderstood. If anyone is hurt or in danger, call 119 first. For a scam or a threat, call 112.',
   ],
   unknown: [
     '답을 찾지 못했어요. 저는 리콜과 인증 확인, 환불과 피해구제를 도와드릴 수 있어요. 검색도 해 보세요.',

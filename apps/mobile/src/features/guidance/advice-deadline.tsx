@@ -36,7 +36,7 @@ export function AdviceDeadline({ answers, advice }: { answers: Situation; advice
       <DeadlinePanel period={lead} answers={answers}>
         <Button small kind="plain" label={t('details')} onPress={open} />
       </DeadlinePanel>
-      {lead.state === 'passed' && <FactList title={t('laterStarts')} facts={laterStartsOf(lead.id)} />}
+      {lead.state === 'passed' && <FactList bulleted title={t('laterStarts')} facts={laterStartsOf(lead.id)} />}
       {lead.state === 'passed' && <PeriodList periods={mismatch} />}
     </>
   );

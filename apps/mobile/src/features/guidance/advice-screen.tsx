@@ -5,7 +5,7 @@ import type { Situation } from '@consumer-safety/core/guidance/situation';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { currentSituation } from '../../data/guidance/situation.ts';
 import { useStored } from '../../data/storage/stored.ts';
 import { today } from '../../data/today.ts';
@@ -108,7 +108,9 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
             onPress={() => navigator.push('Check')}
           />
         )}
-        {answers.forParent && <Notice text={t('forParent')} />}
+        {answers.forParent && (
+          <Notice text={`${letters.length > 0 ? `${t('letterForParent')} ` : ''}${t('fileForParent')}`} />
+        )}
         {answers.dispute === 'gym' && (
           <Section title={t('gym')} gap={12}>
             <GymEstimate answers={answers} onChange={answer} />
@@ -140,7 +142,10 @@ function Advice({ initial }: { initial: Situation }): ReactNode {
 export function AdviceScreen({ route }: ScreenProps<'Advice'>): ReactNode {
   const t = strings.useT();
   const stored = useStored(currentSituation);
-  const answers = route.params?.unlisted?.answers ?? stored;
+  const given = route.params?.unlisted?.answers;
+  const answers = given ?? stored;
+  // A reloaded page must show this advice, and not an earlier dispute's. A full disk must not keep anyone from it.
+  useEffect(() => void (given && currentSituation.update(() => given).catch(() => undefined)), [given]);
   if (!answers)
     return (
       <Screen title={t('advice')}>

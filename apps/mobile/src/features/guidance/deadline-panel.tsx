@@ -48,7 +48,9 @@ export function DeadlinePanel({ period, answers, note, children }: DeadlinePanel
   const passed = state === 'passed';
   const left = t(daysLeft === 0 ? 'lastDay' : daysLeft === 1 ? 'oneDayLeft' : 'daysLeft', { days: daysLeft });
   const shift = !holidaysKnown ? t('holidaysUnknown') : sendBy !== limit && t('moved');
-  const limitIs = holidaysKnown && t('limitIs', { day: formatDayOfWeek(limit, language) });
+  const limitIs =
+    holidaysKnown &&
+    (state === 'open' && sendBy === limit ? t('isLimit') : t('limitIs', { day: formatDayOfWeek(limit, language) }));
   const posting = workingDayBy(sendBy);
   const postBy =
     holidaysKnown && posting < sendBy && posting >= today() && t('postBy', { day: formatDayOfWeek(posting, language) });

@@ -9,8 +9,9 @@ import { valueIn } from '@consumer-safety/core/values/reading';
 import { readDay } from '@consumer-safety/core/values/typed-day';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { keptDeadlines } from '../../data/guidance/reminders.ts';
+import { keepUnfinished, useUnfinished } from '../../data/guidance/unfinished.ts';
 import { useStored } from '../../data/storage/stored.ts';
 import { today } from '../../data/today.ts';
 import { useLanguage } from '../../i18n/strings.ts';
@@ -42,6 +43,11 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
   const navigator = useNavigator();
   const [answers, setAnswers] = useState(initial);
   const answer = (change: Situation): void => setAnswers({ ...answers, ...change });
+  useEffect(() => {
+    // Only what the fields show: a kind of seller or contract that came back unseen could not be changed.
+    const { channel, received, payment, contract, seller } = answers;
+    keepUnfinished(() => ({ deadline: contract || seller ? undefined : { channel, received, payment } }));
+  }, [answers]);
   const { lead, periods } = withdrawalFor(answers, today());
   // The answer leads where it is known on arrival. Otherwise it comes beneath the fields, which then never move under a thumb.
   const [answerFirst] = useState(lead !== undefined);
@@ -49,7 +55,7 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
   const needed = daysNeeded(answers);
   const facts = withdrawalFacts(answers).map((id) => FACTS[id]);
   const panel = lead && <DeadlinePanel period={lead} answers={answers} />;
-  const laterStarts = lead && <FactList title={t('laterStarts')} facts={laterStartsOf(lead.id)} />;
+  const laterStarts = lead && <FactList bulleted title={t('laterStarts')} facts={laterStartsOf(lead.id)} />;
 
   return (
     <Screen
@@ -102,7 +108,7 @@ function Calculator({ initial, linked }: CalculatorProps): ReactNode {
         <PeriodList periods={periods} />
         <FactList title={t('worthKnowing')} facts={facts} />
         {lead?.state !== 'passed' && laterStarts}
-        {lead && <FactList title={t('bars')} facts={barsTo(lead.id)} note={UNLESS_MARKED[language]} />}
+        {lead && <FactList bulleted title={t('bars')} facts={barsTo(lead.id)} note={UNLESS_MARKED[language]} />}
         <Column>
           <MenuRow glyph={Dumbbell} label={t('gym')} onPress={() => navigator.push('GymRefund')} />
           <MenuRow glyph={Signpost} label={t('otherContract')} onPress={() => navigator.push('Guide')} />
@@ -117,7 +123,8 @@ export function DeadlineScreen({ route }: ScreenProps<'Deadline'>): ReactNode {
   const t = strings.useT();
   const { reminder, unlisted, ...params } = route.params ?? {};
   const kept = useStored(keptDeadlines);
-  if (reminder && !kept)
+  const unfinished = useUnfinished();
+  if ((reminder && !kept) || (!unlisted && !unfinished))
     return (
       <Screen title={t('deadline')}>
         <LoadingState />
@@ -130,6 +137,7 @@ export function DeadlineScreen({ route }: ScreenProps<'Deadline'>): ReactNode {
       dispute: 'cancel',
       channel: CHANNELS.find((channel) => channel === linked.channel),
       received: valueIn(readDay(linked.received ?? '', today())),
+      ...(!linked.channel && !linked.received && unfinished?.deadline),
     };
   return <Calculator key={`${reminder} ${linked.channel} ${linked.received}`} initial={initial} linked={linked} />;
 }

@@ -22,7 +22,7 @@ export function EvidenceChecklist({ answers, onChange }: EvidenceChecklistProps)
       <Text variant="detail" color="muted">
         {t('evidenceCount', { all: items.length, done: items.filter(({ id }) => gathered.includes(id)).length })}
       </Text>
-      <Column>
+      <Column gap={4}>
         {items.map(({ id, text }) => (
           <Checkbox
             key={id}

@@ -3,8 +3,8 @@ import { nextQuestion, type QuestionId } from '@consumer-safety/core/guidance/ne
 import { type ChoiceQuestionId, QUESTIONS } from '@consumer-safety/core/guidance/questions';
 import type { Situation } from '@consumer-safety/core/guidance/situation';
 import type { Day } from '@consumer-safety/core/values/day';
-import { type ReactNode, useState } from 'react';
-import { currentSituation } from '../../data/guidance/situation.ts';
+import { type ReactNode, useEffect, useState } from 'react';
+import { keepUnfinished, useUnfinished } from '../../data/guidance/unfinished.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { openLink } from '../../platform/open-link.ts';
@@ -12,6 +12,7 @@ import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
+import { LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { EmergencyCard } from '../assistant/emergency-card.tsx';
@@ -25,6 +26,8 @@ const FIRST_OF_ALL: Partial<Record<ChoiceQuestionId, keyof typeof FIRST_STEPS>> 
   danger: 'danger',
   battery: 'battery-swollen',
 };
+
+const keepTyped = (change: Situation): void => keepUnfinished(({ typed }) => ({ typed: { ...typed, ...change } }));
 
 function Question({ title, detail }: { title: string; detail?: string }): ReactNode {
   return (
@@ -79,14 +82,16 @@ function Choose({ id, onAnswer }: { id: ChoiceQuestionId; onAnswer: OnAnswer }):
 function AskDay({
   id,
   papers,
+  initial,
   onAnswer,
 }: {
   id: 'received' | 'contracted';
   papers: boolean;
+  initial?: Day;
   onAnswer: OnAnswer;
 }): ReactNode {
   const t = strings.useT();
-  const [day, setDay] = useState<Day>();
+  const [day, setDay] = useState(initial);
   const next = (): unknown => day && onAnswer({ [id]: day });
   const title = id === 'contracted' ? 'askContracted' : papers ? 'askPapers' : 'askReceived';
   return (
@@ -101,15 +106,23 @@ function AskDay({
     >
       <Page>
         <Question title={t(title)} detail={title === 'askReceived' ? t('askReceivedDetail') : undefined} />
-        <DayField label={t(id)} onChange={setDay} onSubmit={next} />
+        <DayField
+          label={t(id)}
+          initial={initial}
+          onChange={(typed) => {
+            setDay(typed);
+            keepTyped({ [id]: typed });
+          }}
+          onSubmit={next}
+        />
       </Page>
     </Screen>
   );
 }
 
-function AskProduct({ onAnswer }: { onAnswer: OnAnswer }): ReactNode {
+function AskProduct({ initial = '', onAnswer }: { initial?: string; onAnswer: OnAnswer }): ReactNode {
   const t = strings.useT();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initial);
   const product = text.trim() || undefined;
   const next = (): unknown => onAnswer({ product });
   return (
@@ -125,7 +138,10 @@ function AskProduct({ onAnswer }: { onAnswer: OnAnswer }): ReactNode {
           maxLength={200}
           returnKeyType="next"
           value={text}
-          onChangeText={setText}
+          onChangeText={(typed) => {
+            setText(typed);
+            keepTyped({ product: typed });
+          }}
           onSubmitEditing={next}
         />
       </Page>
@@ -135,25 +151,42 @@ function AskProduct({ onAnswer }: { onAnswer: OnAnswer }): ReactNode {
 
 /** One question a screen, so that Back takes back one answer. */
 export function GuideScreen({ route }: Partial<ScreenProps<'Guide'>>): ReactNode {
+  const t = strings.useT();
   const navigator = useNavigator();
-  const { question = 'start', answers: before = {}, asked: earlier = [] } = route?.params?.unlisted ?? {};
+  const kept = useUnfinished();
+  const step = Number(route?.params?.step) || 0;
+  // After a reload, the step's number in the address is all that is left of the answers.
+  const current = route?.params?.unlisted ?? kept?.steps?.[step - 1];
+  const { question = 'start', answers: before = {}, asked: earlier = [] } = current ?? {};
 
-  async function onAnswer(sets: Situation, narrower?: QuestionId): Promise<void> {
+  useEffect(() => {
+    if (step === 0) keepUnfinished(() => ({ typed: {} }));
+  }, [step]);
+
+  function onAnswer(sets: Situation, narrower?: QuestionId): void {
     const answers = { ...before, ...sets };
     const asked = [...earlier, question];
     const next = narrower ?? nextQuestion(answers, asked);
-    if (next) return navigator.push('Guide', { unlisted: { question: next, answers, asked } });
-    // Saved for a reloaded page. A full disk must not keep anyone from the advice.
-    await currentSituation.update(() => answers).catch(() => undefined);
-    navigator.push('Advice', { unlisted: { answers } });
+    if (next) {
+      const unlisted = { question: next, answers, asked };
+      keepUnfinished(({ steps = [] }) => ({ steps: [...steps.slice(0, earlier.length), unlisted] }));
+      navigator.push('Guide', { step: asked.length, unlisted });
+    } else navigator.push('Advice', { unlisted: { answers } });
   }
 
-  if (question === 'product') return <AskProduct onAnswer={onAnswer} />;
+  if (step > 0 && !current && !kept)
+    return (
+      <Screen title={t('title')}>
+        <LoadingState />
+      </Screen>
+    );
+  if (question === 'product') return <AskProduct initial={kept?.typed?.product} onAnswer={onAnswer} />;
   if (question === 'received' || question === 'contracted')
     return (
       <AskDay
         id={question}
         papers={before.contract !== undefined && before.contract !== 'multi-level'}
+        initial={kept?.typed?.[question]}
         onAnswer={onAnswer}
       />
     );

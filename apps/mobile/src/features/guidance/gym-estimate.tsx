@@ -62,9 +62,12 @@ function Arithmetic({ answers }: { answers: Situation }): ReactNode {
 export function GymEstimate({
   answers,
   onChange,
+  children,
 }: {
   answers: Situation;
   onChange(change: Situation): void;
+  /** Further questions, which come before the result. */
+  children?: ReactNode;
 }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
@@ -105,6 +108,7 @@ export function GymEstimate({
       {field('amount')}
       {field('totalDays')}
       {field('usedDays')}
+      {children}
       <Arithmetic answers={answers} />
     </Column>
   );

@@ -68,6 +68,7 @@ const GLYPHS: Record<string, Glyph> = {
   investment: TrendingUp,
   'post-finance': Mail,
   telecom: Smartphone,
+  ongoing: CalendarClock,
   content: Gamepad2,
   medical: Stethoscope,
   parcel: Truck,

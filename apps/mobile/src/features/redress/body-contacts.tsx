@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/strings.ts';
 import { openLink } from '../../platform/open-link.ts';
 import { Column } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
+import { dotted } from '../content/describe.ts';
 import { strings } from './strings.ts';
 
 /** The official ways to reach a body. */
@@ -30,8 +31,8 @@ export function BodyContacts({ body }: { body: Office }): ReactNode {
         <MenuRow
           glyph={Languages}
           tone="accent"
-          label={t('interpreter', { phone: INTERPRETER_PHONE })}
-          detail={body.id === GENERAL_BODY_ID ? undefined : t('interpreterOf')}
+          label={t('call', { phone: INTERPRETER_PHONE })}
+          detail={dotted(t('interpreter'), body.id !== GENERAL_BODY_ID && t('interpreterOf'))}
           onPress={() => openLink(`tel:${INTERPRETER_PHONE}`)}
         />
       )}
@@ -40,7 +41,7 @@ export function BodyContacts({ body }: { body: Office }): ReactNode {
           glyph={ExternalLink}
           tone="accent"
           label={t('openSite')}
-          detail={site.replace('https://', '')}
+          detail={dotted(site.replace('https://', ''), body.siteUnconfirmed && t('siteUnconfirmed'))}
           onPress={() => openLink(site)}
         />
       )}

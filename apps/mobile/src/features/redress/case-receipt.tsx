@@ -29,7 +29,7 @@ export function CaseReceipt({ request, caseNumber }: { request: StoredRequest; c
     `${t('caseNumber')}: ${caseNumber}`,
     `${t('body')}: ${[body.name[language], body.phone, body.site].filter(Boolean).join(', ')}`,
     first && `${t(first.status)}: ${formatInstant(first.at, language)}`,
-    !request.selfTracked && t('receiptHint'),
+    t('receiptHint'),
   ];
   return (
     <Column gap={8}>
@@ -53,16 +53,19 @@ export function CaseReceipt({ request, caseNumber }: { request: StoredRequest; c
         </Text>
         <Text strong>{body.name[language]}</Text>
       </Block>
-      <Button
-        kind="tinted"
-        glyph={Download}
-        label={t('saveReceipt')}
-        onPress={() => saveFile('receipt.txt', BYTE_ORDER_MARK + receipt.filter(Boolean).join('\n'), 'text/plain')}
-      />
+      {/* A case that the person filed themselves has the body's own receipt, and ours would prove nothing. */}
       {!request.selfTracked && (
-        <Text variant="caption" color="muted">
-          {t('receiptHint')}
-        </Text>
+        <>
+          <Button
+            kind="tinted"
+            glyph={Download}
+            label={t('saveReceipt')}
+            onPress={() => saveFile('receipt.txt', BYTE_ORDER_MARK + receipt.filter(Boolean).join('\n'), 'text/plain')}
+          />
+          <Text variant="caption" color="muted">
+            {t('receiptHint')}
+          </Text>
+        </>
       )}
     </Column>
   );

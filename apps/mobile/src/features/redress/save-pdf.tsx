@@ -5,12 +5,13 @@ import { defineStrings } from '../../i18n/strings.ts';
 import { saveFile } from '../../platform/save-file';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
+import { toast } from '../../ui/toast.tsx';
 
 const strings = defineStrings('savePdf', {
   title: ['저장하기 전에 확인해 주세요', 'Before you save this PDF'],
   unprintable: [
-    'PDF 글꼴에 없는 글자: {{characters}}\n그 자리에 [U+91D1] 같은 코드가 찍혀요. 한글이나 로마자로 바꿔 쓰는 것이 좋아요.',
-    'The PDF’s font lacks these characters: {{characters}}\nEach is printed as a code, like [U+91D1]. It is best to write them in Hangul or Latin letters.',
+    'PDF 글꼴에 없는 글자: {{characters}}\n그 자리에는 □가 찍혀요. 한글이나 로마자로 바꿔 쓰거나, 인쇄한 뒤 손으로 적어 주세요.',
+    'The PDF’s font lacks these characters: {{characters}}\nEach is printed as □. Use Hangul or Latin letters, or write them in by hand.',
   ],
   leftOut: [
     '넣지 못한 파일: {{files}}\n암호가 걸렸거나, 손상됐거나, 100쪽이 넘는 파일이에요. 원본을 따로 내 주세요.',
@@ -28,15 +29,21 @@ interface SavePdfProps {
   kind?: 'main' | 'tinted';
   /** Something else to hear before saving. */
   warning?: string;
+  /** What to say once it is saved. */
+  afterwards?: string;
   paper(): Paper | Promise<Paper>;
 }
 
 /** Makes a PDF on the device. If anything is missing from it, the person hears so before it is saved. */
-export function SavePdf({ label, name, kind, warning, paper }: SavePdfProps): ReactNode {
+export function SavePdf({ label, name, kind, warning, afterwards, paper }: SavePdfProps): ReactNode {
   const t = strings.useT();
   const [busy, setBusy] = useState(false);
   const [flawed, setFlawed] = useState<MadePdf>();
-  const save = ({ bytes }: MadePdf): Promise<void> => saveFile(name, bytes, 'application/pdf');
+
+  async function save({ bytes }: MadePdf): Promise<void> {
+    await saveFile(name, bytes, 'application/pdf');
+    if (afterwards) toast(afterwards);
+  }
 
   async function make(): Promise<void> {
     setBusy(true);

@@ -13,7 +13,8 @@ export const strings = defineStrings('redress', {
   similarCases: ['다른 사람들의 사례 보기', "Read other people's cases"],
   call: ['{{phone}} 전화하기', 'Call {{phone}}'],
   interpreterOf: ['한국소비자원의 외국인 상담 전화', "The Korea Consumer Agency's line for foreigners"],
-  interpreter: ['외국어 상담 {{phone}}', 'With an interpreter: {{phone}}'],
+  interpreter: ['통역과 함께 상담해요', 'With an interpreter'],
+  siteUnconfirmed: ['주소가 다를 수 있어요', 'the address may differ'],
   openSite: ['기관 누리집 열기', "Open the body's website"],
   practice: ['연습: 실제로 접수된 것은 없어요.', 'Practice: nothing was filed.'],
   practiceAhead: [

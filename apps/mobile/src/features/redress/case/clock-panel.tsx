@@ -3,7 +3,7 @@ import { caseClock, type Due, type Step } from '@consumer-safety/core/redress/ca
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import type { ReactNode } from 'react';
 import { today } from '../../../data/today.ts';
-import { formatDay } from '../../../i18n/format.ts';
+import { formatDay, formatDayOfWeek } from '../../../i18n/format.ts';
 import { useLanguage } from '../../../i18n/strings.ts';
 import { Block, Column, Section } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -23,7 +23,9 @@ function Owed({ title, due, children }: { title: string; due?: Due; children: Re
         {title}
       </Text>
       {due && <Text variant="title">{daysLeftText(due)}</Text>}
-      {due && <Text>{dotted(t('by', { day: formatDay(due.day, language) }), due.daysLeft < 0 && t('askNow'))}</Text>}
+      {due && (
+        <Text>{dotted(t('by', { day: formatDayOfWeek(due.day, language) }), due.daysLeft < 0 && t('askNow'))}</Text>
+      )}
       {children}
     </Block>
   );

@@ -20,13 +20,7 @@ export function FormScreen({ route }: ScreenProps<'RequestForm'>): ReactNode {
     const stored = id ? await requestStore.get(id) : undefined;
     if (stored && stored.status !== 'draft') return navigator.replace('Request', { id: stored.localId });
     const request =
-      stored ??
-      newRequest(
-        { localId: newId(), clientId: newId() },
-        unlisted?.bodyId ?? GENERAL_BODY_ID,
-        unlisted?.draft ?? {},
-        Date.now(),
-      );
+      stored ?? newRequest({ localId: newId(), clientId: newId() }, GENERAL_BODY_ID, unlisted?.draft ?? {}, Date.now());
     // A copy, so that deleting the product or the request leaves the other's file.
     const evidence = !stored && unlisted?.evidence && (await copyAttachment(unlisted.evidence).catch(() => undefined));
     if (evidence) request.attachments.push(evidence);

@@ -13,8 +13,10 @@ import { strings as redress } from '../strings.ts';
 import { DayField, dayIn, pastDayError } from './day-field.tsx';
 import { strings } from './strings.ts';
 
-function FiledSheet({ request, onClose }: { request: StoredRequest; onClose(): void }): ReactNode {
+/** Takes the real case number of a prepared request, or corrects it later. What is typed outlasts the sheet. */
+export function FiledButton({ request }: { request: StoredRequest }): ReactNode {
   const t = strings.useT();
+  const [open, setOpen] = useState(false);
   const [filed] = request.history;
   const [typedNumber, setTypedNumber] = useState(request.caseNumber ?? '');
   const [typedDay, setTypedDay] = useState(filed ? dayOfEvent(filed) : t('today'));
@@ -30,30 +32,9 @@ function FiledSheet({ request, onClose }: { request: StoredRequest; onClose(): v
   async function save(): Promise<void> {
     if (!fields.check() || !caseNumber || !day) return;
     await changeRequest(request.localId, (current) => filedByHand(current, caseNumber, day));
-    onClose();
+    setOpen(false);
   }
 
-  return (
-    <Sheet title={t('filedTitle')} onClose={onClose}>
-      <TextField
-        label={redress.t('caseNumber')}
-        hint={t('caseNumberHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={typedNumber}
-        onChangeText={setTypedNumber}
-        {...fields.of('caseNumber')}
-      />
-      <DayField label={t('filedOn')} value={typedDay} onChangeText={setTypedDay} {...fields.of('day')} />
-      <Button label={t('save')} onPress={save} />
-    </Sheet>
-  );
-}
-
-/** Takes the real case number of a prepared request, or corrects it later. */
-export function FiledButton({ request }: { request: StoredRequest }): ReactNode {
-  const t = strings.useT();
-  const [open, setOpen] = useState(false);
   return (
     <>
       {request.selfTracked ? (
@@ -61,7 +42,21 @@ export function FiledButton({ request }: { request: StoredRequest }): ReactNode 
       ) : (
         <Button label={t('filed')} onPress={() => setOpen(true)} />
       )}
-      {open && <FiledSheet request={request} onClose={() => setOpen(false)} />}
+      {open && (
+        <Sheet title={t('filedTitle')} onClose={() => setOpen(false)}>
+          <TextField
+            label={redress.t('caseNumber')}
+            hint={t('caseNumberHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={typedNumber}
+            onChangeText={setTypedNumber}
+            {...fields.of('caseNumber')}
+          />
+          <DayField label={t('filedOn')} value={typedDay} onChangeText={setTypedDay} {...fields.of('day')} />
+          <Button label={t('save')} onPress={save} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { hasEnded } from '@consumer-safety/core/redress/case-status';
 import { withoutLastEntry } from '@consumer-safety/core/redress/hand-off';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { changeRequest } from '../../../data/redress/request-store.ts';
 import { Button } from '../../../ui/button.tsx';
@@ -9,14 +8,13 @@ import { Row } from '../../../ui/layout.tsx';
 import { ConfirmSheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { FiledButton } from './filed-sheet.tsx';
-import { NewsSheet } from './news-sheet.tsx';
+import { NewsButton } from './news-sheet.tsx';
 import { strings } from './strings.ts';
 
 /** The controls of a timeline that the person keeps. */
 export function OwnTimeline({ request }: { request: StoredRequest }): ReactNode {
   const t = strings.useT();
-  const [sheet, setSheet] = useState<'news' | 'undo'>();
-  const close = (): void => setSheet(undefined);
+  const [undoing, setUndoing] = useState(false);
   return (
     <>
       {!hasEnded(request.status) && (
@@ -24,22 +22,21 @@ export function OwnTimeline({ request }: { request: StoredRequest }): ReactNode 
           <Text variant="detail" color="muted">
             {t('ownHint')}
           </Text>
-          <Button glyph={Plus} label={t('addNews')} onPress={() => setSheet('news')} />
+          <NewsButton key={request.history.length} request={request} />
         </>
       )}
       <Row wrap gap={0} style={{ justifyContent: 'center' }}>
         <FiledButton request={request} />
-        <Button small kind="plain" label={t('undo')} onPress={() => setSheet('undo')} />
+        <Button small kind="plain" label={t('undo')} onPress={() => setUndoing(true)} />
       </Row>
-      {sheet === 'news' && <NewsSheet request={request} onClose={close} />}
-      {sheet === 'undo' && (
+      {undoing && (
         <ConfirmSheet
           destructive
           title={t('undo')}
           message={t(request.history.length > 1 ? 'undoWarning' : 'undoFiling')}
           confirmLabel={t('undo')}
           onConfirm={() => changeRequest(request.localId, withoutLastEntry)}
-          onClose={close}
+          onClose={() => setUndoing(false)}
         />
       )}
     </>

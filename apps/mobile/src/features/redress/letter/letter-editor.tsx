@@ -7,7 +7,6 @@ import {
   groundOf,
   LETTER_KINDS,
   type Letter,
-  recipientsOf,
 } from '@consumer-safety/core/letters/letter';
 import { letterPaper } from '@consumer-safety/core/letters/letter-paper';
 import type { Paper } from '@consumer-safety/core/pdf/blocks';
@@ -83,6 +82,7 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
             label={t('savePdf')}
             name={`${letter.kind}-notice-${today()}.pdf`}
             paper={paper}
+            afterwards={t('notSentYet')}
             warning={cautions.includes('sensitive') ? t('sensitive') : undefined}
           />
         </>
@@ -142,7 +142,7 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
             <Notice key={caution} tone={caution === 'sensitive' ? 'danger' : 'caution'} text={t(caution)} />
           ))}
         </Section>
-        <HowToSend recipients={recipientsOf(letter).length} />
+        <HowToSend letter={letter} />
         {isStored && <Button small kind="plain" label={t('delete')} onPress={() => setDeleting(true)} />}
       </Page>
       {deleting && (

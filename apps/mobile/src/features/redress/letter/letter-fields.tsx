@@ -4,6 +4,7 @@ import {
   type Letter,
   MAX_LETTER_LINE,
   MAX_LETTER_PARAGRAPH,
+  mayTellLender,
   recipientsOf,
 } from '@consumer-safety/core/letters/letter';
 import { CHANNELS, PAYMENTS } from '@consumer-safety/core/redress/vocabulary';
@@ -34,7 +35,7 @@ export function LetterFields({
   const language = useLanguage();
   const { fields } = letter;
   const readings = readLetter(fields, today());
-  const recipients = recipientsOf(letter);
+  const recipients = mayTellLender(letter) ? (['seller', 'lender'] as const) : recipientsOf(letter);
 
   const text = (name: TextName, label: string): TextFieldProps => ({
     label,
@@ -54,6 +55,28 @@ export function LetterFields({
 
   return (
     <>
+      <Section title={t('sender')} gap={16}>
+        <TextField {...text('senderName', t('senderName'))} autoComplete="name" />
+        <TextField {...text('senderAddress', t('senderAddress'))} autoComplete="street-address" />
+        <TextField {...text('senderContact', t('senderContact'))} inputMode="email" autoCapitalize="none" />
+        <TextField {...text('agent', t('agent'))} hint={t('agentHint')} />
+      </Section>
+      <Section title={t('recipient')} gap={16}>
+        {recipients.length > 1 && (
+          <Text variant="detail" color="muted">
+            {t(fields.payment === 'card-instalments' ? 'tellBoth' : 'tellLender')}
+          </Text>
+        )}
+        {recipients.map((who) => (
+          <Fragment key={who}>
+            <TextField {...text(who, t(who))} />
+            <TextField
+              {...text(`${who}Address`, t(`${who}Address`))}
+              hint={who === 'seller' ? t('sellerAddressHint') : undefined}
+            />
+          </Fragment>
+        ))}
+      </Section>
       <Section title={form('purchase')} gap={16}>
         {!recipients.includes('seller') && <TextField {...text('seller', t('seller'))} />}
         <TextField {...text('product', form('product'))} />
@@ -79,28 +102,6 @@ export function LetterFields({
         />
         <DealChoice fields={fields} onChange={onChange} />
         <TextField {...text('story', t('story'))} multiline maxLength={MAX_LETTER_PARAGRAPH} hint={t('storyHint')} />
-      </Section>
-      <Section title={t('sender')} gap={16}>
-        <TextField {...text('senderName', t('senderName'))} autoComplete="name" />
-        <TextField {...text('senderAddress', t('senderAddress'))} autoComplete="street-address" />
-        <TextField {...text('senderContact', t('senderContact'))} inputMode="email" autoCapitalize="none" />
-        <TextField {...text('agent', t('agent'))} hint={t('agentHint')} />
-      </Section>
-      <Section title={t('recipient')} gap={16}>
-        {recipients.length > 1 && (
-          <Text variant="detail" color="muted">
-            {t('tellBoth')}
-          </Text>
-        )}
-        {recipients.map((who) => (
-          <Fragment key={who}>
-            <TextField {...text(who, t(who))} />
-            <TextField
-              {...text(`${who}Address`, t(`${who}Address`))}
-              hint={who === 'seller' ? t('sellerAddressHint') : undefined}
-            />
-          </Fragment>
-        ))}
       </Section>
     </>
   );

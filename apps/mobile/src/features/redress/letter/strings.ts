@@ -72,6 +72,10 @@ export const strings = defineStrings('letter', {
     '카드 할부를 철회할 때는 판매자와 카드사 모두에게 보내요.',
     'To withdraw from card instalments, send it to both the seller and the card company.',
   ],
+  tellLender: [
+    '캐피탈사 같은 할부금융사에 갚고 있다면 그곳에도 보내요. 판매자에게 직접 낸다면 비워 두세요.',
+    'If you repay a lender, send it to them too. If you pay the seller itself, leave the lender empty.',
+  ],
   story: ['덧붙일 사실 (선택)', 'Facts to add (optional)'],
   storyHint: [
     '언제 무슨 일이 있었는지 짧게 적어요. 적은 그대로 들어가요.',
@@ -139,6 +143,10 @@ export const strings = defineStrings('letter', {
   step4: [
     '내 몫의 사본과 영수증을 보관하세요. 접수한 뒤에는 고칠 수 없고, 우체국은 3년 동안 보관해요.',
     'Keep your copy and the receipt. Nothing can be corrected once it is accepted, and the post office keeps its copy for 3 years.',
+  ],
+  notSentYet: [
+    '아직 보낸 것은 아니에요. 보내는 법은 화면 맨 아래에 있어요.',
+    'It has not been sent yet. How to send it is at the foot of this screen.',
   ],
   notSent: [
     '앱은 통지서를 보내지 않아요. 우체국이 증명하기 전까지는 초안이에요.',
