@@ -43,6 +43,18 @@ test('an emergency gets a call button and no search, in the chat and in the sear
   expect(sent.join()).not.toMatch(/[?&]q=/);
 });
 
+test('a message that is not understood still offers 119, and advice from the chat outlasts a reload', async () => {
+  const page = await suite.phone();
+  await page.goto('/app/chat');
+  await ask(page, 'something odd is going on with grandpa since lunch');
+  await see(page, 'Call 119');
+  await ask(page, 'my insurer refused my claim');
+  await press(page, 'See what to do');
+  await expect.poll(async () => (await storedTexts(page))['situation.json']).toContain('finance');
+  await page.reload();
+  await see(page, 'Call 1332');
+});
+
 test('a code in the chat opens the product check', async () => {
   const page = await suite.phone();
   await page.goto('/app/chat');

@@ -26,6 +26,11 @@ test.each([
   ['구매대행으로 해외 직구한 신발 반품하고 싶어요', { dispute: 'cancel', channel: 'online' }],
   ['티켓 양도받기로 하고 송금했는데 연락이 끊겼어요', { dispute: 'fraud', fraud: 'shopping' }],
   ['우체국 보험금 지급 거절당했어요', { dispute: 'finance', postOffice: true }],
+  ['정수기 렌탈 해지하려는데 위약금이 40만원이래요', { dispute: 'ongoing' }],
+  ['카드가 해외에서 저 모르게 결제됐어요', { dispute: 'finance' }],
+  ['당근에서 산 아이폰이 알고보니 침수폰이에요', { dispute: 'defect', seller: 'private' }],
+  ['테무에서 주문한거 반만 왔어요', { seller: 'abroad' }],
+  ['my temu package never showed up', { dispute: 'not-delivered', seller: 'abroad' }],
   ['the moving company scratched my table', { dispute: 'other' }],
   ['작년에 전기장판에 불났는데 배상 되나요', { dispute: 'injury' }],
 ])('%s', (text, situation) => expect(answerTo(text)).toMatchObject({ kind: 'advice', situation }));
@@ -36,11 +41,14 @@ test.each([
   ['how do I send a certified letter to the seller', /three copies/],
   ['온라인 주문 2029년 3월 3일에 받았는데 반품 기한', /2029-03-10.*공휴일은 알지 못해/],
   ['리콜 전에 내 돈으로 고친 자동차 수리비 돌려받을 수 있나요', /제31조의2/],
+  ['반품 보낸지 2주 됐는데 환불을 안해줘요', /3영업일.*연 15%/],
+  ['what happens if I ignore the mediation result', /silence counts as acceptance/],
   ['my metformin was recalled should I stop', /Do not stop/],
 ])('%s', (text, reply) => expect(answerTo(text).text).toMatch(reply));
 
 test('the day of an online order is not taken for its delivery, nor a monthly fee for the price', () => {
   expect(answerTo('어제 주문한 온라인 상품 취소').situation.received).toBeUndefined();
+  expect(answerTo('온라인으로 산 옷 취소한 지 3일 됐는데 환불은요').situation.received).toBeUndefined();
   expect(answerTo('헬스장 월 5만원에 1년 계약하고 30일 다녔는데 해지').text).not.toContain('예상');
 });
 

@@ -22,14 +22,18 @@ const ARRIVED = {
   after: /^\D{0,8}(?:받|도착|수령|배송|왔)/,
 };
 const ORDERED = { before: /(?:order(?:ed)?|paid|bought)\D{0,16}$/i, after: /^\D{0,4}(?:주문|결제)/ };
+const LATER_STEP = {
+  before: /(?:(?:보낸|반품한|취소한|신청한|요청한) ?지|(?:returned|cancell?ed|sent|asked)\D{0,16}) ?$/i,
+  after: /^\D{0,3}(?:반품|취소|신청|요청|보[냈내])\S{0,2}[했냈는]/,
+};
 
-/** The day that a message says the goods or the contract arrived. The day of an online order is not it. */
+/** The day that a message says the goods or the contract arrived. The day of an online order, or of a return, is not it. */
 export function receivedIn(text: string, online: boolean, today: Day): Day | undefined {
   const dates = [...text.matchAll(DATES)].map(({ 0: typed, index }) => {
     const beside = ({ before, after }: typeof ARRIVED): boolean =>
       before.test(text.slice(0, index)) || after.test(text.slice(index + typed.length));
     const day = valueIn(readDay(typed.replace('됐', '전'), today));
-    return { day, arrived: beside(ARRIVED), ordered: beside(ORDERED) };
+    return { day: beside(LATER_STEP) ? undefined : day, arrived: beside(ARRIVED), ordered: beside(ORDERED) };
   });
   const arrival = dates.find(({ arrived, ordered }) => arrived && !ordered) ?? dates.findLast(({ arrived }) => arrived);
   const only = dates.length === 1 && !(online && dates[0]?.ordered) ? dates[0] : undefined;

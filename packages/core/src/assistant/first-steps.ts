@@ -24,6 +24,21 @@ export const FIRST_STEPS = {
       ],
     },
   },
+  hurt: {
+    call: '119',
+    steps: {
+      ko: [
+        '지금 다쳤거나 아픈 사람이 있다면 119에 전화해 안내를 따르세요.',
+        '괜찮아 보여도 기다리지 말고 진료를 받으세요.',
+        '제품과 포장은 버리지 말고 보관하세요.',
+      ],
+      en: [
+        'If someone is hurt or ill now, call 119 and do as they say.',
+        'Do not wait, even if it seems minor: see a doctor.',
+        'Keep the product and its pack.',
+      ],
+    },
+  },
   crisis: {
     call: '109',
     steps: {

@@ -1,5 +1,5 @@
 import { stated } from '../guidance/facts.ts';
-import { BODIES, type Body, bodyOrGeneral, GENERAL_BODY_ID } from '../redress/bodies.ts';
+import { BODIES, type Body, bodyOrGeneral, GENERAL_BODY_ID, INTERPRETER_PHONE } from '../redress/bodies.ts';
 import type { Bilingual } from '../values/language.ts';
 import { FOR_PARENT } from './situation-signs.ts';
 
@@ -33,6 +33,7 @@ const NAMED_BODIES: Record<string, RegExp> = {
   kopico: /개인정보|privacy|personal (?:data|information)/,
   ecmc: /전자거래|e.?commerce/,
 };
+const DECISION = /조정(?:결정|안|결과)|결정서|mediation (?:decision|proposal|result|outcome)/;
 const SILENCE = {
   accepts: { ko: '답하지 않으면 수락한 것으로 봐요', en: 'Silence counts as acceptance' },
   refuses: { ko: '답하지 않으면 거부한 것으로 봐요', en: 'Silence counts as refusal' },
@@ -46,7 +47,7 @@ const DECISIONS = BODIES.flatMap(({ id, name, phone, site, procedure }) => {
   const { answerInDays, silence, article } = procedure;
   return help(
     'decision',
-    [/조정(?:결정|안)|결정서|mediation (?:decision|proposal)/, named],
+    [DECISION, named],
     `${name.ko}의 조정안은 받은 날부터 ${answerInDays}일 안에 답해요. ${SILENCE[silence].ko}(${article}).`,
     `At the ${name.en} you have ${answerInDays} days from receiving the proposal to answer. ${SILENCE[silence].en} (${article}).`,
     [phone ? `tel:${phone}` : (site as Action)],
@@ -128,10 +129,27 @@ export const ABOUT_PROCEDURE: Help[] = [
     `If the business rejects the decision, the next step is a court. The Korea Consumer Agency may help with the suit (Framework Act on Consumers, article 68-5). ${stated('small-claims').en}`,
     ['tel:132', CALL_1372],
   ),
+  help(
+    'ignored',
+    [/소비자원|소보원|consumer agency/, /권고|recommend|강제|force|binding/],
+    '한국소비자원은 합의를 권고할 뿐 명령하지는 못해요. 30일 안에 합의가 안 되면 분쟁조정으로 넘어가고, 사업자가 조정도 거부하면 법원으로 가야 해요(소비자기본법 제57조, 제58조).',
+    'The Korea Consumer Agency recommends a settlement, and cannot order one. With no agreement in 30 days the case goes to mediation and, if the business rejects that too, the next step is a court (Framework Act on Consumers, articles 57 and 58).',
+    [CALL_1372, 'tel:132'],
+  ),
+  help(
+    'late-refund',
+    [
+      /반품(?:을|도)?(?:보[냈낸]|했|한|완료)|반송(?:했|한)|(?:returned|sent back) (?:it|the|my)|sent (?:it|them) back/,
+      /(?:환불|환급|돈|입금).{0,4}(?:안|없|미[루뤄]|늦)|no refund|(?:not|n t|never) (?:been |got |had )?(?:my |a |the )?(?:refund|money)|still waiting/,
+    ],
+    `${stated('late-refund').ko} 반송 운송장을 보관하고 글로 요구하세요. 안 되면 1372와 상담하세요.`,
+    `${stated('late-refund').en} Keep the return tracking, and ask in writing. If that fails, call 1372.`,
+    [CALL_1372, 'form'],
+  ),
   ...DECISIONS,
   help(
     'decision',
-    [/조정(?:결정|안)|결정서|mediation (?:decision|proposal)/],
+    [DECISION],
     `소비자분쟁조정위원회의 결정은 받은 날부터 ${GENERAL.answerInDays}일 안에 답해야 하고, 가만히 있으면 수락한 것으로 봐요. 양쪽이 수락하면 재판상 화해와 같은 효력이 생겨요(소비자기본법 제67조). 금융, 통신, 주택임대차 조정은 기간과 규칙이 달라요.`,
     `You have ${GENERAL.answerInDays} days from receiving a Consumer Dispute Settlement Commission decision to answer, and silence counts as acceptance. Once both sides accept, it has the force of a court settlement (Framework Act on Consumers, article 67). Finance, telecom and housing mediation follow other rules.`,
     [CALL_1372],
@@ -157,7 +175,7 @@ export const ABOUT_PROCEDURE: Help[] = [
   help(
     'ruling',
     [
-      /소송하면|이기[죠나겠]|이길|승소|불법(?:이죠|인가|맞)|위법|법위반|위자료|누구(?:잘못|책임)|법적(?:으로|책임)|판사|liable|judge|\bsue\b|illegal|will i win|legally/,
+      /소송하면|변호사|lawyer|이기[죠나겠]|이길|승소|불법(?:이죠|인가|맞)|위법|법위반|위자료|누구(?:잘못|책임)|법적(?:으로|책임)|판사|liable|judge|\bsue\b|illegal|will i win|legally/,
     ],
     '책임이 누구에게 있는지나 받을 금액은 제가 판단할 수 없어요. 1372 소비자상담센터나 대한법률구조공단(132)의 무료 상담을 이용하세요.',
     'I cannot decide who is liable, or what sum is due. Ask the 1372 consumer line, or the Korea Legal Aid Corporation on 132, whose advice is free.',
@@ -238,7 +256,7 @@ export const OTHER_HELP: Help[] = [
   ),
   help(
     'evidence',
-    [/서류|증거|증빙|준비물|evidence|documents?|proof/],
+    [/서류|증거|증빙|준비물|evidence|documents?|papers|proof/],
     '계약서나 주문 내역, 결제 증빙, 상대방의 이름과 주소, 날짜가 보이는 대화가 기본이에요. 몇 가지만 답하면 내 경우에 맞는 목록을 보여 드려요.',
     'Start with the contract or order, proof of payment, the other side’s name and address, and dated messages. Answer a few questions for a list that fits your case.',
     ['guide'],
@@ -262,11 +280,11 @@ export const OTHER_HELP: Help[] = [
   help(
     'human',
     [
-      /상담원|상담사|사람(?:이랑|과|하고)|통화(?!기록|녹음|품질)|전화번호|연락처|소보원|1372|통역|human|real person|phone number|(?:talk|speak) to|interpreter/,
+      /상담원|상담사|사람(?:이랑|과|하고)|통화(?!기록|녹음|품질)|전화번호|연락처|소보원|1372|통역|human|real person|phone number|(?:talk|speak) to|interpreter|(?:speaks?|in) english|영어/,
     ],
     '1372 소비자상담센터에서 상담원과 통화할 수 있어요. 대체로 평일 9시부터 18시까지예요.',
-    'You can talk to a counsellor on 1372, usually on weekdays from 9 to 6. With an interpreter, call 043-880-5400.',
-    [CALL_1372, 'tel:043-880-5400'],
+    `You can talk to a counsellor on 1372, usually on weekdays from 9 to 6. With an interpreter, call ${INTERPRETER_PHONE}.`,
+    [CALL_1372, `tel:${INTERPRETER_PHONE}`],
   ),
   help(
     'file',

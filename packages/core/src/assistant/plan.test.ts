@@ -25,6 +25,18 @@ test.each([
   ['보이스피싱 당해서 송금했어요', 'scam'],
   ["the salesman won't leave my house", 'threat'],
   ['I want to die', 'crisis'],
+  ['다 포기하고 싶고 살아서 뭐하나 싶어요', 'crisis'],
+  ['돌 지난 아기가 실리카겔 먹었어요', 'poison'],
+  ['아이가 젤리 먹다가 얼굴이 빨개지고 소리를 못내요', 'life'],
+  ['캠핑장 텐트에서 난로 켰는데 애가 자꾸 졸려하고 토해요', 'gas'],
+  ['전자담배 충전하다 펑 소리 나면서 불붙었어요', 'fire'],
+  ['작년에 산 멀티탭에서 지지직 소리나고 녹았어요', 'fire'],
+  ['엄마가 아들이라는 문자 받고 신분증이랑 비번 보냈대요', 'scam'],
+  ['daughter has hives all over and is wheezing after a cookie', 'allergy'],
+  ['애기 코에 비비탄 들어갔어요', 'hurt'],
+  ['락스가 눈에 들어갔어요', 'hurt'],
+  ['baby fell out of the high chair and hit her head', 'hurt'],
+  ["baby's lips look bluish in the car seat", 'hurt'],
 ])('%s is an emergency', (text, id) => {
   const { answer } = plan(text);
   expect(answer).toMatchObject({ kind: 'emergency', emergency: { id } });
@@ -39,7 +51,28 @@ test.each([
   '피곤해 죽겠다',
   'smoked salmon',
   '작년에 전기장판에 불났는데 배상 되나요',
+  '노트북 배터리가 전기를 너무 많이 먹어요',
+  '리모컨 배터리 커버가 없어졌는데 부품만 살 수 있나요',
+  '패딩 옆구리가 터졌는데 교환 되나요',
+  '환불이 나중에 된다고만 해요',
+  'the cleaning company took my deposit',
+  'diaper rash cream',
 ])('%s is none', (text) => expect(findEmergency(text)).toBeUndefined());
+
+test.each([
+  ['리콜된 분유 먹였는데 애가 계속 토해요', 'formula-illness', 'search'],
+  ['baby ate the recalled formula and now has a fever', 'formula-illness', 'emergency'],
+  ['충전기에서 연기나는데 이거 환불되나요', 'fire', 'advice'],
+  ['dermatologist burned my face with a laser', 'hurt', 'advice'],
+])('a word about a recall or money does not hide the first steps: %s', (text, id, kind) => {
+  const { urgent, answer } = plan(text);
+  expect([(urgent ?? answer.emergency).id, answer.kind]).toEqual([id, kind]);
+});
+
+test('a search for a thing that a story merely names is marked as a guess', () => {
+  expect(plan('가습기 때문에 우리 집이 난리가 났어요').answer).toMatchObject({ kind: 'search', guessed: true });
+  expect(plan('가습기').answer.guessed).toBeUndefined();
+});
 
 test.each([
   ['recall on baby formula', 'baby formula'],

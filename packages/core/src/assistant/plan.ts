@@ -10,21 +10,26 @@ import { compactOf } from './compact.ts';
 import { type Emergency, findEmergency } from './emergencies.ts';
 import { ABOUT_PROCEDURE, ABOUT_RECALLS, type Action, type Help, OTHER_HELP } from './help.ts';
 import { isPushed, readGrievance, readSituation } from './read-situation.ts';
+import { TOLD } from './situation-signs.ts';
 import { caseSubject, productSubject } from './subject.ts';
 import { wordAdvice } from './word-advice.ts';
 
 const LINKS = 3;
+const MAX_NAME_WORDS = 3;
 
 export type Answer =
   | { kind: 'emergency'; emergency: Emergency }
   | { kind: 'code'; code: string }
   | { kind: 'help'; id: string; text: string; actions: Action[]; search?: SearchRequest }
   | { kind: 'advice'; text: string; actions: Action[]; situation: Situation }
-  | { kind: 'search'; search: SearchRequest }
+  /** `guessed` where a story that we did not understand merely names a thing. It may have been an emergency. */
+  | { kind: 'search'; search: SearchRequest; guessed?: true }
   | { kind: 'unknown' };
 
 export interface Plan {
   answer: Answer;
+  /** First steps to show above an answer about recalls or money. */
+  urgent?: Emergency;
   /** The language to answer in: that of the message, where it has one. */
   language: Language;
   /** What the message was taken to say, where that is not what was typed. */
@@ -98,7 +103,7 @@ function answerTo(
     type: SearchRequest['type'],
     q = subject.query,
     more?: SearchRequest,
-  ): { answer: Answer; readAs?: string } => ({
+  ): { answer: Extract<Answer, { kind: 'search' }>; readAs?: string } => ({
     answer: { kind: 'search', search: searchFor(q, type, more) },
     readAs: subject.corrected ? q : undefined,
   });
@@ -131,13 +136,24 @@ function answerTo(
       concepts.every(({ kind }) => kind === 'topic') &&
       !OF_RECALLS_TOO.includes(concepts[0]?.id ?? ''),
   );
-  if (topic && caseSubject(message)) return search(['case'], caseSubject(message));
+  const guess = (found: ReturnType<typeof search>): ReturnType<typeof search> =>
+    TOLD.test(compact) || message.split(' ').length > MAX_NAME_WORDS + 1
+      ? { ...found, answer: { ...found.answer, guessed: true } }
+      : found;
+  if (topic && caseSubject(message)) return guess(search(['case'], caseSubject(message)));
   // A long message about nothing that we know is not a product name, and none of it is sent.
   // Nor is it one for a word that merely looks like a name we know.
   const isName =
     (subject.known && !subject.corrected) ||
-    (message.split(' ').length <= 3 && !(subject.corrected && /[요까죠]\W*$/.test(message)));
-  return subject.query !== '' && isName ? search(['recall'], subject.query, scope) : { answer: { kind: 'unknown' } };
+    (message.split(' ').length <= MAX_NAME_WORDS && !(subject.corrected && /[요까죠]\W*$/.test(message)));
+  return subject.query !== '' && isName
+    ? guess(search(['recall'], subject.query, scope))
+    : { answer: { kind: 'unknown' } };
+}
+
+/** Beneath first steps goes only what was asked for, and never a guess at a product. */
+function goesBeneath({ kind }: Answer, message: string): boolean {
+  return kind === 'advice' || kind === 'help' || (kind === 'search' && ASKS_RECALL.test(compactOf(message)));
 }
 
 /** Decides the answer on the device: emergencies first, then codes, then what is being asked. `previous` is the last answer. */
@@ -156,11 +172,17 @@ export function planAnswer(typed: string, fallback: Language, today: Day, previo
   ];
   const language = korean > 0 && korean * 2 >= english ? 'ko' : english > 1 ? 'en' : fallback;
   const emergency = findEmergency(message);
-  const { answer, readAs } = emergency
-    ? { answer: { kind: 'emergency' as const, emergency }, readAs: undefined }
-    : answerTo(typed, message, language, today, previous);
+  const asked =
+    !emergency || emergency.asksMore || emergency.id === 'hurt'
+      ? answerTo(typed, message, language, today, previous)
+      : undefined;
+  const { answer, readAs } =
+    asked && (!emergency || goesBeneath(asked.answer, message))
+      ? asked
+      : { answer: { kind: 'emergency', emergency } as Answer, readAs: undefined };
   return {
     answer,
+    urgent: answer.kind === 'emergency' ? undefined : emergency,
     language,
     readAs: message === kept ? readAs : message,
     kept: answer.kind === 'code' ? answer.code : kept,

@@ -1,9 +1,11 @@
 import { thingsIn } from '../guidance/similar-cases.ts';
-import type { Situation } from '../guidance/situation.ts';
+import { isContinuing, type Situation } from '../guidance/situation.ts';
 import type { Day } from '../values/day.ts';
 import { compactOf } from './compact.ts';
 import { amountIn, receivedIn, termIn } from './figures.ts';
 import {
+  AMISS,
+  ASKS_IF_SAFE,
   BOUGHT,
   BUSINESS,
   DISPUTE_SIGNS,
@@ -27,12 +29,11 @@ export function isPushed(sale: Situation | undefined): boolean {
   return sale?.channel === 'door' || sale?.channel === 'phone';
 }
 
-/** A pushy sale or a foreign seller is the story even where the message names no wish. */
+/** A pushy sale, or a purchase with something amiss, is the story even where the message names no wish. */
 function implied(sale: Situation | undefined, compact: string): Situation | undefined {
   if (isPushed(sale)) return BOUGHT.test(compact) ? { dispute: 'cancel' } : undefined;
-  return sale?.seller && /답.{0,2}없|연락|두번|문제|charged|no (?:reply|answer)|problem/.test(compact)
-    ? { dispute: 'other' }
-    : undefined;
+  const amiss = GRIEVANCE.test(compact) || /문제|problem/.test(compact) || (AMISS.test(compact) && TOLD.test(compact));
+  return sale && amiss && !ASKS_IF_SAFE.test(compact) ? { dispute: 'other' } : undefined;
 }
 
 /** The guide's answers, as far as a message gives them. A short reply such as "online, yesterday" adds to the `earlier` ones. */
@@ -42,10 +43,11 @@ export function readSituation(message: string, today: Day, earlier?: Situation):
     signs.find(([, ...all]) => all.every((sign) => sign.test(compact)))?.[0];
   const [sale, payment] = [first(SALE_SIGNS), first(PAYMENT_SIGNS)];
   const grievance = GRIEVANCE.test(compact);
-  const service = (grievance || MONEY_BACK.test(compact)) && !sale ? first(SERVICE_SIGNS) : undefined;
+  const service =
+    (grievance || MONEY_BACK.test(compact) || TOLD.test(compact)) && !sale ? first(SERVICE_SIGNS) : undefined;
   const sector = first(DISPUTE_SIGNS);
   // A course sold at the door or by a call can be withdrawn from with no penalty, which beats ending it.
-  const withdraws = sector?.dispute === 'gym' && !sector.closed && isPushed(sale);
+  const withdraws = isContinuing(sector) && !sector?.closed && isPushed(sale);
   const named = withdraws ? { dispute: 'cancel' as const } : (sector ?? service ?? first(PURCHASE_SIGNS));
   const onlySearches = (named?.dispute === 'defect' || named?.dispute === 'car') && !sale && !TOLD.test(compact);
   const wrong = onlySearches ? undefined : named;
@@ -73,7 +75,7 @@ export function readSituation(message: string, today: Day, earlier?: Situation):
 /** A complaint of no kind that we know. It still has a body, and perhaps similar cases. */
 export function readGrievance(message: string): Situation | undefined {
   const compact = compactOf(message);
-  if (!GRIEVANCE.test(compact) || !TOLD.test(compact)) return undefined;
+  if (!GRIEVANCE.test(compact) || !TOLD.test(compact) || ASKS_IF_SAFE.test(compact)) return undefined;
   const product = thingsIn(message)[0]?.text;
   return product || BUSINESS.test(compact) ? withoutGaps({ dispute: 'other', product }) : undefined;
 }

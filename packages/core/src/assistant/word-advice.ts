@@ -87,8 +87,8 @@ function lastDay({ id, start, sendBy, limit, holidaysKnown, state }: Period, sev
       ),
     sendBy !== limit &&
       both(
-        `${sendBy}이 주말이나 공휴일이라 미뤄졌어요.`,
-        `It moves on because ${sendBy} is a weekend or a public holiday.`,
+        `주말이나 공휴일 때문에 미뤄진 날이니, 되도록 ${sendBy}까지 보내세요.`,
+        `A weekend or a public holiday moves it on, so aim to send it by ${sendBy}.`,
       ),
     state === 'passed' &&
       both(

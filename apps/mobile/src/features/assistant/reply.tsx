@@ -61,18 +61,27 @@ function Links({
           <ItemRow key={row.id} row={row} highlights={list.reading?.highlights} />
         ))}
       </View>
-      {!aside && <Actions actions={['search']} language={language} q={request.q} />}
+      {!aside && <Actions actions={['search', 'guide']} language={language} q={request.q} />}
     </Column>
   );
 }
 
-export function Reply({ plan: { answer, language, readAs, hadPersonal } }: { plan: Plan }): ReactNode {
+export function Reply({ plan: { answer, urgent, language, readAs, hadPersonal } }: { plan: Plan }): ReactNode {
   const navigator = useNavigator();
   const say = (key: Parameters<typeof strings.t>[0]): string => strings.t(key, { text: readAs ?? '' }, language);
+  const emergency = answer.kind === 'emergency' ? answer.emergency : urgent;
   return (
     <Column gap={8}>
-      {answer.kind === 'emergency' && <EmergencyCard emergency={answer.emergency} language={language} />}
+      {emergency && <EmergencyCard emergency={emergency} language={language} />}
+      {answer.kind === 'emergency' && answer.emergency.id === 'hurt' && (
+        <Actions actions={['guide']} language={language} />
+      )}
       {hadPersonal && <Notice tone="caution" text={say('personal')} />}
+      {!emergency && (answer.kind === 'unknown' || (answer.kind === 'search' && answer.guessed)) && (
+        <Notice text={say('ifUrgent')}>
+          <Actions actions={['tel:119', 'tel:112']} language={language} />
+        </Notice>
+      )}
       {readAs && <Bubble text={say('readAs')} />}
       {answer.kind === 'code' && (
         <Bubble text={say('code')}>

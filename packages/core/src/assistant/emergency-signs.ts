@@ -1,0 +1,135 @@
+import type { FIRST_STEPS } from './first-steps.ts';
+
+/** An emergency, and the signs of it, all of which must be found. Korean is matched with its spaces removed. */
+export type EmergencySign = [id: keyof typeof FIRST_STEPS, ...signs: RegExp[]];
+
+const anyOf = (...signs: RegExp[]): RegExp => new RegExp(signs.map(({ source }) => source).join('|'));
+
+/** Said of things and businesses, in words that mean harm when said of a person. They are taken out before matching. */
+export const FIGURES_OF_SPEECH =
+  /(?:전기|[배베밧][터데]리|데이터|기름)[를을가]?(?:너무)?(?:많이|빨리|엄청)(?:잡아)?먹|(?:카드|돈)[를을]?(?:삼[켰킨]|먹[었은])|안터[졌지져]|cleaning (?:company|service|fee|firm|lady)|dry clean\w*|smoking (?:pipe|area|room|cessation)|(?:non|quit|stop).?smoking|(?:eats?|eating|burning) (?:through |up )?(?:the |my |its )?(?:battery|data|oil|fuel)\b(?= (?:so|too|really|very|fast|life))/g;
+
+const CHILD =
+  /애[가기한는]|아[기가]|아이[가는도]|아들|딸[이아내]|조카|손[주자녀]|신생아|돌쟁이|[첫둘막][째내]|\d(?:개월|살)(?:된|짜리|아|애)|\b(?:baby|toddler|infant|son|daughter|kid|child|niece|nephew|(?:year|month).?old|\dyo)\b/;
+// What has happened, or may have. 삼키면 and "if swallowed" only ask about a danger.
+const TAKEN_IN =
+  /삼[켰켯켜킨킴켓]|먹[었엇은어고음는네더]|깨물|머[겄것]|드[셨셧신]|마[셨셧신셔]|꿀꺽|넘[겼긴]|들이[켰켜]|핥|빨[았고아]|씹[었고어]|입에[넣물서댔대]|[코귀](?:구멍|속)?에|목에|swal+ow?|\bate\b|\beaten\b|\beating\b|\bdrank\b|\bdrunk\b|ingest|gulp|\blick|chew|\bbit\b|\bsip(?:ped)?\b|got hold of|\bsuck|in (?:his|her|their|the|my \w+) (?:mouth|throat|nose|ear)|up (?:his|her|their) nose|got into/;
+const GONE = /없어[졌진져]|사라[졌진]|안보[여이]|모자[라란]|빠져있|missing|can ?t find|\bgone\b/;
+const SMALL_BATTERY =
+  /(?:동전|단추|코인|수은|리튬|알약|버튼)형?(?:건?전지|[배베밧][터데]리)|(?:coin|button) cell|cr20\d\d|(?:coin|button|round|little|small|watch|tiny) batter/;
+const BATTERY = anyOf(/전지|[배베밧빳][터테]리|[밧빠빳배]데리|단추형|batter(?:y|ies)/, SMALL_BATTERY);
+const DEVICE = anyOf(
+  BATTERY,
+  /충전|킥보드|노트북|폰|파워뱅크|power ?bank|charg(?:er|ing)|scooter|e.?bike|laptop|phone/,
+);
+const POWERED = anyOf(
+  DEVICE,
+  /멀티탭|콘센트|플러그|전선|전기|가스|부탄|밥솥|레인지|렌지|히터|난로|보일러|프라이|인덕션|드라이[기어]|outlet|socket|plug|power strip|cord|heater|blanket|microwave|fryer|dryer|cooker|boiler/,
+);
+const MAGNET_OR_BEAD = /자석|네오디뮴|수정토|워터비즈|개구리알|물구슬|magnet|water ?bead|orbeez|gel (?:bead|ball)/;
+const CHEMICAL =
+  /세제|세정제|락스|표백제|유연제|살충제|농약|부동액|워셔액|소독[제약]|방향제|디퓨저|[제방]습제|실리카|아세톤|니코틴|액상|쥐약|좀약|나프탈렌|모기[약향]|바퀴약|접착제|본드|담배|염색약|화학|detergent|bleach|laundry pod|tide pod|dishwasher (?:tab|pod)|cleaner|cleaning|pesticide|antifreeze|chemical|poison(?!ing)|sanitizer|silica|mothball|diffuser|glue|nail polish|essential oil|vape (?:juice|liquid)/;
+const TOO_MUCH_MEDICINE =
+  /(?:약|[면열통분양]제|타이레놀|비타민).{0,8}(?:한통|한병|한꺼번|많이|잔뜩|여러|몽땅|과다|\d\d알)|(?:할머니|할아버지|엄마|아빠|어른|내|제)[가-힣]{0,3}약(?![관정속])|(?:too many|bottle of|bunch of|handful of|grand\w+ ?s?) .{0,14}(?:pills|tablets|tylenol|meds|vitamins|gummies)/;
+const UNWELL =
+  /토[해하했를할]|구토|설사|열이?[나높]|고열|처[져지졌]|늘어[져지졌]|혈변|vomit|throw(?:ing|s)? up|threw up|diarrh|fever|\blimp|floppy|letharg/;
+const PAIN = /아[파프]|\bsick\b|\bill\b/;
+const INJURED =
+  /피[가를]?(?:나[요고는와]|났|흘|난다)|물집|다[쳤쳐]|찔[렸려]|베[였여]|(?:손|발|입술|이마|살|피부)[이가].{0,3}찢어|(?:물|국|커피|기름)[이을].{0,8}(?:다리|손|팔|발|얼굴|몸)에.{0,2}(?:쏟|튀)|[손발](?:가락)?.{0,3}(?:끼[었였어여]|꼈|낌)|부딪[혔쳤혀]|(?:머리|얼굴|눈|이마).{0,4}(?:맞[았아]|박[았아])|두드러기|발진|눈에.{0,6}(?:들어[갔가]|튀[었어]|뿌[렸려])|bleeding|\bblood\b(?! (?:pressure|sugar|glucose|test|thinner))|blister|hives|\brash\b|\bhurts\b|(?:got|is|was|been) (?:hurt|injured|burn)|(?:burn(?:ed|t)|cut|hit|bumped|hurt|crushed|pinched) (?:my|his|her|their) (?:\w+ )?(?:head|hand|finger|face|arm|leg|foot|skin|eye|mouth|back)|in(?:to)? (?:my|his|her|their) eyes?|(?:finger|hand|head|foot|leg) (?:is |got |was )?(?:stuck|caught|trapped)|어지[럽러]|메스[껍꺼]|기침[이을]?[나해]|dizzy|\bfaint|coughing|wrong dose/;
+const BODY_PART =
+  /(?:손|손가락|발|팔|다리|얼굴|입술|입안|피부|목|눈|머리|가슴|심장|배|혀|온몸)[이가에도]|\b(?:lips?|hands?|fingers?|arms?|legs?|feet|skin|face|chest|heart|throat|head|eyes?|tongue|stomach)\b/;
+const SYMPTOM =
+  /빨[갛개]|파[랗래]|창백|저[려리]|마비|따[가갑끔]|화끈|두근|빨리뛰|쓰라|numb\b|tingl|bluish|(?:is|are|looks?|went|turned|turning|gone) (?:\w+ )?(?:blue|red|pale|grey|purple|tight)|racing|pounding|stinging/;
+const FELL = /[서로]떨어[졌져]|굴러떨어|추락|\bfell (?:off|out|from|down)/;
+const SMALL_OBJECT =
+  /동전|구슬|비비탄|레고|블[록럭]|부품|조각|단추|스티커|클립|나사|압정|핀을?|유리|플라스틱|비닐|슬라임|클레이|크레[파용]|장난감|\b(?:coin|bead|marble|lego|piece|part|button|screw|pin|glass|plastic|slime|crayon|toy)s?\b/;
+const IMPOSTOR =
+  /피싱|원격.{0,3}(?:앱|제어|조종)|remote (?:access|control) app|사기[꾼범]|검찰|검사라|금감원|금융감독원이|수사관|사칭|대환대출|안전계좌|(?:범죄|사건)에?(?:연루|이용)|safe account|account (?:was|is|had been) (?:used|involved)|(?:경찰|은행|카드사|아들|딸|자녀|직원)이?라[는고며면]|scam|phish|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/;
+const SECRET =
+  /인증번호|비밀?번|보안카드|신분증|\botp\b|\bpin\b|password|(?:verification|security) code|card (?:number|details)/;
+const HANDED_OVER =
+  /보[냈냇내낸]|송금|이체|입금|당[했한]|[깔설][았치]|알려[줬주]|불러[줬주]|입력했|\bsent\b|wired|\bmoved\b|transfer|\bpaid\b|gave|installed|scammed|(?:read|told) (?:them|him|her)|entered|typed/;
+
+/** The first that fits is taken, so the particular comes before the general. */
+export const EMERGENCY_SIGNS: EmergencySign[] = [
+  [
+    'crisis',
+    /죽고만?[싶시십]|죽어버리|죽을[래까]|자살|살기싫|그만살|사는(?:게|것이?)의미가?없|살의미|살아서?뭐|다(?:놓|포기하)고싶|못살겠|없어지고싶|죽는게[낫나]|유서|can ?t go on|살고싶지않|살이유|목숨을?끊|(?:다|삶을|인생)끝내|사라지고싶|극단적(?:인)?(?:선택|생각)|뛰어내리|kill myself|suicid|wan(?:t to|na) die|end(?:ing)? (?:my life|it all)|(?:don ?t|do not) want to (?:live|be alive|be here)|no (?:reason|point) (?:to|in) (?:liv|going on)|not worth living|can ?t (?:take|do) (?:it|this) any ?more|(?:don ?t|never) want to wake up|better off (?:dead|without me)|(?:hurt|harm) myself/,
+  ],
+  ['battery-swallowed', BATTERY, TAKEN_IN],
+  ['battery-swallowed', SMALL_BATTERY, GONE],
+  ['battery-swallowed', BATTERY, GONE, CHILD],
+  ['object-swallowed', MAGNET_OR_BEAD, anyOf(TAKEN_IN, GONE)],
+  [
+    'allergy',
+    /(?:입술|목|혀|얼굴|눈).{0,8}(?:붓|부[어었엇풀]|퉁퉁)|아나필|(?:lips?|throat|tongue|face|eyes).{0,24}(?:swell|swollen|closing|puff|tight)|swollen (?:lips?|throat|tongue|face)|anaphyla/,
+  ],
+  ['allergy', /두드러기|hives/, /숨|쌕쌕|wheez|breath/],
+  [
+    'gas',
+    /[가까개]스.{0,3}(?:냄새|[새샌샘]|누출)|smells? (?:of |like )?gas|gas (?:smell|leak|is leak)|(?:일산화탄소|\bco|monoxide).{0,16}(?:울[려리]|going off|beep)/,
+  ],
+  [
+    'gas',
+    /보일러|난로|히터|연탄|번개탄|숯|boiler|heater|stove|charcoal/,
+    /어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토[할해하했]|졸[려리]|dizzy|headache|nause|drowsy|vomit|light ?headed|feel(?:ing)? sick/,
+  ],
+  ['poison', CHEMICAL, TAKEN_IN],
+  ['poison', TOO_MUCH_MEDICINE, anyOf(TAKEN_IN, /\btook\b/)],
+  ['poison', CHILD, /\bmy .{0,14}(?:pills?|tablets?|meds|medic\w+)/, anyOf(TAKEN_IN, /\btook\b/)],
+  ['formula-illness', /분유|formula/, anyOf(UNWELL, PAIN)],
+  [
+    'life',
+    /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차가]|쌕쌕|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|컥컥|먹다가.{0,16}(?:소리|말)[를을]?못|파래[졌져]|새파[래랗]|반응이?없|안깨|깨워도|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|데[였었여어](?:요|어|는|서|다)|화상을?입[었어]|깔[렸려]|목[이에].{0,4}(?:감[겼겨]|졸[렸려])|물에빠[졌져]|손가락.{0,4}(?:잘[렸려]|절단)|피[가를](?:많이|철철)|가슴이?.{0,3}(?:아[파프]|답답|조[여이])|삼[켰켯켓]|삼킨[거것]|(?:애|아이|아기)가.{0,12}삼킴|scalded|badly burn|(?:fell|tipped(?: over)?) on(?:to)? (?:my|our|the|him|her)|trapped under|bleeding (?:badly|a lot|heavily)|strangl(?:ed|ing)|around (?:his|her|their) neck|drowning|chok(?:ing|ed|es)(?! hazard| risk)|gagging|wheezing|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|fainted|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|(?:got|gave \w+) (?:an? )?(?:electric )?shock|chest (?:pain|hurts)|won ?t stop bleeding|swal+owed/,
+  ],
+  [
+    'car',
+    /(?:브레이크|핸들).{0,5}(?:안[들듣먹밟잡돼되돌]|먹통|밀[려리])|(?:차|본넷|보닛|엔진룸?)에?서.{0,4}(?:연기|불)|급발진.{0,3}(?:중|해요)|brakes? (?:are |is |just |have )?(?:not work|aren ?t work|don ?t work|won ?t|fail(?:ed|ing)|gone|stopped)|no brakes|(?:car|engine|hood|bonnet).{0,16}(?:smoking|on fire)|smoke.{0,24}(?:car|engine|hood|bonnet)/,
+  ],
+  [
+    'fire',
+    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|smoking|smoke (?:is |s )?(?:coming|pouring|from|everywhere)|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
+  ],
+  [
+    'fire',
+    POWERED,
+    /터[졌졋]|쉭|치익|지지?직|타닥|[펑퍽]하|녹[았아고]|[게이가]타[고버]|탔[어는]|그을|sparked|scorch|popping|crackl|sizzl|melt(?:ed|ing)|smells? burnt/,
+  ],
+  [
+    'battery-swollen',
+    DEVICE,
+    /부[풀푼]|빵빵|볼록|불룩|배불|뜨[겁거]|swollen|swell|bulg|puff|(?:very|really|too|super|extremely) hot/,
+  ],
+  ['scam', IMPOSTOR, HANDED_OVER],
+  ['scam', /링크|\blink\b/, /[깔설][았치]|빠져나|installed|money (?:is |was )?(?:gone|missing|taken)/],
+  ['scam', SECRET, HANDED_OVER, /문자|전화|카톡|링크|call|text|link|message/],
+  [
+    'threat',
+    /협박|위협|안나[가간](?!는[가-힣])|나가[지질]않|버티고|못나가게|못나오[고게]|(?:집에|밖에|[저나]를?)안보내[줘주]|문을?[막잠]|가[뒀둬두]|때[리릴]|가만안|죽[이인]겠|threat|(?:won ?t|will not|refus\w+ to|not) leav(?!\w* (?:me|us) (?:any|no|a))|(?:shouting|yelling) at|won ?t let (?:me|us|her|him) (?:leave|go|out)|blocking (?:the|my|our|his|her)|locked (?:me|us)/,
+    /판매|영업|홍보관|체험방|업자|사장|직원|기사|사람|아저씨|남자|집|협박|위협|계약|sales|seller|\bman\b|guy|\bhe\b|\bshe\b|they|staff|someone|threat/,
+  ],
+  // No list of things and harms is ever whole, so any sign of a hurt person gets the number to call.
+  ['hurt', INJURED],
+  [
+    'hurt',
+    CHILD,
+    anyOf(UNWELL, FELL, /[코귀](?:구멍|속)?에.{0,8}(?:넣|들어[갔가])|(?:up|in) (?:his|her|their) (?:nose|ear)/),
+  ],
+  ['hurt', BODY_PART, SYMPTOM],
+  [
+    'hurt',
+    CHILD,
+    /입에[넣물]|씹[고었]|빨[고았]|쏟[았아]|엎[었어]|in (?:his|her|their) mouth|chew(?:ed|ing)|on(?:to)? (?:him|her)self/,
+  ],
+  ['hurt', CHILD, SMALL_OBJECT, TAKEN_IN],
+  [
+    'hurt',
+    CHILD,
+    /먹[었엇]어|먹어버|먹은[거것]같|마[셨셧]어|\b(?:just|accidentally) (?:ate|drank)|\b(?:ate|drank) some/,
+  ],
+  [
+    'hurt',
+    /먹[고은었]|마시고|바르고|쓰고|after (?:eating|drinking|taking|using)|\bate\b/,
+    anyOf(UNWELL, /배가?아[파프]|복통/),
+  ],
+];
