@@ -43,6 +43,7 @@ test.each([
   ['리콜 전에 내 돈으로 고친 자동차 수리비 돌려받을 수 있나요', /제31조의2/],
   ['반품 보낸지 2주 됐는데 환불을 안해줘요', /3영업일.*연 15%/],
   ['what happens if I ignore the mediation result', /silence counts as acceptance/],
+  ['my laptop from coupang arrived yesterday and is broken', /^If you received.*2027-01-12.*written notice now/],
   ['my metformin was recalled should I stop', /Do not stop/],
 ])('%s', (text, reply) => expect(answerTo(text).text).toMatch(reply));
 

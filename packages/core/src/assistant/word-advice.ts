@@ -77,8 +77,8 @@ function lastDay({ id, start, sendBy, limit, holidaysKnown, state }: Period, sev
   const { name } = PERIODS[id];
   return [
     both(
-      `${start}에 받았다면 ${several ? `${name.ko}의 ` : ''}마지막 날은 ${limit}이에요.`,
-      `If you received it on ${start}, the last day is ${limit}${several ? ` (${name.en})` : ''}.`,
+      `${start}에 받았다면 ${several ? `${name.ko}의 철회 ` : ''}마지막 날은 ${limit}이에요.`,
+      `If you received it on ${start}, the last day ${several ? `to withdraw (${name.en}) ` : ''}is ${limit}.`,
     ),
     !holidaysKnown &&
       both(
@@ -154,8 +154,10 @@ function otherwise(situation: Situation, advice: Advice): Part[][] {
   ];
   // Where a letter comes first, the body is the fallback.
   const bodyFirst = advice.first === 'body' && !facts.includes('shop');
+  const running = advice.first === 'withdrawal' ? advice.withdrawal.lead : undefined;
   return [
-    [OPENINGS[dispute], dispute === 'gym' && estimate(situation)],
+    running ? [...lastDay(running, true), TELL_NOW] : [],
+    [!running && OPENINGS[dispute], dispute === 'gym' && estimate(situation)],
     bodyFirst ? where : [],
     ...facts.map((id) => [stated(id)]),
     [dispute === 'gym' && GYM_RULE, mismatch && rule(mismatch)],

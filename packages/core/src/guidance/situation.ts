@@ -11,8 +11,8 @@ export const CONTRACTS = ['prepaid-plan', 'multi-level', 'distributor', 'insuran
 export type Contract = (typeof CONTRACTS)[number];
 
 /** A danger that needs its own first steps, before any talk of money. */
-export const DANGERS = ['battery'] as const;
-export const FRAUDS = ['phishing', 'shopping', 'hacking'] as const;
+const DANGERS = ['battery'] as const;
+const FRAUDS = ['phishing', 'shopping', 'hacking'] as const;
 
 const whole = (max: number) => v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
 

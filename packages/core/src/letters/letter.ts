@@ -25,7 +25,7 @@ export const MAX_LETTER_PARAGRAPH = 8000;
 const Typed = v.optional(v.string(), '');
 
 /** As the person typed them. One set serves all four notices, since a dispute may need two. */
-export const LetterFieldsSchema = v.object({
+const LetterFieldsSchema = v.object({
   senderName: Typed,
   senderAddress: Typed,
   senderContact: Typed,

@@ -3,7 +3,7 @@ import { type Day, dayInSeoul } from '../values/day.ts';
 import { hasEnded } from './case-status.ts';
 import type { StoredRequest } from './stored-request.ts';
 
-export const MAX_CASE_NUMBER = 60;
+const MAX_CASE_NUMBER = 60;
 export const MAX_NOTE = 1000;
 
 /** What a person may learn from a body, as an event of the case. */

@@ -102,7 +102,7 @@ export const strings = defineStrings('guidance', {
   sendNow: ['지금 바로 보내세요', 'Send it now'],
   daysLeft: ['{{days}}일 남았어요', '{{days}} days left'],
   oneDayLeft: ['내일까지예요', 'Until tomorrow'],
-  lastDay: ['오늘까지예요', 'Ends today'],
+  lastDay: ['오늘까지예요', 'Due today'],
   limitIs: ['법정 기한은 {{day}}이에요.', 'The legal limit is {{day}}.'],
   isLimit: ['이날이 법정 기한이에요.', 'That is the legal limit.'],
   moved: [
