@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { storedTexts } from './harness/browser.ts';
-import { enter, field, press, rows, see, skipOnboarding } from './harness/person.ts';
+import { control, enter, field, press, rows, see, skipOnboarding } from './harness/person.ts';
 import { browserSuite, recordRequests } from './harness/suite.ts';
 
 const suite = browserSuite();
@@ -36,10 +36,10 @@ test('an emergency gets a call button and no search, in the chat and in the sear
   const sent = recordRequests(page);
   await page.goto('/app/chat');
   await ask(page, '애가 건전지를 삼킨 것 같아요');
-  await see(page, '119 전화하기');
+  await control(page, 'button', '119 전화하기').waitFor();
   await page.goto('/app/search');
   await field(page, 'Search').fill('my baby swallowed a magnet');
-  await see(page, 'Call 119');
+  await control(page, 'button', 'Call 119').waitFor();
   expect(sent.join()).not.toMatch(/[?&]q=/);
 });
 
@@ -47,7 +47,7 @@ test('a message that is not understood still offers 119, and advice from the cha
   const page = await suite.phone();
   await page.goto('/app/chat');
   await ask(page, 'something odd is going on with grandpa since lunch');
-  await see(page, 'Call 119');
+  await control(page, 'button', 'Call 119').waitFor();
   await ask(page, 'my insurer refused my claim');
   await press(page, 'See what to do');
   await expect.poll(async () => (await storedTexts(page))['situation.json']).toContain('finance');

@@ -62,21 +62,27 @@ export function ChatScreen(): ReactNode {
       title={t('title')}
       actions={turns.length > 0 && <IconButton glyph={Eraser} color="muted" label={t('clear')} onPress={clear} />}
       footer={
-        <Row>
-          <TextInput
-            aria-label={t('field')}
-            placeholder={t('field')}
-            placeholderTextColor={useTheme().colors.muted}
-            maxLength={MAX_MESSAGE_LENGTH}
-            returnKeyType="send"
-            submitBehavior="submit"
-            style={[styles.input, { fontSize, color }]}
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={() => send().catch(() => toastFailure(send))}
-          />
-          <IconButton glyph={ArrowUp} color="onAccent" label={t('send')} style={styles.send} onPress={send} />
-        </Row>
+        <>
+          {/* No rule knows every wording of an emergency. */}
+          <Text variant="caption" color="muted" centered>
+            {t('standing')}
+          </Text>
+          <Row>
+            <TextInput
+              aria-label={t('field')}
+              placeholder={t('field')}
+              placeholderTextColor={useTheme().colors.muted}
+              maxLength={MAX_MESSAGE_LENGTH}
+              returnKeyType="send"
+              submitBehavior="submit"
+              style={[styles.input, { fontSize, color }]}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={() => send().catch(() => toastFailure(send))}
+            />
+            <IconButton glyph={ArrowUp} color="onAccent" label={t('send')} style={styles.send} onPress={send} />
+          </Row>
+        </>
       }
     >
       <Page ref={thread}>

@@ -6,6 +6,7 @@ export const strings = defineStrings('assistant', {
     '리콜, 인증, 환불에 대해 물어보세요. 이 앱의 자료와 정해진 안내로만 답하고, 법률 판단은 하지 않아요. 쓴 문장은 이 기기 밖으로 보내지 않아요.',
     "Ask about recalls, certification or refunds. I answer only from this app's content and fixed help, and give no legal rulings. Your sentences stay on this device.",
   ],
+  standing: ['다쳤거나 위험하면 먼저 119에 전화하세요.', 'If anyone is hurt or in danger, call 119 first.'],
   field: ['질문을 적어 주세요', 'Type your question'],
   send: ['보내기', 'Send'],
   clear: ['대화 지우기', 'Clear the conversation'],
