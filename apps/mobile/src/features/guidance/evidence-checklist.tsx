@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/strings.ts';
 import { Checkbox } from '../../ui/checkbox.tsx';
 import { Column, Section } from '../../ui/layout.tsx';
+import { steady } from '../../ui/steady.tsx';
 import { Text } from '../../ui/text.tsx';
 import { strings } from './strings.ts';
 
@@ -12,7 +13,10 @@ interface EvidenceChecklistProps {
   onChange(gathered: string[]): void;
 }
 
-export function EvidenceChecklist({ answers, onChange }: EvidenceChecklistProps): ReactNode {
+export const EvidenceChecklist = steady(function EvidenceChecklist({
+  answers,
+  onChange,
+}: EvidenceChecklistProps): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const items = evidenceFor(answers);
@@ -34,4 +38,4 @@ export function EvidenceChecklist({ answers, onChange }: EvidenceChecklistProps)
       </Column>
     </Section>
   );
-}
+});

@@ -8,11 +8,12 @@ import { useLanguage } from '../../i18n/strings.ts';
 import { openLink } from '../../platform/open-link.ts';
 import { Column } from '../../ui/layout.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
+import { steady } from '../../ui/steady.tsx';
 import { dotted } from '../content/describe.ts';
 import { strings } from './strings.ts';
 
 /** The official ways to reach a body. */
-export function BodyContacts({ body }: { body: Office }): ReactNode {
+export const BodyContacts = steady(function BodyContacts({ body }: { body: Office }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const { phone, site } = body;
@@ -47,4 +48,4 @@ export function BodyContacts({ body }: { body: Office }): ReactNode {
       )}
     </Column>
   );
-}
+});

@@ -6,10 +6,17 @@ import { Button } from '../../../ui/button.tsx';
 import { Block, Column, Section } from '../../../ui/layout.tsx';
 import { MenuRow } from '../../../ui/menu-row.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
+import { steady } from '../../../ui/steady.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { strings } from './strings.ts';
 
-export function BodyChoice({ body, onChange }: { body: Body; onChange(bodyId: string): void }): ReactNode {
+export const BodyChoice = steady(function BodyChoice({
+  body,
+  onChange,
+}: {
+  body: Body;
+  onChange(bodyId: string): void;
+}): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const [choosing, setChoosing] = useState(false);
@@ -44,4 +51,4 @@ export function BodyChoice({ body, onChange }: { body: Body; onChange(bodyId: st
       )}
     </Section>
   );
-}
+});

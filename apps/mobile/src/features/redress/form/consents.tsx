@@ -1,5 +1,5 @@
 import type { Body } from '@consumer-safety/core/redress/bodies';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { defineStrings, useLanguage } from '../../../i18n/strings.ts';
 import { Checkbox } from '../../../ui/checkbox.tsx';
 import { Block, Section } from '../../../ui/layout.tsx';
@@ -63,25 +63,31 @@ interface ConsentProps extends Omit<ComponentProps<typeof Checkbox>, 'label'> {
   body: Body;
 }
 
-/** One consent: its terms, and its own box. */
-export function Consent({ kind, body, ...box }: ConsentProps): ReactNode {
+const Terms = memo(function Terms({ kind, body }: Pick<ConsentProps, 'kind' | 'body'>): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   return (
+    <Block gap={4}>
+      {TERMS[kind].map((term) => (
+        <Text
+          key={term}
+          variant="detail"
+          strong={PROMINENT.includes(term)}
+          color={PROMINENT.includes(term) ? 'ink' : 'muted'}
+        >
+          {t(term, { body: body.name[language] })}
+        </Text>
+      ))}
+    </Block>
+  );
+});
+
+/** One consent: its terms, and its own box. */
+export function Consent({ kind, body, ...box }: ConsentProps): ReactNode {
+  return (
     <>
-      <Block gap={4}>
-        {TERMS[kind].map((term) => (
-          <Text
-            key={term}
-            variant="detail"
-            strong={PROMINENT.includes(term)}
-            color={PROMINENT.includes(term) ? 'ink' : 'muted'}
-          >
-            {t(term, { body: body.name[language] })}
-          </Text>
-        ))}
-      </Block>
-      <Checkbox label={t(kind)} {...box} />
+      <Terms kind={kind} body={body} />
+      <Checkbox label={strings.useT()(kind)} {...box} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { proofOf } from '@consumer-safety/core/redress/passcode';
 import { formOf, mayHoldHealthDetails, sensitiveNumbersIn } from '@consumer-safety/core/redress/read-draft';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import { CONSENT_VERSION } from '@consumer-safety/core/redress/vocabulary';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useConnections } from '../../../data/redress/directory.ts';
 import { queue, send } from '../../../data/redress/redress.ts';
 import { changeRequest } from '../../../data/redress/request-store.ts';
@@ -44,7 +44,8 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
   const editor = useDraft(request);
   const { draft, attachments, bodyId } = editor.value;
   const body = bodyOrGeneral(bodyId);
-  const situation = situationOfDraft(draft, body.id, today());
+  // A key shows in its field first, and the deadline and the checklist follow.
+  const situation = useDeferredValue(useMemo(() => situationOfDraft(draft, body.id, today()), [draft, body.id]));
   const reachable = connections?.connected.includes(body.id) ?? false;
   const [filesItself, setFilesItself] = useState(false);
   const connected = reachable && !filesItself;
@@ -54,7 +55,7 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
   const recipient = `${body.id} ${connections?.practice}`;
   const [consented, setConsented] = useState<{ recipient: string; given: Given }>();
   const given = consented?.recipient === recipient ? consented.given : {};
-  const fields = useFields(formErrors(draft, connected ? { consents: given, passcodes } : undefined));
+  const fields = useFields(() => formErrors(draft, connected ? { consents: given, passcodes } : undefined));
   const [warning, setWarning] = useState(false);
   const [busy, setBusy] = useState(false);
 
