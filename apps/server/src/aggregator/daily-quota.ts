@@ -1,5 +1,6 @@
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
-import { addDays, type Day, dayInSeoul } from '@consumer-safety/core/values/day';
+import { untilHour } from '@consumer-safety/connectors/kit/seoul-clock';
+import { type Day, dayInSeoul } from '@consumer-safety/core/values/day';
 import type { Notes } from '../store/content-store.ts';
 
 /** The kind of note that holds a source's requests of the day, by source id. */
@@ -25,8 +26,7 @@ export class DailyQuota {
     const day = dayInSeoul(now);
     const used = await this.#usedOn(day);
     if (used >= this.#perDay) {
-      const midnight = Date.parse(`${addDays(day, 1)}T00:00:00+09:00`);
-      throw new SourceFailure('quota', `its ${this.#perDay} requests for today are spent`, midnight - now);
+      throw new SourceFailure('quota', `its ${this.#perDay} requests for today are spent`, untilHour(24, now));
     }
     await this.#notes.put(REQUESTS, this.#sourceId, { day, used: used + 1 });
   }

@@ -1,4 +1,4 @@
-import { DEFAULT_LIMITS } from '@consumer-safety/connectors/kit/live';
+import { limitsOf } from '@consumer-safety/connectors/kit/live';
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import type { RowsReport } from '../services/store-rows.ts';
 import { changedShape, describeFailure, type Failure } from './failures.ts';
@@ -20,7 +20,7 @@ export interface Trial extends Pick<RowsReport, 'refused' | 'refusals'> {
 /** Reads a source's newest pages as a first run would, with no store. */
 export async function dryRun(source: LiveSource, roster: Roster): Promise<Trial> {
   const trial: Trial = { id: source.id, records: 0, refused: 0, refusals: [], sample: [] };
-  const { runMinutes } = { ...DEFAULT_LIMITS, ...source.live.limits };
+  const { runMinutes } = limitsOf(source.live);
   const signal = AbortSignal.timeout(Math.ceil(runMinutes * 60_000));
   let error: unknown;
   let pages = 0;

@@ -1,19 +1,15 @@
 import type { Live } from '@consumer-safety/connectors/kit/live';
-import { dayInSeoul } from '@consumer-safety/core/values/day';
+import { DAY_MS, HOUR_MS, untilHour } from '@consumer-safety/connectors/kit/seoul-clock';
 import type { Failure } from './failures.ts';
 
 const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const LONGEST_BACKOFF_MS = 6 * HOUR_MS;
 
 /** The first moment from `at` on that lies outside the source's closed hours. */
 export function whenOpen({ closedHours }: Live, at: number): number {
   if (!closedHours) return at;
-  const sinceMidnight = at - Date.parse(`${dayInSeoul(at)}T00:00:00+09:00`);
-  const closedFor = (sinceMidnight - closedHours.from * HOUR_MS + DAY_MS) % DAY_MS;
-  const closure = ((closedHours.to - closedHours.from + 24) % 24) * HOUR_MS;
-  return at + Math.max(closure - closedFor, 0);
+  const untilOpen = untilHour(closedHours.to, at);
+  return untilOpen < untilHour(closedHours.from, at) ? at + untilOpen : at;
 }
 
 export function afterSuccess(live: Live, now: number): number {

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { createHttp } from '@consumer-safety/connectors/kit/http';
-import { DEFAULT_LIMITS, type Live, type Page, type Run } from '@consumer-safety/connectors/kit/live';
+import { type Live, limitsOf, type Page, type Run } from '@consumer-safety/connectors/kit/live';
 import { redact, withoutSecrets } from '@consumer-safety/connectors/kit/redact';
 import { keyIn, mirrorOf, secretsOf } from '@consumer-safety/connectors/kit/settings';
 import type { RowResult, Source } from '@consumer-safety/connectors/kit/source';
@@ -33,8 +33,7 @@ export async function* sourcePages(
   const gapMs = mirror ? 0 : (live.quota?.gapMs ?? 0);
   let freeAt = 0;
   const http = createHttp({
-    ...DEFAULT_LIMITS,
-    ...live.limits,
+    ...limitsOf(live),
     hosts: live.hosts,
     mirror,
     secrets,

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
-import { DEFAULT_LIMITS, idsIn, type Page } from '@consumer-safety/connectors/kit/live';
+import { idsIn, limitsOf, type Page } from '@consumer-safety/connectors/kit/live';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
-import { emptyReport, RowBatch, type RowsReport } from '../services/store-rows.ts';
+import { compactAfter, emptyReport, RowBatch, type RowsReport } from '../services/store-rows.ts';
 import type { ContentStore, Writer } from '../store/content-store.ts';
 import { DailyQuota } from './daily-quota.ts';
 import { changedShape, describeFailure, type Failure } from './failures.ts';
@@ -16,8 +16,6 @@ import { SYNC_STATE, type SyncState } from './sync-state.ts';
 const CHECKPOINT = 'sync-checkpoint';
 // Writes take turns, so a long page is written in parts.
 const ROWS_PER_WRITE = 500;
-// Fewer changes than this leave the index as good as compact.
-const COMPACT_AFTER_ROWS = 2000;
 
 /** A `paused` run has the newest records, and left older ones for the next. */
 export interface RunReport extends RowsReport {
@@ -59,7 +57,7 @@ export class SyncRun {
   }
 
   async complete(leaseLost: AbortSignal): Promise<RunReport> {
-    const { runMinutes } = { ...DEFAULT_LIMITS, ...this.#source.live.limits };
+    const { runMinutes } = limitsOf(this.#source.live);
     const overtime = new AbortController();
     const timer = setTimeout(() => overtime.abort(), runMinutes * 60_000);
     let end: 'last-page' | 'quota' | 'time' | 'error';
@@ -76,7 +74,7 @@ export class SyncRun {
 
     const failure = this.#error ? describeFailure(this.#error, this.#source, this.#roster.env) : undefined;
     await this.#store.write((writer) => this.#recordEnd(writer, end, failure));
-    if (this.#rows.added + this.#rows.changed >= COMPACT_AFTER_ROWS) await this.#store.compact();
+    await compactAfter(this.#store, [this.#rows]);
     return {
       id: this.#source.id,
       outcome: failure ? 'failed' : end === 'last-page' ? 'done' : 'paused',

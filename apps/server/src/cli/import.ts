@@ -5,7 +5,7 @@ import { Command } from 'commander';
 import { loadRoster } from '../aggregator/roster.ts';
 import { importFile } from '../services/import-file.ts';
 import { type ImportPlan, planFiles, planFolder } from '../services/import-plan.ts';
-import type { Counts } from '../services/store-rows.ts';
+import { type Counts, compactAfter } from '../services/store-rows.ts';
 import type { ContentStore } from '../store/content-store.ts';
 import { openStore } from '../store/open-store.ts';
 import { dataOption, jsonOption } from './options.ts';
@@ -13,8 +13,6 @@ import { printJson, printProblem, printTable } from './output.ts';
 
 const COUNTS = ['added', 'changed', 'unchanged', 'refused'] as const;
 const MAX_PRINTED_REFUSALS = 100;
-// Fewer changes than this leave the index as good as compact.
-const COMPACT_AFTER_ROWS = 2000;
 
 interface Report {
   sources: (Counts & { id: string })[];
@@ -62,8 +60,7 @@ async function importAll(store: ContentStore, { files, strays }: ImportPlan): Pr
         failures.push({ file: path, reason: error.message });
       }
     }
-    if (report.sources.reduce((sum, { added, changed }) => sum + added + changed, 0) >= COMPACT_AFTER_ROWS)
-      await store.compact();
+    await compactAfter(store, report.sources);
   } finally {
     bar.stop();
   }

@@ -3,9 +3,11 @@ import { validRecord } from '@consumer-safety/connectors/kit/record';
 import type { RecordRow, RowResult } from '@consumer-safety/connectors/kit/source';
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import type { Day } from '@consumer-safety/core/values/day';
-import type { Writer } from '../store/content-store.ts';
+import type { ContentStore, Writer } from '../store/content-store.ts';
 
 const MAX_LISTED_REFUSALS = 1000;
+// Fewer changes than this leave the index as good as compact.
+const COMPACT_AFTER_ROWS = 2000;
 /** The kind of note that holds, by a record's provisional id, the id that the publisher's key later gave it. */
 const KEYED_AS = 'keyed-as';
 
@@ -22,6 +24,10 @@ export interface RowsReport extends Counts {
 }
 
 export const emptyReport = (): RowsReport => ({ added: 0, changed: 0, unchanged: 0, refused: 0, refusals: [] });
+
+export async function compactAfter(store: ContentStore, counts: Counts[]): Promise<void> {
+  if (counts.reduce((sum, { added, changed }) => sum + added + changed, 0) >= COMPACT_AFTER_ROWS) await store.compact();
+}
 
 /** The rows of one file or page, on their way into the store. They may take several writes. */
 export class RowBatch {

@@ -5,6 +5,7 @@ import { Barcodes } from '../kit/barcodes.ts';
 import { type Cells, cellFields } from '../kit/cells/cell-fields.ts';
 import { nameKey } from '../kit/cells/choices.ts';
 import { contentRecord } from '../kit/content-record.ts';
+import { asMarkdown } from '../kit/markdown.ts';
 import { contentKey, unlessEmpty } from '../kit/record.ts';
 import { plainText } from '../kit/row.ts';
 import { type FeedSettings, isSyndicated, isTable } from './feed-settings.ts';
@@ -32,8 +33,6 @@ function absolute(link: string | undefined, base: string): string | undefined {
   return url && /^https?:$/.test(url.protocol) ? url.href : undefined;
 }
 
-const asMarkdown = (text: string): string => text.replace(/[\\`*_[\]<>#|]/g, '\\$&').replaceAll('\n', '\n\n');
-
 function tidied(cells: Cells, feed: FeedSettings): Cells {
   const tidy: Cells = {};
   for (const [field, text] of Object.entries(cells)) {
@@ -49,7 +48,7 @@ function tidied(cells: Cells, feed: FeedSettings): Cells {
 function withCodesInProse(item: ContentItem): ContentItem {
   if (item.type !== 'recall') return item;
   const prose = [item.title, item.modelOrLot, item.body].join('\n');
-  const found = new Barcodes().addProse(prose.replace(/바코드\s*(?:번호)?/g, ' barcode ')).fields();
+  const found = new Barcodes().addProse(prose).fields();
   const barcodes = unlessEmpty([...(item.barcodes ?? []), ...(found.barcodes ?? [])]);
   const possible = [...(item.possibleBarcodes ?? []), ...(found.possibleBarcodes ?? [])];
   return {

@@ -12,7 +12,7 @@ import { unlessEmpty } from './record.ts';
 const LONGEST_GLUED_RUN = 1400;
 const LABEL = new RegExp(`(?<![a-z0-9_])(?:${BARCODE_LABELS.join('|')})`, 'i');
 const AFTER_LABEL = new RegExp(
-  String.raw`${LABEL.source}s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/_-]|codes?|numbers?|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)`,
+  String.raw`${LABEL.source}s?(?:-?(?:A|DI|1[234])\b)?(?:[\s:#.=()/_-]|codes?|numbers?|번호|no\b|item|case|unit|is\b|are\b|of\b)*(\d(?:[\d\s,;&/-]|and\b)*)`,
   'gi',
 );
 // No lot or phone number is grouped the way a UPC-A is printed.

@@ -13,7 +13,9 @@ export interface Limits {
   runMinutes: number;
 }
 
-export const DEFAULT_LIMITS: Limits = { requestSeconds: 60, replyBytes: 20_000_000, runMinutes: 15 };
+const DEFAULT_LIMITS: Limits = { requestSeconds: 60, replyBytes: 20_000_000, runMinutes: 15 };
+
+export const limitsOf = (live: Live): Limits => ({ ...DEFAULT_LIMITS, ...live.limits });
 
 export interface Quota {
   /** Requests in a day, counted across runs and servers. The day turns at midnight in Seoul. */
@@ -79,10 +81,10 @@ export interface Live<Checkpoint = unknown> {
   pages(run: Run<Checkpoint>): AsyncIterable<Page<Checkpoint>>;
 }
 
-/** Gathers what a source's `read` makes of a reply. */
-export async function allRows(results: AsyncIterable<RowResult>): Promise<RowResult[]> {
-  const rows: RowResult[] = [];
-  for await (const result of results) rows.push(result);
+/** `Array.fromAsync`, which Node 20 lacks. */
+export async function allRows<Row>(stream: AsyncIterable<Row>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for await (const row of stream) rows.push(row);
   return rows;
 }
 

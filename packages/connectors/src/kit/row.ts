@@ -3,8 +3,6 @@ import { decodeHTMLStrict } from 'entities';
 import { RefusedRow } from './source.ts';
 import { writtenDay } from './written-day.ts';
 
-export { yearFirstDay } from './written-day.ts';
-
 const SAYS_NOTHING =
   /^(?:[-.]*|n\/?a|none|null|unknown|not (?:specified|available|known)|없음|데이터없음|해당\s?없음|알수없음)$/i;
 // Only known tags go: Korean notices put headings in angle brackets, and lab results read "<5 mg".

@@ -1,12 +1,12 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
 import { SourceFailure } from '../kit/failure.ts';
-import type { Page, Run } from '../kit/live.ts';
+import { allRows, type Page, type Run } from '../kit/live.ts';
 import { type NumberedList, numberedPages, type Progress } from '../kit/numbered-pages.ts';
 import type { Row } from '../kit/row.ts';
 import { type Bytes, UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
 import { type ErrorCodes, portalError } from './error-codes.ts';
-import { countIn, gather, type Listing, lastPageTest, recordsOf } from './listing.ts';
+import { countIn, type Listing, lastPageTest, recordsOf } from './listing.ts';
 
 export const CONSUMER24_HOST = 'www.consumer.go.kr';
 export const CONSUMER24_API = `https://${CONSUMER24_HOST}/openapi`;
@@ -24,7 +24,7 @@ const ERRORS: ErrorCodes = {
 /** The envelope that the recall, contents and certification APIs share. */
 export async function readConsumer24(bytes: Bytes): Promise<Listing> {
   const envelope: XmlFields = {};
-  const rows = await gather(xmlRows(bytes, { row: 'content', envelope }));
+  const rows = await allRows(xmlRows(bytes, { row: 'content', envelope }));
   if (envelope.code !== SUCCESS && envelope.code !== NO_ROWS) throw portalError('소비자24', envelope.code, ERRORS);
   const total = countIn(envelope.allCnt);
   if (envelope.code === SUCCESS && rows.length === 0 && total === undefined) {

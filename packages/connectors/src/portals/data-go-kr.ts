@@ -2,12 +2,12 @@ import { unescape as percentDecode } from 'node:querystring';
 import { SourceFailure } from '../kit/failure.ts';
 import type { RequestOptions } from '../kit/http.ts';
 import { jsonRows, valueAt } from '../kit/json-rows.ts';
-import type { Live, Run } from '../kit/live.ts';
+import { allRows, type Live, type Run } from '../kit/live.ts';
 import { keyIn } from '../kit/settings.ts';
 import { type Bytes, UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
-import { type ErrorCodes, portalError, untilHour } from './error-codes.ts';
-import { countIn, gather, type Listing, type Rows, wholeList } from './listing.ts';
+import { type ErrorCodes, endsAt, portalError } from './error-codes.ts';
+import { countIn, type Listing, type Rows, wholeList } from './listing.ts';
 import { sniff } from './sniff.ts';
 
 const HOST = 'apis.data.go.kr';
@@ -24,7 +24,7 @@ const ERRORS: ErrorCodes = {
   12: ['publisher', `the service is unknown or retired: ${MOVED}`],
   20: ['refused', 'access is denied'],
   21: ['refused', 'the key is suspended'],
-  22: ['quota', "the day's quota is spent", untilHour(24)],
+  22: ['quota', "the day's quota is spent", endsAt(24)],
   23: ['quota', 'there were too many requests in a second', () => 60_000],
   30: ['refused', 'the key is unknown, or its application for this dataset is not approved or not active yet'],
   31: ['refused', 'the key has expired'],
@@ -68,7 +68,7 @@ export async function readDataGoKr(input: Bytes, xmlRow = 'item', now?: number):
   const { format, bytes } = await sniff(input);
   if (format === 'xml') {
     const envelope: XmlFields = {};
-    const rows = await gather(xmlRows(bytes, { row: xmlRow, envelope }));
+    const rows = await allRows(xmlRows(bytes, { row: xmlRow, envelope }));
     const listing = { rows, total: countIn(envelope.totalCount) };
     return checked(listing, envelope.returnReasonCode ?? envelope.resultCode, now);
   }
@@ -76,7 +76,7 @@ export async function readDataGoKr(input: Bytes, xmlRow = 'item', now?: number):
   const listings: Listing[] = [];
   // The rows have no one place, so none is streamed, and each document is taken whole.
   const readEnvelope = (document: unknown): boolean => listings.push(listingIn(document, now)) > 0;
-  await gather(jsonRows(bytes, { path: [], readEnvelope }));
+  await allRows(jsonRows(bytes, { path: [], readEnvelope }));
   return { rows: listings.flatMap(({ rows }) => rows), total: listings[0]?.total };
 }
 

@@ -2,11 +2,11 @@ import type { ContentItem } from '@consumer-safety/core/content/item';
 import { SourceFailure } from '../kit/failure.ts';
 import type { Http } from '../kit/http.ts';
 import { jsonRows, valueAt } from '../kit/json-rows.ts';
-import type { Live } from '../kit/live.ts';
+import { allRows, type Live } from '../kit/live.ts';
 import type { Row } from '../kit/row.ts';
 import type { Bytes } from '../kit/source.ts';
-import { type ErrorCodes, portalError, untilHour } from './error-codes.ts';
-import { countIn, gather, type Listing, recordsOf, wholeList } from './listing.ts';
+import { type ErrorCodes, endsAt, portalError } from './error-codes.ts';
+import { countIn, type Listing, recordsOf, wholeList } from './listing.ts';
 import { sniff } from './sniff.ts';
 
 export const FOOD_SAFETY_HOST = 'openapi.foodsafetykorea.go.kr';
@@ -19,14 +19,14 @@ const ERRORS: ErrorCodes = {
   'INFO-120': ['refused', 'the application for this service is not valid'],
   'INFO-400': ['refused', 'the key has no permission for this service'],
   'INFO-600': ['refused', 'the key has expired'],
-  'INFO-300': ['quota', "the day's quota is spent", untilHour(24)],
+  'INFO-300': ['quota', "the day's quota is spent", endsAt(24)],
   'INFO-310': ['refused', 'the trial key is spent'],
   'INFO-320': ['quota', "the hour's quota is spent", () => 3_600_000],
-  'INFO-330': ['quota', "the day's downloads are spent", untilHour(24)],
+  'INFO-330': ['quota', "the day's downloads are spent", endsAt(24)],
   'INFO-500': ['quota', 'the key is busy with another request', () => 40_000],
-  'INFO-700': ['quota', "today's changes are served only after 19:00 in Seoul", untilHour(CLOSED_HOURS.to)],
+  'INFO-700': ['quota', "today's changes are served only after 19:00 in Seoul", endsAt(CLOSED_HOURS.to)],
   'ERROR-310': ['publisher', 'there is no such service'],
-  'ERROR-503': ['quota', 'the service is closed from 09:00 to 19:00 in Seoul', untilHour(CLOSED_HOURS.to)],
+  'ERROR-503': ['quota', 'the service is closed from 09:00 to 19:00 in Seoul', endsAt(CLOSED_HOURS.to)],
 };
 
 export async function readFoodSafety(input: Bytes, service: string, now?: number): Promise<Listing> {
@@ -42,7 +42,7 @@ export async function readFoodSafety(input: Bytes, service: string, now?: number
     total = countIn(valueAt(document, service, 'total_count'));
     return false;
   };
-  const rows = await gather(jsonRows(bytes, { path: [service, 'row'], readEnvelope }));
+  const rows = await allRows(jsonRows(bytes, { path: [service, 'row'], readEnvelope }));
   return { rows, total };
 }
 

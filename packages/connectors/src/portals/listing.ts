@@ -11,12 +11,6 @@ export interface Listing {
   total?: number;
 }
 
-export async function gather(rows: AsyncIterable<Rows[number]>): Promise<Rows> {
-  const all: Rows = [];
-  for await (const row of rows) all.push(row);
-  return all;
-}
-
 export function countIn(value: unknown): number | undefined {
   return /^\d+$/.test(String(value)) ? Number(value) : undefined;
 }

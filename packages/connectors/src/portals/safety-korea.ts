@@ -2,11 +2,11 @@ import type { ContentItem } from '@consumer-safety/core/content/item';
 import { addDays, dayInSeoul } from '@consumer-safety/core/values/day';
 import type { Http } from '../kit/http.ts';
 import { jsonRows, valueAt } from '../kit/json-rows.ts';
-import type { Live } from '../kit/live.ts';
+import { allRows, type Live } from '../kit/live.ts';
 import type { Row } from '../kit/row.ts';
 import type { Bytes } from '../kit/source.ts';
 import { type ErrorCodes, portalError } from './error-codes.ts';
-import { gather, type Rows, recordsOf } from './listing.ts';
+import { type Rows, recordsOf } from './listing.ts';
 
 export const SAFETY_KOREA_HOST = 'www.safetykorea.kr';
 export const SAFETY_KOREA_KEY = 'SAFETY_KOREA_KEY';
@@ -41,7 +41,7 @@ export async function askSafetyKorea(
     query: { conditionKey, conditionValue },
     headers: { AuthKey: key },
   });
-  return gather(safetyKoreaRows(reply));
+  return allRows(safetyKoreaRows(reply));
 }
 
 interface Progress {

@@ -1,8 +1,7 @@
+import { peek } from '../kit/peek.ts';
 import type { Bytes } from '../kit/source.ts';
 
-const OPENING_BYTES = 256;
-
-export type Format = 'json' | 'xml' | 'html' | 'other';
+type Format = 'json' | 'xml' | 'html' | 'other';
 
 function formatOf(opening: string): Format {
   if (/^[{[]/.test(opening)) return 'json';
@@ -12,16 +11,6 @@ function formatOf(opening: string): Format {
 
 /** Korean services answer in a format other than the one asked for, and mislabel it, so only the bytes can tell. */
 export async function sniff(input: Bytes): Promise<{ format: Format; bytes: Bytes }> {
-  const chunks = input[Symbol.asyncIterator]();
-  let head = Buffer.alloc(0);
-  while (head.length < OPENING_BYTES) {
-    const { done, value } = await chunks.next();
-    if (done) break;
-    head = Buffer.concat([head, value]);
-  }
-  async function* bytes(): AsyncGenerator<Uint8Array> {
-    yield head;
-    yield* { [Symbol.asyncIterator]: () => chunks };
-  }
-  return { format: formatOf(head.subarray(0, OPENING_BYTES).toString().trimStart()), bytes: bytes() };
+  const [head, bytes] = await peek(input);
+  return { format: formatOf(head.toString().trimStart()), bytes };
 }

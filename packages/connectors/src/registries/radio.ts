@@ -1,11 +1,11 @@
 import { certKey } from '@consumer-safety/core/values/cert-number';
 import type { Http } from '../kit/http.ts';
+import { allRows } from '../kit/live.ts';
 import { joinPresent } from '../kit/record.ts';
 import { Row } from '../kit/row.ts';
 import { UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
 import { portalError } from '../portals/error-codes.ts';
-import { gather } from '../portals/listing.ts';
 import { REGISTRY_KEEP_HOURS, type RegistryLookup, radioNumberIn } from './registry.ts';
 
 const HOST = 'emsit.go.kr';
@@ -16,7 +16,7 @@ const NOT_FOUND = '0001';
 async function call(http: Http, operation: string, mtlCefNo: string): Promise<Row | undefined> {
   const address = `https://${HOST}/openapi/service/AuthenticationInfoService/${operation}.do`;
   const envelope: XmlFields = {};
-  await gather(xmlRows(await http.get(address, { query: { mtlCefNo } }), { row: '', envelope }));
+  await allRows(xmlRows(await http.get(address, { query: { mtlCefNo } }), { row: '', envelope }));
   if (envelope.resultCode === NOT_FOUND) return undefined;
   if (envelope.resultCode !== FOUND) throw portalError('국립전파연구원', envelope.resultCode, {});
   return new Row(envelope);

@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { onTestFinished } from 'vitest';
 import { createHttp } from '../kit/http.ts';
-import { DEFAULT_LIMITS } from '../kit/live.ts';
+import { limitsOf } from '../kit/live.ts';
 import { keyIn, secretsOf } from '../kit/settings.ts';
 
 /** An answer that never comes. */
@@ -44,8 +44,7 @@ export async function replay(source, answer, options = {}) {
   const records = new Map(options.items?.map((item) => [item.id, item]));
   const result = { pages: [], requests, checkpoint: options.checkpoint, error: undefined };
   const http = createHttp({
-    ...DEFAULT_LIMITS,
-    ...live.limits,
+    ...limitsOf(live),
     ...limits,
     hosts: live.hosts,
     mirror: new URL(url),

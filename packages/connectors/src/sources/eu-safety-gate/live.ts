@@ -41,7 +41,8 @@ export function safetyGateLive(read: Source['read']): Live<Progress> {
   return {
     contract: 'real-replies',
     hosts: [HOST],
-    imageHosts: [HOST],
+    // Its photos may be linked to, and not copied.
+    imageHosts: [],
     everyMinutes: 360,
     quota: { gapMs: 500 },
     // The Commission edits a report to take an alert out.

@@ -4,6 +4,7 @@ import type { Category } from '@consumer-safety/core/content/vocabulary';
 import { SourceFailure } from '../../kit/failure.ts';
 import { KOREAN_API_TERMS } from '../../kit/licences.ts';
 import type { Live } from '../../kit/live.ts';
+import { asMarkdown } from '../../kit/markdown.ts';
 import { recordId } from '../../kit/record.ts';
 import type { Row } from '../../kit/row.ts';
 import { keyIn } from '../../kit/settings.ts';
@@ -18,14 +19,6 @@ const COMPARISON = { id: '00000566', keyName: 'CONSUMER24_KEY_COMPARISON', walkE
 const PREVENTION = { keyName: 'CONSUMER24_KEY_PREVENTION', walkEveryDays: 30 };
 /** The publisher gives this list's id only with its key. */
 const PREVENTION_ID = 'CONSUMER24_PREVENTION_ID';
-
-/** Markdown that shows exactly this text, with a paragraph for each line. */
-function asMarkdown(text: string): string {
-  return text
-    .replace(/[\\`*_[\]<>#|&]/g, '\\$&')
-    .replace(/^(\d*)([-+=~.)])/gm, '$1\\$2')
-    .replaceAll('\n', '\n\n');
-}
 
 function categoryOf(title: string, summary: string, aboutProducts: boolean): Category {
   const product = categoryOfProduct(title);

@@ -3,14 +3,14 @@ import type { NoticeKind } from '@consumer-safety/core/content/vocabulary';
 import { SourceFailure } from '../../kit/failure.ts';
 import { valueAt } from '../../kit/json-rows.ts';
 import { KOREAN_API_TERMS } from '../../kit/licences.ts';
-import type { Live, Run } from '../../kit/live.ts';
+import { allRows, type Live, type Run } from '../../kit/live.ts';
 import { numberedPages, type Progress } from '../../kit/numbered-pages.ts';
 import { joinPresent, labelled, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
 import { type Bytes, type RowResult, type Source, UnreadableInput } from '../../kit/source.ts';
 import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
 import { portalError } from '../../portals/error-codes.ts';
-import { countIn, gather, type Listing, lastPageTest, type Rows, recordsOf } from '../../portals/listing.ts';
+import { countIn, type Listing, lastPageTest, type Rows, recordsOf } from '../../portals/listing.ts';
 
 const ID = 'kr-ecolife';
 const HOST = 'ecolife.mcee.go.kr';
@@ -54,7 +54,7 @@ function toRecall(row: Row): Recall {
 /** The error codes are not published, so a reply without rows counts only if it says plainly that all is well. */
 async function readReply(bytes: Bytes): Promise<Listing> {
   const envelope: XmlFields = {};
-  const rows = await gather(xmlRows(bytes, { row: 'row', envelope }));
+  const rows = await allRows(xmlRows(bytes, { row: 'row', envelope }));
   const total = countIn(envelope.count);
   if (rows.length > 0 || (total !== undefined && /^0*$/.test(envelope.resultcode ?? ''))) return { rows, total };
   throw portalError('초록누리', envelope.resultcode, {});

@@ -30,7 +30,7 @@ function toRecall(row: Row): Recall {
     country: countryNamed(/지\s?역\s*:\s*([가-힣A-Z]+)/.exec(body)?.[1]),
     productName,
     hazard: row.text('DETECT_TITL'),
-    ...new Barcodes().addProse(body.replace(/바코드\s?(?:번호)?/g, ' barcode ')).fields(),
+    ...new Barcodes().addProse(body).fields(),
     noticeKind: 'recall',
   };
 }

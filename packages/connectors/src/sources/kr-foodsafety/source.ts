@@ -7,6 +7,7 @@ import type { Row } from '../../kit/row.ts';
 import type { Source } from '../../kit/source.ts';
 import { foodSafetyLive, readFoodSafety } from '../../portals/food-safety.ts';
 import { recordsOf } from '../../portals/listing.ts';
+import { MFDS_RECALL } from '../../portals/mfds.ts';
 
 const ID = 'kr-foodsafety';
 const SERVICE = 'I0490';
@@ -15,14 +16,12 @@ const SEVERITIES: Record<string, Severity> = { '1등급': 'high', '2등급': 'me
 function toRecall(row: Row): Recall {
   const productName = row.required('PRDTNM');
   return {
+    ...MFDS_RECALL,
     id: recordId(ID, row.required('RTRVLDSUSE_SEQ')),
     sourceId: ID,
-    type: 'recall',
     title: productName,
     category: 'food',
-    sourceBody: '식품의약품안전처',
     publishedAt: row.day('CRET_DTM'),
-    language: 'ko',
     // The collection plan is the firm's own business, not advice for consumers, so it is no remedy.
     body:
       joinPresent(
@@ -33,8 +32,6 @@ function toRecall(row: Row): Recall {
       ) ?? '',
     imageUrl: row.address('IMG_FILE_PATH'),
     tags: row.texts('PRDLST_CD_NM'),
-    scope: 'domestic',
-    country: 'KR',
     productName,
     maker: row.text('BSSHNM'),
     modelOrLot: joinPresent(
@@ -45,7 +42,6 @@ function toRecall(row: Row): Recall {
     hazard: row.text('RTRVLPRVNS'),
     ...new Barcodes().addField(row.spaced('BRCDNO')).fields(),
     severity: SEVERITIES[row.text('RTRVL_GRDCD_NM') ?? ''],
-    noticeKind: 'recall',
   };
 }
 

@@ -1,9 +1,11 @@
 import type { Recall } from '@consumer-safety/core/content/item';
 import { csvRows } from '../../kit/csv-rows.ts';
 import { KOREAN_OPEN_DATA } from '../../kit/licences.ts';
-import { contentKey, joinPresent, recordId, toResult } from '../../kit/record.ts';
-import { Row } from '../../kit/row.ts';
+import { contentKey, joinPresent, recordId } from '../../kit/record.ts';
+import type { Row } from '../../kit/row.ts';
 import type { RowResult, Source } from '../../kit/source.ts';
+import { type Group, groupedRecalls } from '../../portals/grouped-recalls.ts';
+import type { Rows } from '../../portals/listing.ts';
 import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
 
 const ID = 'kr-kotsa';
@@ -18,7 +20,8 @@ function modelLine(row: Row): string {
 }
 
 /** The file has a row for each model. Rows with the same maker, start date and reason are one recall. */
-function toRecall(first: Row, rows: Row[]): Recall {
+function toRecall(rows: Group): Recall {
+  const [first] = rows;
   const [maker, reason, day] = [first.required('제작자'), first.required('리콜사유'), first.day('리콜개시일')];
   const models = [...new Set(rows.map((row) => row.required('차명')))].sort();
   return {
@@ -43,26 +46,12 @@ function toRecall(first: Row, rows: Row[]): Recall {
 }
 
 async function* recordsOf(lines: TableLines): AsyncGenerator<RowResult> {
-  const groups = new Map<string, { position: string; first: Row; rows: Row[] }>();
+  const rows: Rows = [];
   for await (const line of lines) {
-    if ('refused' in line) {
-      yield line;
-      continue;
-    }
-    const row = new Row(line.fields);
-    // Tried alone first, so that one bad row does not take its whole recall with it.
-    const alone = toResult(line.position, () => toRecall(row, [row]));
-    if (!('item' in alone)) {
-      yield alone;
-      continue;
-    }
-    const group = groups.get(alone.item.id) ?? { position: line.position, first: row, rows: [] };
-    group.rows.push(row);
-    groups.set(alone.item.id, group);
+    if ('refused' in line) yield line;
+    else rows.push([line.position, line.fields]);
   }
-  for (const { position, first, rows } of groups.values()) {
-    yield toResult(position, () => toRecall(first, rows), rows.length);
-  }
+  yield* groupedRecalls(rows, toRecall);
 }
 
 export const krKotsa: Source = {

@@ -2,43 +2,38 @@ import type { Recall } from '@consumer-safety/core/content/item';
 import { valueAt } from '../../kit/json-rows.ts';
 import { joinPresent, labelled, recordId } from '../../kit/record.ts';
 import type { RowResult, Source } from '../../kit/source.ts';
+import { type Group, groupedRecalls, valuesOf } from '../../portals/grouped-recalls.ts';
 import type { Rows } from '../../portals/listing.ts';
-import { type Group, groupedRecalls, mfdsSource, valuesOf } from '../../portals/mfds.ts';
+import { MFDS_RECALL, mfdsSource } from '../../portals/mfds.ts';
 
 const ID = 'kr-mfds-devices';
 const SERVICE = '1471000/MdlpRtrvlSleStpgeInfoService04';
 
 function toRecall(group: Group): Recall {
   const [row] = group;
-  const all = (name: string, separator = ', '): string | undefined => joinPresent(separator, ...valuesOf(group, name));
-  const kind = all('MEA_CLASS_NAME');
-  const productName = all('ITEM_NAME') ?? kind ?? row.required('TYPE_NAME');
+  const kind = valuesOf(group, 'MEA_CLASS_NAME');
+  const productName = valuesOf(group, 'ITEM_NAME') ?? kind ?? row.required('TYPE_NAME');
   return {
+    ...MFDS_RECALL,
     id: recordId(ID, joinPresent('-', row.text('DEPT_RECEIPT_NO'), row.required('RECALL_ITEM_SEQ')) ?? ''),
     sourceId: ID,
-    type: 'recall',
     title: joinPresent(' · ', productName, kind) ?? productName,
     category: 'devices',
-    sourceBody: '식품의약품안전처',
     publishedAt: row.day('REPORT_SUBMIT_DATE'),
-    language: 'ko',
     // GRADE is the class of the device, not the gravity of the recall.
     body:
       joinPresent(
         '\n',
-        labelled('회수 구분', all('REPORT_KIND_NAME')),
-        labelled('진행 상태', all('REPORT_STATE_NAME')),
-        labelled('제조원', all('MANUF_NAME')),
-        labelled('포장 단위', all('PACK_UNIT')),
+        labelled('회수 구분', valuesOf(group, 'REPORT_KIND_NAME')),
+        labelled('진행 상태', valuesOf(group, 'REPORT_STATE_NAME')),
+        labelled('제조원', valuesOf(group, 'MANUF_NAME')),
+        labelled('포장 단위', valuesOf(group, 'PACK_UNIT')),
       ) ?? '',
     tags: [],
-    scope: 'domestic',
-    country: 'KR',
     productName,
-    maker: all('ENTP_NAME') ?? all('MANUF_NAME'),
-    modelOrLot: joinPresent('\n', all('TYPE_NAME'), labelled('사용기한', all('VALID_TERM'))),
-    hazard: all('RTRVL_RESN_CN', '\n'),
-    noticeKind: 'recall',
+    maker: valuesOf(group, 'ENTP_NAME') ?? valuesOf(group, 'MANUF_NAME'),
+    modelOrLot: joinPresent('\n', valuesOf(group, 'TYPE_NAME'), labelled('사용기한', valuesOf(group, 'VALID_TERM'))),
+    hazard: valuesOf(group, 'RTRVL_RESN_CN', '\n'),
   };
 }
 

@@ -2,7 +2,8 @@ import type { Recall } from '@consumer-safety/core/content/item';
 import { Barcodes } from '../../kit/barcodes.ts';
 import { contentKey, joinPresent, labelled, recordId } from '../../kit/record.ts';
 import type { Source } from '../../kit/source.ts';
-import { type Group, groupedRecalls, mfdsSource, valuesOf } from '../../portals/mfds.ts';
+import { type Group, groupedRecalls, valuesOf } from '../../portals/grouped-recalls.ts';
+import { MFDS_RECALL, mfdsSource } from '../../portals/mfds.ts';
 
 const ID = 'kr-mfds-medicines';
 const SERVICE = '1471000/MdcinRtrvlSleStpgeInfoService05';
@@ -10,43 +11,37 @@ const KINDS: Record<string, string> = { Y: '정부 회수 명령', N: '영업자
 
 function toRecall(group: Group): Recall {
   const [row] = group;
-  const all = (name: string): string | undefined => joinPresent(', ', ...valuesOf(group, name));
   const [productName, maker, hazard] = [row.required('PRDUCT'), row.text('ENTRPS'), row.text('RTRVL_RESN')];
   const publishedAt = row.day('RECALL_COMMAND_DATE') ?? row.day('RTRVL_CMMND_DT');
   return {
+    ...MFDS_RECALL,
     // ITEM_SEQ names the product, which can be recalled many times.
     id: recordId(ID, contentKey(productName, maker, publishedAt, hazard)),
     sourceId: ID,
-    type: 'recall',
     title: productName,
     category: 'medicines',
-    sourceBody: '식품의약품안전처',
     sourceUrl: 'https://nedrug.mfds.go.kr/pbp/CCBAI01',
     publishedAt,
-    language: 'ko',
     body:
       joinPresent(
         '\n',
-        labelled('회수 구분', KINDS[all('ENFRC_YN') ?? '']),
-        labelled('포장 단위', all('PACKNG_UNIT')),
-        all('RM'),
-        labelled('문의', all('ENTRPS_TELNO')),
+        labelled('회수 구분', KINDS[valuesOf(group, 'ENFRC_YN') ?? '']),
+        labelled('포장 단위', valuesOf(group, 'PACKNG_UNIT')),
+        valuesOf(group, 'RM'),
+        labelled('문의', valuesOf(group, 'ENTRPS_TELNO')),
       ) ?? '',
     tags: [],
-    scope: 'domestic',
-    country: 'KR',
     productName,
     maker,
     modelOrLot: joinPresent(
       '\n',
-      labelled('제조번호', all('MNFCTUR_NO')),
-      labelled('제조일', all('MNFCTUR_DT')),
-      labelled('사용기한', all('USGPD')),
+      labelled('제조번호', valuesOf(group, 'MNFCTUR_NO')),
+      labelled('제조일', valuesOf(group, 'MNFCTUR_DT')),
+      labelled('사용기한', valuesOf(group, 'USGPD')),
     ),
     hazard,
     // A medicine's standard code is the barcode on its pack.
-    ...new Barcodes().addField(all('STD_CD')).fields(),
-    noticeKind: 'recall',
+    ...new Barcodes().addField(valuesOf(group, 'STD_CD')).fields(),
   };
 }
 

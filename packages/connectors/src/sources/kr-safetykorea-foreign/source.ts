@@ -54,7 +54,7 @@ function toRecall(row: Row, key = row.required('fRecallUid')): Recall {
     hazard,
     // In the domestic list, accidentCaseDscr is the hazard.
     remedy: joinPresent('\n', row.text('accidentCaseDscr'), row.text('publishActionDscr') ?? row.text('recallMeans')),
-    ...new Barcodes().addProse(description?.replace(/바코드\s?(?:번호)?/g, ' barcode ')).fields(),
+    ...new Barcodes().addProse(description).fields(),
     noticeKind: 'recall',
   };
 }

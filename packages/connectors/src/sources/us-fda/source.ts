@@ -5,8 +5,9 @@ import { Barcodes } from '../../kit/barcodes.ts';
 import { SourceFailure } from '../../kit/failure.ts';
 import { jsonRows, valueAt } from '../../kit/json-rows.ts';
 import { contentKey, joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
-import { Row, yearFirstDay } from '../../kit/row.ts';
+import { Row } from '../../kit/row.ts';
 import { type Bytes, RefusedRow, type RowResult, type Source } from '../../kit/source.ts';
+import { yearFirstDay } from '../../kit/written-day.ts';
 import { openFdaLive } from './live.ts';
 
 const ID = 'us-fda';
