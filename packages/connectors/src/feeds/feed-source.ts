@@ -9,6 +9,7 @@ import { feedRows } from './feed-rows.ts';
 import { type FeedSettings, isTable } from './feed-settings.ts';
 
 const MAX_PAGES = 2000;
+const NOT_FOUND = 404;
 const PAGE_GAP_MS = 500;
 const UNSTATED_LICENCE = { ko: '기관의 이용 조건에 따름', en: "Under the publisher's own terms" };
 
@@ -22,7 +23,7 @@ function isWanted(row: RowResult, { titleHas }: FeedSettings): boolean {
   return !titleHas || !('item' in row) || titleHas.some((word) => nameKey(row.item.title).includes(nameKey(word)));
 }
 
-async function fetchRows(id: string, feed: FeedSettings, run: Run<Progress>, page?: number): Promise<RowResult[]> {
+async function fetchRows(id: string, feed: FeedSettings, run: Run<Progress>, page = 1): Promise<RowResult[]> {
   const url = new URL(feed.url);
   if (feed.pageParameter) url.searchParams.set(feed.pageParameter, String(page));
   const key = (feed.key && run.key(feed.key.env)) ?? '';
@@ -30,7 +31,10 @@ async function fetchRows(id: string, feed: FeedSettings, run: Run<Progress>, pag
     // The public data portal shows each key both encoded and decoded, and people copy either.
     query: feed.key?.query ? { [feed.key.query]: percentDecode(key) } : {},
     headers: feed.key?.header ? { [feed.key.header]: key } : {},
+    // WordPress, for one, answers so past the last page.
+    accept: page > 1 ? [NOT_FOUND] : [],
   });
+  if (reply.status === NOT_FOUND) return [];
   const rows = await allRows(readAll(id, feed, reply));
   const [first] = rows;
   if (first && 'refused' in first && idsIn(rows).length === 0) {

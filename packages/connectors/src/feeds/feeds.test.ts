@@ -138,6 +138,12 @@ describe('a paged service with a key', () => {
     expect(requests[0].query.serviceKey).toBe('a+b=');
   });
 
+  test('takes a 404 for the end of the list, except on the first page', async () => {
+    const onePage = ({ query }) => (query.pageNo === '1' ? reply({ item: [row(1)] }) : undefined);
+    expect(await replay(source, onePage, { env })).toMatchObject({ error: undefined, items: [{ title: '젤리 1' }] });
+    expect((await replay(source, () => undefined, { env })).error.message).toMatch(/HTTP 404/);
+  });
+
   test('stops where the service ignores the page number', async () => {
     expect((await replay(source, () => reply({ item: [row(1)] }), { env })).requests).toHaveLength(2);
   });

@@ -33,13 +33,17 @@ export async function* numberedPages(
   const walkedAt = due ? now : progress.walkedAt;
   let newest: string[] | undefined;
   let next: number | undefined;
+  let met = 0;
 
   for (let number = 1; ; number++) {
     const { last, ...page } = await list.fetch(number);
     const ids = idsIn(page.rows);
     newest ??= ids;
-    // The page's oldest row decides, since an amended row can rise to the top above new ones.
-    if (!last && progress && !known.has(ids.at(-1) ?? '')) {
+    met += ids.filter((id) => known.has(id)).length;
+    // One known row proves nothing, since an amended row can rise above new ones. And where rows have been dropped, no
+    // page need end among the known ones.
+    const isPastTheNew = known.has(ids.at(-1) ?? '') || met > Math.max(known.size / 2, 1);
+    if (!last && progress && !isPastTheNew) {
       yield page;
       continue;
     }

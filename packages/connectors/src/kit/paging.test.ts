@@ -2,6 +2,7 @@ import { addDays } from '@consumer-safety/core/values/day';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dayWindows } from './day-windows.ts';
+import { allRows } from './live.ts';
 import { numberedPages } from './numbered-pages.ts';
 
 const DAY_MS = 86_400_000;
@@ -87,4 +88,13 @@ test('day windows go back HISTORY_YEARS, and further once that is raised', async
     '2029-12-31',
     '2025-06-01',
   ]);
+});
+
+test('a row that leaves the first page does not send a run through the whole list', async () => {
+  const rows = Array.from({ length: 500 }, (_, index) => ({ item: { id: `r${index}` } }));
+  const fetch = async (page) => ({ rows: rows.slice(page * 5 - 5, page * 5), last: page * 5 >= rows.length });
+  const pagesAfter = (checkpoint) => allRows(numberedPages({ fetch, walkEveryDays: 7 }, checkpoint, 0));
+  const { checkpoint } = (await pagesAfter(undefined)).at(-1);
+  rows.splice(2, 1);
+  expect(await pagesAfter(checkpoint)).toHaveLength(1);
 });

@@ -60,7 +60,9 @@ export async function askFoodSafety(
   now: number,
 ): Promise<Listing> {
   const path = [encodeURIComponent(key), service, 'json', ...rows, filter ?? []].flat().join('/');
-  return readFoodSafety(await http.get(`https://${FOOD_SAFETY_HOST}/api/${path}`), service, now);
+  const listing = await readFoodSafety(await http.get(`https://${FOOD_SAFETY_HOST}/api/${path}`), service, now);
+  // Some of its services count only as far as the last row that was asked for.
+  return listing.total === rows[1] ? { rows: listing.rows } : listing;
 }
 
 /** These lists are a few pages long and not in date order, so every run reads one whole. */

@@ -146,6 +146,21 @@ describe('식품안전나라', () => {
     }
   });
 
+  test('a refusal just after its hours have ended is tried again soon, and not a day later', async () => {
+    const json = portal.foodSafetyError('I0490', 'ERROR-503');
+    const { error } = await run('kr-foodsafety', () => ({ json }), { now: Date.parse('2026-10-15T19:00:05+09:00') });
+    expect(error.waitMs).toBeLessThan(HOUR);
+  });
+
+  test('a count that echoes the rows asked for does not end the list', async () => {
+    const rows = rowsOf('kr-foodsafety-overseas', 1001);
+    const answer = ({ url }) => {
+      const [start, end] = url.pathname.split('/').slice(-2);
+      return { json: portal.foodSafetyReply('I2810', rows.slice(start - 1, end), end) };
+    };
+    expect((await run('kr-foodsafety-overseas', answer)).items).toHaveLength(1001);
+  });
+
   test('its sources keep out of the closed hours, and use the key one at a time', () => {
     const [domestic, overseas] = ['kr-foodsafety', 'kr-foodsafety-overseas'].map((id) => sourceOf(id).live);
     expect(domestic.closedHours).toEqual({ from: 9, to: 19 });
