@@ -83,3 +83,32 @@ describe.skipIf(NO_REAL_DATA)('the real files, served as their APIs would', () =
     expect(synced).toEqual(await imported(id, files));
   });
 });
+
+test('the first undated recall of an empty list is new, and the rows of a list that gets its key later are not', async () => {
+  const row = (cntntsId) => (n) => ({ cntntsId, recallSn: `${cntntsId}-${n}`, productNm: `들녘 생수 ${n}` });
+  let rows = portal.numbered(250, row('0201'));
+  let brokenPage = '3';
+  const world = await syncWorld(
+    SOURCES.filter(({ id }) => id === 'kr-consumer24'),
+    (request) =>
+      request.query.pageNo === brokenPage
+        ? { status: 502 }
+        : portal.consumer24Service(rows, { '0403': KEY, '0201': KEY })(request),
+    { env: { CONSUMER24_KEY_0403: KEY } },
+  );
+  await world.sync();
+  rows = [row('0403')(1), ...rows];
+  world.roster.env.CONSUMER24_KEY_0201 = KEY;
+  await world.sync();
+  rows = [row('0201')(251), ...rows];
+  brokenPage = '';
+  await world.sync();
+  const records = await world.records();
+  expect(records).toHaveLength(252);
+  expect(
+    records
+      .filter(({ firstSeenAt }) => firstSeenAt)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(['kr-consumer24-0201-251', 'kr-consumer24-0403-1']);
+});

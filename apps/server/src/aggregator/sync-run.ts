@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
-import { idsIn, limitsOf, type Page } from '@consumer-safety/connectors/kit/live';
+import { limitsOf, type Page } from '@consumer-safety/connectors/kit/live';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { compactAfter, emptyReport, RowBatch, type RowsReport } from '../services/store-rows.ts';
 import type { ContentStore, Writer } from '../store/content-store.ts';
@@ -112,7 +112,8 @@ export class SyncRun {
   }
 
   async #storePage(page: Page<unknown>, lists: KnownLists): Promise<void> {
-    const batch = new RowBatch(this.#rows, (await this.#holdsNews(page)) ? dayInSeoul(this.#roster.now()) : undefined);
+    const holdsNews = this.#state.load === 'done' && !page.backlog;
+    const batch = new RowBatch(this.#rows, holdsNews ? dayInSeoul(this.#roster.now()) : undefined);
     for (let from = 0; from === 0 || from < page.rows.length; from += ROWS_PER_WRITE) {
       await this.#store.write(async (writer) => {
         for (const row of page.rows.slice(from, from + ROWS_PER_WRITE)) await batch.store(writer, row);
@@ -127,13 +128,6 @@ export class SyncRun {
       });
       await nextTurn();
     }
-  }
-
-  /** Undated records are news if they appear among stored ones after the first load. A page of strangers is backlog. */
-  async #holdsNews({ rows }: Page<unknown>): Promise<boolean> {
-    if (this.#state.load !== 'done' || !rows.some((row) => 'item' in row && !row.item.publishedAt)) return false;
-    for (const id of idsIn(rows)) if (await this.#store.get(id)) return true;
-    return false;
   }
 
   async #recordEnd(writer: Writer, end: string, failure: Failure | undefined): Promise<void> {

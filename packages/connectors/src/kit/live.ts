@@ -53,6 +53,8 @@ export interface Page<Checkpoint> {
    * that reaches its end need not say so.
    */
   caughtUp?: boolean;
+  /** The rows were there before their list was first read, so an undated one is not new. */
+  backlog?: boolean;
   /** A part of the source failed, such as the key of one category. The run goes on, and ends as this failure. */
   failure?: Error;
 }

@@ -10,6 +10,8 @@ export interface Progress {
   next?: number;
   /** When that walk began. */
   walkedAt: number;
+  /** Whether that walk is the first. */
+  first: boolean;
 }
 
 export interface NumberedList {
@@ -31,6 +33,7 @@ export async function* numberedPages(
   const known = new Set(progress?.newest);
   const due = !progress || (progress.next === undefined && now - progress.walkedAt >= list.walkEveryDays * DAY_MS);
   const walkedAt = due ? now : progress.walkedAt;
+  const first = !progress || (!due && progress.first);
   let newest: string[] | undefined;
   let next: number | undefined;
   let met = 0;
@@ -50,13 +53,13 @@ export async function* numberedPages(
     // One page back, since rows that the publisher has dropped pull others onto earlier pages.
     const resumed = due ? 0 : progress.next && progress.next - 1;
     next = last || resumed === undefined ? undefined : Math.max(resumed, number + 1);
-    yield { ...page, checkpoint: { newest, next, walkedAt }, caughtUp: true };
+    yield { ...page, checkpoint: { newest, next, walkedAt, first }, caughtUp: true, backlog: !progress };
     break;
   }
 
   while (next !== undefined) {
     const { last, ...page } = await list.fetch(next);
     next = last ? undefined : next + 1;
-    yield { ...page, checkpoint: { newest, next, walkedAt } };
+    yield { ...page, checkpoint: { newest, next, walkedAt, first }, backlog: first };
   }
 }
