@@ -112,3 +112,24 @@ test('the first undated recall of an empty list is new, and the rows of a list t
       .sort(),
   ).toEqual(['kr-consumer24-0201-251', 'kr-consumer24-0403-1']);
 });
+
+test('while one operation of 식약처 fails, new recalls come in and stored ones keep their lots', async () => {
+  const [old, fresh] = ['가온정', '나래정'].map((PRDUCT) => ({ PRDUCT, RECALL_COMMAND_DATE: '20300301' }));
+  const operations = {
+    getMdcinRtrvlSleStpgelList05: [old],
+    getMdcinRtrvlSleStpgeItem05: [{ ...old, MNFCTUR_NO: 'A1' }],
+    getMdcinRtrvlSleStpgeEtcItem05: [],
+  };
+  const medicines = SOURCES.filter(({ id }) => id === 'kr-mfds-medicines');
+  const world = await syncWorld(medicines, portal.mfdsService(operations, KEY), {
+    env: { DATA_GO_KR_KEY_MEDICINES: KEY },
+  });
+  await world.sync();
+  Object.assign(operations, { getMdcinRtrvlSleStpgelList05: [fresh, old], getMdcinRtrvlSleStpgeItem05: undefined });
+  expect((await world.sync()).failure.message).toMatch(/MFDS_MEDICINES_DETAILS_PATH/);
+  const lots = (await world.records()).map(({ title, modelOrLot }) => [title, modelOrLot]);
+  expect(lots.sort()).toEqual([
+    ['가온정', '제조번호: A1'],
+    ['나래정', undefined],
+  ]);
+});

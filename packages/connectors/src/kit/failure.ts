@@ -13,3 +13,10 @@ export class SourceFailure extends UnreadableInput {
     this.waitMs = waitMs;
   }
 }
+
+/** Whether the fault lies in one reply, so that the same service's other requests may get through. */
+export function isFaultOfReply(error: unknown): error is UnreadableInput {
+  return error instanceof SourceFailure
+    ? error.kind === 'publisher' || error.kind === 'unreadable'
+    : error instanceof UnreadableInput;
+}

@@ -93,3 +93,8 @@ export async function allRows<Row>(stream: AsyncIterable<Row>): Promise<Row[]> {
 export function idsIn(rows: RowResult[]): string[] {
   return rows.flatMap((row) => ('item' in row ? row.item.id : []));
 }
+
+/** The rows as ones that add a missing record, and leave a stored one as it is. */
+export function asSummaries(rows: RowResult[]): RowResult[] {
+  return rows.map((row) => ('item' in row ? { ...row, summary: true } : row));
+}

@@ -22,7 +22,7 @@ export interface RecordRow {
   rows: number;
   /** The id that the record had if it was published before its key. A record stored under that id is updated. */
   provisionalId?: string;
-  /** Marks a list's summary of a record, which never replaces a stored one. */
+  /** Marks a record that lacks some of its details, and so never replaces a stored one. */
   summary?: boolean;
 }
 

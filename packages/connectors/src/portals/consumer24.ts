@@ -1,5 +1,5 @@
 import type { ContentItem } from '@consumer-safety/core/content/item';
-import { SourceFailure } from '../kit/failure.ts';
+import { isFaultOfReply, SourceFailure } from '../kit/failure.ts';
 import { allRows, type Page, type Run } from '../kit/live.ts';
 import { type NumberedList, numberedPages, type Progress } from '../kit/numbered-pages.ts';
 import type { Row } from '../kit/row.ts';
@@ -44,9 +44,7 @@ export type ListsProgress = Record<string, Progress | undefined>;
 
 /** The other lists have keys of their own, and would get through. */
 const concernsOneList = (error: unknown): error is UnreadableInput =>
-  error instanceof SourceFailure
-    ? ['refused', 'publisher', 'unreadable'].includes(error.kind)
-    : error instanceof UnreadableInput;
+  isFaultOfReply(error) || (error instanceof SourceFailure && error.kind === 'refused');
 
 /** Reads what is new in every list that has a key, and only then the older rows of each. */
 export async function* consumer24Pages(

@@ -1,5 +1,5 @@
 import { unescape as percentDecode } from 'node:querystring';
-import { SourceFailure } from '../kit/failure.ts';
+import { isFaultOfReply, SourceFailure } from '../kit/failure.ts';
 import type { RequestOptions } from '../kit/http.ts';
 import { jsonRows, valueAt } from '../kit/json-rows.ts';
 import { allRows, type Live, type Run } from '../kit/live.ts';
@@ -89,6 +89,19 @@ export interface Operation {
 
 export async function askDataGoKr(
   run: Run<unknown>,
+  operation: Operation,
+  query: RequestOptions['query'],
+): Promise<Listing> {
+  try {
+    return await listingAt(run, operation, query);
+  } catch (error) {
+    if (isFaultOfReply(error)) error.message += ` (${operation.setting})`;
+    throw error;
+  }
+}
+
+async function listingAt(
+  run: Run<unknown>,
   { path, setting, xmlRow }: Operation,
   query: RequestOptions['query'],
 ): Promise<Listing> {
@@ -103,17 +116,13 @@ export async function askDataGoKr(
   const answered = `${HOST} answered with HTTP ${reply.status}`;
   if (reply.status === 429) throw new SourceFailure('quota', answered);
   if (reply.status === 401 || reply.status === 403) throw new SourceFailure('refused', `${answered}: check the key`);
-  throw new SourceFailure('publisher', `${answered}: ${MOVED} (${setting})`);
+  throw new SourceFailure('publisher', `${answered}: ${MOVED}`);
 }
 
-/** Every row of each operation in turn. An old date is no sign of the end, since the lists are not in date order. */
-export async function allOf(run: Run<unknown>, keyName: string, operations: Operation[]): Promise<Rows> {
-  const rows: Rows = [];
-  for (const operation of operations) {
-    const query = { serviceKey: portalKey(run, keyName), type: 'json', numOfRows: PAGE_SIZE };
-    rows.push(...(await wholeList(PAGE_SIZE, (pageNo) => askDataGoKr(run, operation, { ...query, pageNo }))));
-  }
-  return rows;
+/** Every row of an operation. An old date is no sign of the end, since the lists are not in date order. */
+export function allOf(run: Run<unknown>, keyName: string, operation: Operation): Promise<Rows> {
+  const query = { serviceKey: portalKey(run, keyName), type: 'json', numOfRows: PAGE_SIZE };
+  return wholeList(PAGE_SIZE, (pageNo) => askDataGoKr(run, operation, { ...query, pageNo }));
 }
 
 export function dataGoKrService(keyName: string): Pick<Live, 'contract' | 'hosts' | 'imageHosts' | 'keys' | 'quota'> {

@@ -1,5 +1,7 @@
 import type { Recall } from '@consumer-safety/core/content/item';
+import { isFaultOfReply } from '../kit/failure.ts';
 import { KOREAN_OPEN_DATA } from '../kit/licences.ts';
+import { asSummaries } from '../kit/live.ts';
 import type { RowResult, Source } from '../kit/source.ts';
 import { allOf, dataGoKrService, type Operation, readDataGoKr } from './data-go-kr.ts';
 import type { Rows } from './listing.ts';
@@ -32,7 +34,19 @@ export function mfdsSource({ keyName, operations, recallsOf, ...about }: MfdsSer
       ...dataGoKrService(keyName),
       everyMinutes: 180,
       async *pages(run) {
-        yield { rows: recallsOf(await allOf(run, keyName, operations)), list: { name: about.id } };
+        const rows: Rows = [];
+        let failure: Error | undefined;
+        for (const operation of operations) {
+          try {
+            rows.push(...(await allOf(run, keyName, operation)));
+          } catch (error) {
+            // A recall without its lots or its firm is better than none.
+            if (!isFaultOfReply(error)) throw error;
+            failure ??= error;
+          }
+        }
+        const recalls = recallsOf(rows);
+        yield failure ? { rows: asSummaries(recalls), failure } : { rows: recalls, list: { name: about.id } };
       },
     },
   };

@@ -1,13 +1,13 @@
 import type { Recall } from '@consumer-safety/core/content/item';
 import type { NoticeKind } from '@consumer-safety/core/content/vocabulary';
-import { SourceFailure } from '../../kit/failure.ts';
+import { isFaultOfReply } from '../../kit/failure.ts';
 import { valueAt } from '../../kit/json-rows.ts';
 import { KOREAN_API_TERMS } from '../../kit/licences.ts';
 import { allRows, type Live, type Run } from '../../kit/live.ts';
 import { numberedPages, type Progress } from '../../kit/numbered-pages.ts';
 import { joinPresent, labelled, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
-import { type Bytes, type RowResult, type Source, UnreadableInput } from '../../kit/source.ts';
+import type { Bytes, RowResult, Source } from '../../kit/source.ts';
 import { type XmlFields, xmlRows } from '../../kit/xml-rows.ts';
 import { portalError } from '../../portals/error-codes.ts';
 import { countIn, type Listing, lastPageTest, type Rows, recordsOf } from '../../portals/listing.ts';
@@ -99,9 +99,8 @@ const live: Live<Progress> = {
           rows.push(await withDetails(run, row));
         } catch (error) {
           // One product whose details always fail must not keep the rest of the list out.
-          const isOwn = error instanceof SourceFailure ? error.kind === 'publisher' : error instanceof UnreadableInput;
-          if (!isOwn) throw error;
-          failure = error as Error;
+          if (!isFaultOfReply(error)) throw error;
+          failure = error;
           rows.push(...recordsOf([row], toRecall));
         }
       }
