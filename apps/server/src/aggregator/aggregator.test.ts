@@ -71,6 +71,20 @@ describe('a run', () => {
     });
   });
 
+  test('a field that is gone from every row is not erased, and new records still come in', async () => {
+    const world = await oneSource();
+    await world.serve(rows(3).map((row) => ({ ...row, barcodes: ['08809999000013'] })));
+    expect(await world.serve(rows(4))).toMatchObject({ added: 1, changed: 0, failure: { kind: 'shrunk' } });
+    expect(await world.serve(rows(4), { acceptShrink: true })).toMatchObject({ outcome: 'done', changed: 3 });
+  });
+
+  test('different rows that share one id fail the run, and its dry run too', async () => {
+    const world = await oneSource();
+    const failure = { kind: 'unreadable', message: expect.stringContaining('the same id') };
+    expect(await world.serve(rows(5).map(({ id }) => ({ id: 'one', title: id })))).toMatchObject({ failure });
+    expect(await dryRun(world.roster.sources[0], world.roster)).toMatchObject({ failure });
+  });
+
   test('one bad row costs only itself', async () => {
     const world = await oneSource();
     expect(await world.serve([...rows(3), { id: 'bad', category: 'soup' }])).toMatchObject({

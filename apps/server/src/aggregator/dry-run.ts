@@ -30,7 +30,7 @@ export async function dryRun(source: LiveSource, roster: Roster): Promise<Trial>
       checkpoint: undefined,
       stored: async () => undefined,
     })) {
-      error ??= changedShape(page.rows, trial.records > 0) ?? page.failure;
+      error ??= page.failure ?? changedShape(page.rows, trial.records > 0);
       for (const row of page.rows) {
         if ('item' in row && trial.records++ < SHOWN_RECORDS) trial.sample.push(row.item);
         if ('refused' in row && trial.refused++ < SHOWN_REFUSALS) {

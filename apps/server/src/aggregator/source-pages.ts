@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { distinctIds } from '@consumer-safety/connectors/kit/distinct-ids';
 import { createHttp } from '@consumer-safety/connectors/kit/http';
 import { type Live, limitsOf, type Page, type Run } from '@consumer-safety/connectors/kit/live';
 import { redact, withoutSecrets } from '@consumer-safety/connectors/kit/redact';
@@ -48,6 +49,7 @@ export async function* sourcePages(
   });
   for await (const page of live.pages({ http, checkpoint, stored, now, env, key: (name) => keyIn(env, name) })) {
     signal.throwIfAborted();
-    yield secrets.length > 0 ? { ...page, rows: page.rows.map((row) => keyless(row, secrets)) } : page;
+    const rows = page.rows.map(distinctIds());
+    yield { ...page, rows: secrets.length > 0 ? rows.map((row) => keyless(row, secrets)) : rows };
   }
 }

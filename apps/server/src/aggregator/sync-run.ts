@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
-import { limitsOf, type Page } from '@consumer-safety/connectors/kit/live';
+import { asSummaries, limitsOf, type Page } from '@consumer-safety/connectors/kit/live';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import { compactAfter, emptyReport, RowBatch, type RowsReport } from '../services/store-rows.ts';
 import type { ContentStore, Writer } from '../store/content-store.ts';
 import { DailyQuota } from './daily-quota.ts';
 import { changedShape, describeFailure, type Failure } from './failures.ts';
 import { KnownLists } from './known-lists.ts';
+import { lostField } from './lost-field.ts';
 import { afterFailure, afterPause, afterSuccess } from './next-run.ts';
 import { keysDigest, type Roster } from './roster.ts';
 import { type LiveSource, sourcePages } from './source-pages.ts';
@@ -44,7 +45,7 @@ export class SyncRun {
   #requests = 0;
   #caughtUp = false;
   #error?: unknown;
-  /** After a page that was not stored, later checkpoints would lead the next run past it. */
+  /** After a page that was not stored in full, later checkpoints would lead the next run past it. */
   #skippedPage = false;
 
   constructor(store: ContentStore, source: LiveSource, roster: Roster, state: SyncState, options: RunOptions) {
@@ -98,12 +99,14 @@ export class SyncRun {
       },
     })) {
       const { added, changed, unchanged } = this.#rows;
+      const { acceptShrink } = this.#options;
       const distrust =
         changedShape(page.rows, added + changed + unchanged > 0) ??
-        (this.#options.acceptShrink ? undefined : await lists.shrinkage(page, notes, now()));
-      this.#error ??= distrust ?? page.failure;
-      if (distrust) this.#skippedPage = true;
-      else await this.#storePage(page, lists);
+        (acceptShrink ? undefined : await lists.shrinkage(page, notes, now()));
+      const loss = distrust || acceptShrink ? undefined : await lostField(page.rows, this.#store);
+      this.#error ??= page.failure ?? distrust ?? loss;
+      if (distrust || loss) this.#skippedPage = true;
+      if (!distrust) await this.#storePage(loss ? { ...page, rows: asSummaries(page.rows) } : page, lists);
       // Only at a checkpoint, or every run would spend the quota on the same unfinished stretch.
       const mayPause = this.#caughtUp && page.checkpoint !== undefined;
       if (mayPause && !(await this.#quota.allowsOldRecords(now()))) return 'quota';

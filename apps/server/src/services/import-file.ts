@@ -1,3 +1,4 @@
+import { distinctIds } from '@consumer-safety/connectors/kit/distinct-ids';
 import { type Bytes, type Source, UnreadableInput } from '@consumer-safety/connectors/kit/source';
 import type { ContentStore } from '../store/content-store.ts';
 import { emptyReport, RowBatch, type RowsReport } from './store-rows.ts';
@@ -7,7 +8,8 @@ export function importFile(store: ContentStore, source: Source, bytes: Bytes, no
   return store.write(async (writer) => {
     const report = emptyReport();
     const batch = new RowBatch(report);
-    for await (const row of source.read(bytes)) await batch.store(writer, row);
+    const distinct = distinctIds();
+    for await (const row of source.read(bytes)) await batch.store(writer, distinct(row));
 
     const [first] = report.refusals;
     if (first && !batch.hasRecords) {

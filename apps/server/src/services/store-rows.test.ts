@@ -44,3 +44,12 @@ test("a list's summary gives way to the whole notice, and never replaces it", as
   await put(notice);
   expect(await put(list)).toMatchObject([{ maker: 'Pipwick' }]);
 });
+
+test("a body's file amends its own record, and never replaces another body's that has the same number", async () => {
+  const put = await storeOf('content');
+  const notice = (sourceBody, title) => ({ id: '2030-1', type: 'safety', category: 'goods', sourceBody, title });
+  await put(notice('한별시', '전기장판'));
+  expect(await put(notice('한별시', '전기요'))).toMatchObject([{ title: '전기요' }]);
+  expect(await put(notice('한별시청', '전기요'))).toMatchObject([{ sourceBody: '한별시청' }]);
+  await expect(put(notice('도담군', '가습기'))).rejects.toThrow(/its id, 2030-1, is that of "전기요" of 한별시청/);
+});

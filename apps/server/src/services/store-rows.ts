@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
 import { validRecord } from '@consumer-safety/connectors/kit/record';
 import type { RecordRow, RowResult } from '@consumer-safety/connectors/kit/source';
 import type { ContentItem } from '@consumer-safety/core/content/item';
+import { shorten } from '@consumer-safety/core/content/shorten';
 import type { Day } from '@consumer-safety/core/values/day';
 import type { ContentStore, Writer } from '../store/content-store.ts';
 
@@ -33,7 +33,7 @@ export async function compactAfter(store: ContentStore, counts: Counts[]): Promi
 export class RowBatch {
   readonly #report: RowsReport;
   readonly #seenOn?: Day;
-  readonly #digests = new Map<string, string>();
+  readonly #ids = new Set<string>();
 
   /** `seenOn` is the day to list new records under if they have no date. Without it they sort last. */
   constructor(report: RowsReport, seenOn?: Day) {
@@ -42,7 +42,7 @@ export class RowBatch {
   }
 
   get hasRecords(): boolean {
-    return this.#digests.size > 0;
+    return this.#ids.size > 0;
   }
 
   async store(writer: Writer, row: RowResult): Promise<void> {
@@ -60,13 +60,13 @@ export class RowBatch {
     if (this.#report.refused++ < MAX_LISTED_REFUSALS) this.#report.refusals.push({ position, reason });
   }
 
-  async #put(writer: Writer, { item, position, rows, provisionalId, summary }: RecordRow): Promise<void> {
-    const digest = hash('sha1', JSON.stringify(item), 'base64');
-    // Letting the later row win would silently lose a record, and change the store on every import.
-    if ((this.#digests.get(item.id) ?? digest) !== digest) {
-      return this.#refuse(position, `an earlier row with other content has the same id, ${item.id}`);
+  async #put(writer: Writer, { item, position, rows, provisionalId, summary, chosenId }: RecordRow): Promise<void> {
+    const holder = chosenId ? await writer.get(item.id) : undefined;
+    if (holder && holder.sourceBody !== item.sourceBody && holder.title !== item.title) {
+      const other = `"${shorten(holder.title, 40)}" of ${holder.sourceBody}`;
+      return this.#refuse(position, `its id, ${item.id}, is that of ${other}. Put the body's name before it`);
     }
-    this.#digests.set(item.id, digest);
+    this.#ids.add(item.id);
     if (summary && (await writer.get(item.id))) {
       this.#report.unchanged += rows;
       return;
@@ -78,7 +78,7 @@ export class RowBatch {
 
   /** A record keeps the id that phones already know. Of several that fit one provisional record, only the first does. */
   async #takesOver(writer: Writer, id: string, provisionalId: string): Promise<boolean> {
-    if (this.#digests.has(provisionalId) || !(await writer.get(provisionalId)) || (await writer.get(id))) return false;
+    if (this.#ids.has(provisionalId) || !(await writer.get(provisionalId)) || (await writer.get(id))) return false;
     const heir = await writer.notes.get<string>(KEYED_AS, provisionalId);
     if (heir === undefined) await writer.notes.put(KEYED_AS, provisionalId, id);
     return (heir ?? id) === id;

@@ -24,6 +24,8 @@ export interface RecordRow {
   provisionalId?: string;
   /** Marks a record that lacks some of its details, and so never replaces a stored one. */
   summary?: boolean;
+  /** Marks an id that its body chose, and that another body may have chosen too. */
+  chosenId?: boolean;
 }
 
 export type RowResult =

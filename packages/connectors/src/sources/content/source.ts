@@ -17,6 +17,8 @@ export const content: Source = {
   licence: { ko: '자료마다 표시된 기관의 조건에 따름', en: 'Under the terms of the body named on each item' },
   async *read(bytes) {
     const [head, whole] = await peek(bytes);
-    yield* isJson(head) ? readJsonLines(whole, ID) : readSpreadsheet(whole, ID);
+    for await (const row of isJson(head) ? readJsonLines(whole, ID) : readSpreadsheet(whole, ID)) {
+      yield 'item' in row && row.item.sourceId === ID ? { ...row, chosenId: true } : row;
+    }
   },
 };
