@@ -1,5 +1,7 @@
+import { Readable } from 'node:stream';
 import type { Cells } from '../kit/cells/cell-fields.ts';
 import { csvRows, headerKey } from '../kit/csv-rows.ts';
+import { declaredText, WRONG_ENCODING } from '../kit/declared-text.ts';
 import { SourceFailure } from '../kit/failure.ts';
 import { type FeedEntry, feedEntries } from '../kit/feed-entries.ts';
 import { jsonRows, valueAt } from '../kit/json-rows.ts';
@@ -7,6 +9,8 @@ import { type Bytes, UnreadableInput } from '../kit/source.ts';
 import { type XmlFields, xmlRows } from '../kit/xml-rows.ts';
 import { FIELD_NAMES, fieldOfColumn } from '../sources/content/columns.ts';
 import { type FeedSettings, isSyndicated, isTable } from './feed-settings.ts';
+
+const MAX_XML_MEGABYTES = 20;
 
 /** A feed's row as texts by the name of the record's field; undefined where the row lacks the field altogether. */
 export type FeedRow = { position: string } & ({ cells: Cells } | { refused: string });
@@ -66,7 +70,13 @@ async function* fromXml(bytes: Bytes, feed: FeedSettings): AsyncGenerator<[strin
   const path = feed.rows?.split('.') ?? [];
   const envelope: XmlFields = Object.create(null);
   let count = 0;
-  for await (const row of xmlRows(bytes, { root: path[0] ?? '', row: path.at(-1) ?? '', envelope })) {
+  const text = await declaredText(bytes, MAX_XML_MEGABYTES);
+  if (text.includes('\uFFFD')) throw new UnreadableInput(WRONG_ENCODING);
+  for await (const row of xmlRows(Readable.from([Buffer.from(text)]), {
+    root: path[0] ?? '',
+    row: path.at(-1) ?? '',
+    envelope,
+  })) {
     count++;
     yield row;
   }

@@ -183,3 +183,15 @@ test('a table needs only its unusual columns named, and is a whole list', async 
   ]);
   expect(pages[0].list).toBeDefined();
 });
+
+test('XML is read in the encoding that it declares', async () => {
+  const source = feed('format: xml', 'category: food', 'rows: list.item');
+  const saying = (encoding) => () => ({
+    body: Buffer.from(
+      `<?xml version="1.0" encoding="${encoding}"?><list><item><title>\xC1\xA9\xB8\xAE</title></item></list>`,
+      'latin1',
+    ),
+  });
+  expect((await replay(source, saying('EUC-KR'))).items).toMatchObject([{ title: '젤리' }]);
+  expect((await replay(source, saying('UTF-8'))).error.message).toMatch(/not in the encoding that it declares/);
+});

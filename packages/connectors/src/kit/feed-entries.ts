@@ -1,6 +1,5 @@
-import { decodeBuffer } from 'encoding-sniffer';
+import { declaredText, WRONG_ENCODING } from './declared-text.ts';
 import { type Bytes, UnreadableInput } from './source.ts';
-import { wholeInput } from './whole-input.ts';
 
 const MAX_FEED_MEGABYTES = 8;
 
@@ -86,7 +85,7 @@ function entriesOf({ format, feed }: Feed): FeedEntry[] {
 
 /** The entries of an RSS or Atom feed, in the encoding that it declares. Any other page is an error, never "no entries". */
 export async function* feedEntries(bytes: Bytes): AsyncGenerator<[position: string, entry: FeedEntry]> {
-  const text = decodeBuffer(await wholeInput(bytes, MAX_FEED_MEGABYTES, 'a feed'), { defaultEncoding: 'utf-8' });
+  const text = await declaredText(bytes, MAX_FEED_MEGABYTES);
   const { parseFeed } = await import('feedsmith');
   let entries: FeedEntry[];
   try {
@@ -99,7 +98,7 @@ export async function* feedEntries(bytes: Bytes): AsyncGenerator<[position: stri
     throw new UnreadableInput('it is cut short: the feed does not end');
   }
   if (entries.length > 0 && entries.every(({ title }) => title?.includes('\uFFFD'))) {
-    throw new UnreadableInput('its text is not in the encoding that it declares (UTF-8, where it declares none)');
+    throw new UnreadableInput(WRONG_ENCODING);
   }
   for (const [index, entry] of entries.entries()) yield [`entry ${index + 1}`, entry];
 }

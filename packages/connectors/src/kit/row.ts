@@ -1,7 +1,7 @@
 import type { Day } from '@consumer-safety/core/values/day';
 import { decodeHTMLStrict } from 'entities';
 import { RefusedRow } from './source.ts';
-import { writtenDay } from './written-day.ts';
+import { writtenDay, yearFirstDay } from './written-day.ts';
 
 const SAYS_NOTHING =
   /^(?:[-.]*|n\/?a|none|null|unknown|not (?:specified|available|known)|없음|데이터없음|해당\s?없음|알수없음)$/i;
@@ -55,10 +55,15 @@ export class Row {
     return this.text(name)?.match(/https?:\/\/(?:(?!,\s*http|\|\|)\S)+/)?.[0];
   }
 
-  /** A date, with or without a time; null where the field is empty. */
+  /** A date, with or without a time; null where the field is empty or all zeros. */
   day(name: string): Day | null {
     const text = this.text(name);
-    return text === undefined ? null : writtenDay(name, text);
+    return text === undefined || /^[0\s:./-]+$/.test(text) ? null : writtenDay(name, text);
+  }
+
+  /** A date that the record can do without, so that one in free text refuses nothing. */
+  sideDay(name: string): Day | undefined {
+    return yearFirstDay(this.text(name) ?? '') ?? undefined;
   }
 
   rows(name: string): Row[] {

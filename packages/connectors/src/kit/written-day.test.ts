@@ -14,6 +14,10 @@ test('every spelling of a day is read as that day, or refused if it could be ano
         `${year}년 ${month}월 ${date}일`,
         Number(day.replaceAll('-', '')).toLocaleString('en-US'),
         `${day.replaceAll('-', '')}.0`,
+        `${day.replaceAll('-', '')}0930`,
+        `${day.replaceAll('-', '')} 09:30`,
+        `토, ${day.slice(8)} ${month}월 ${year} 09:30:00 KST`,
+        new Date(`${day}T12:00`).toDateString().replace(/(?= \d{4})/, ' 09:30:00 KST'),
         new Date(day).toUTCString(),
         new Date(day).toLocaleDateString('en-US', { dateStyle: 'long', timeZone: 'UTC' }),
       ];

@@ -9,9 +9,14 @@ const SHORT_YEAR = /^['’‘`](?=\d\d\s*[-./년])/;
 const NAMED_MONTH =
   /^(?:[a-z]{3,9},?\s+(?=\d\d?\s|[a-z]))??(?:(?<before>\d\d?)[\s.-]+(?<month>[a-z]{3,9})|(?<first>[a-z]{3,9})\.?\s+(?<after>\d\d?)(?:st|nd|rd|th)?)[\s.,-]+(?<year>\d{4}|(?<=-)\d\d)(?![\d:])/i;
 
+// As Java writes them: "토, 05 1월 2030 09:00:00 KST" under a Korean locale, and "Sat Jan 05 09:00:00 KST 2030".
+const KOREAN_MONTH = /^(?:\S+, )?(\d\d?) (\d\d?)월 (\d{4})/;
+const TIME_BEFORE_YEAR = / \d\d:\d\d:\d\d \S+(?= \d{4}$)/;
+
 export function yearFirstDay(text: string): Day | null {
   const parts =
-    /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text) ?? /^(\d{4})\s*[-./년]\s*(\d\d?)\s*[-./월]\s*(\d\d?)(?!\d)/.exec(text);
+    /^(\d{4})(\d\d)(\d\d)(?:\d{4}|\d{6}|[ T]\d.*)?$/.exec(text) ??
+    /^(\d{4})\s*[-./년]\s*(\d\d?)\s*[-./월]\s*(\d\d?)(?!\d)/.exec(text);
   return parts && dayFromParts(Number(parts[1]), Number(parts[2]), Number(parts[3]));
 }
 
@@ -33,7 +38,12 @@ function yearLastDay(text: string): Day | null {
 
 /** The day that a field names, in any spelling that has only one meaning. Otherwise it refuses the row. */
 export function writtenDay(name: string, written: string): Day {
-  const text = written.normalize('NFKC').trim().replace(SHORT_YEAR, '20');
+  const text = written
+    .normalize('NFKC')
+    .trim()
+    .replace(SHORT_YEAR, '20')
+    .replace(KOREAN_MONTH, '$3-$2-$1')
+    .replace(TIME_BEFORE_YEAR, '');
   // A date cell that has lost its format shows Excel's count of days. These run from 1982 to 2064.
   const count = /^[345]\d{4}(?:\.\d+)?$/.test(text) && addDays(EXCEL_DAY_ZERO, Number.parseInt(text, 10));
   const day = count || yearFirstDay(wholeNumber(text)) || namedMonthDay(text) || yearLastDay(text);

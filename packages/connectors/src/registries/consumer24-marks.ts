@@ -2,7 +2,6 @@ import type { Certificate } from '@consumer-safety/core/check/certification';
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
 import { Row } from '../kit/row.ts';
 import { UnreadableInput } from '../kit/source.ts';
-import { yearFirstDay } from '../kit/written-day.ts';
 import { CONSUMER24_API, CONSUMER24_HOST, CONSUMER24_PAGE_SIZE, readConsumer24 } from '../portals/consumer24.ts';
 import { recordFor, statusOfState } from './certificates.ts';
 import { kcNumberIn, REGISTRY_KEEP_HOURS, type RegistryLookup, radioNumberIn } from './registry.ts';
@@ -43,7 +42,7 @@ function markNumberIn(code: CodeReading, words: string[]): string | undefined {
 function toCertificate(row: Row, type: string): Certificate {
   const stateText = row.text('crtfcSttus');
   const ends = row.text('crtfcEndde');
-  const validUntil = yearFirstDay(ends ?? '') ?? undefined;
+  const validUntil = row.sideDay('crtfcEndde');
   const status = statusOfState(stateText);
   return {
     number: row.required('crtfcNo'),

@@ -30,6 +30,15 @@ describe('kr-consumer24', () => {
     expect((await recall({ shrtcomCn: '', injryCauseResult: '' })).hazard).toBeUndefined();
   });
 
+  test('keeps a recall whose date is zeros, or whose campaign starts in free text', async () => {
+    expect(
+      await itemOf('kr-consumer24', { recallPublictBgnde: '00000000', recallBgnde: '부품 입고 후' }),
+    ).toMatchObject({
+      publishedAt: null,
+      startedAt: undefined,
+    });
+  });
+
   test('reads lists: models that end in a comma, several barcodes, pictures and notices', async () => {
     expect(
       await recall({

@@ -49,7 +49,7 @@ function toRecall(row: Row): Recall {
     sourceBody: row.text('infoOriginInstt') ?? '소비자24',
     sourceUrl: notice ?? row.address('infoOriginInsttUrl'),
     publishedAt: row.day('recallPublictBgnde'),
-    startedAt: row.day('recallBgnde') ?? undefined,
+    startedAt: row.sideDay('recallBgnde'),
     language: 'ko',
     body:
       joinPresent(

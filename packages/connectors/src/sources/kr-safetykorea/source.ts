@@ -21,7 +21,7 @@ function toRecall(row: Row): Recall {
     category: 'goods',
     sourceBody: '국가기술표준원',
     publishedAt: row.day('publishDate'),
-    startedAt: row.day('recallStaDate') ?? undefined,
+    startedAt: row.sideDay('recallStaDate'),
     language: 'ko',
     body:
       joinPresent(

@@ -7,7 +7,6 @@ import { jsonRows, valueAt } from '../../kit/json-rows.ts';
 import { contentKey, joinPresent, labelled, recordId, toResult, unlessEmpty } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
 import { type Bytes, RefusedRow, type RowResult, type Source } from '../../kit/source.ts';
-import { yearFirstDay } from '../../kit/written-day.ts';
 import { openFdaLive } from './live.ts';
 
 const ID = 'us-fda';
@@ -32,7 +31,7 @@ function toRecall(row: Row): Recall {
   if (!category) throw new RefusedRow(`product_type "${row.text('product_type')}" is not known`);
   const number = row.text('recall_number')?.toUpperCase();
   const publishedAt = row.day('report_date');
-  const started = yearFirstDay(row.text('recall_initiation_date') ?? '');
+  const started = row.sideDay('recall_initiation_date');
   const [drug] = row.rows('openfda');
   const lots = joinPresent(' ', row.spaced('code_info'), row.spaced('more_code_info'));
   return {
