@@ -85,13 +85,19 @@ describe('a run', () => {
     expect(await dryRun(world.roster.sources[0], world.roster)).toMatchObject({ failure });
   });
 
-  test('one bad row costs only itself', async () => {
+  test('one bad row costs only itself, and shows in the status until it is mended', async () => {
     const world = await oneSource();
     expect(await world.serve([...rows(3), { id: 'bad', category: 'soup' }])).toMatchObject({
       outcome: 'done',
       added: 3,
       refusals: [{ position: 'record 4' }],
     });
+    expect((await world.status()).sync.refused).toEqual({
+      rows: 1,
+      example: expect.stringMatching(/^record 4: category/),
+    });
+    await world.serve(rows(4));
+    expect((await world.status()).sync.refused).toBeUndefined();
   });
 
   test('goes on from its checkpoint, and is fresh as soon as the newest page is in', async () => {

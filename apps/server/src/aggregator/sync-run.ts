@@ -147,9 +147,23 @@ export class SyncRun {
         ? { at: instant(now), kind: failure.kind, message: failure.message }
         : this.#state.lastFailure,
       nextRunAt: instant(failure ? afterFailure(live, now, failure, failuresInARow) : unfailed),
+      refused: this.#refusedRows(),
       load: readAll ? 'done' : this.#state.load,
       keysDigest: keysDigest(this.#source, this.#roster.env),
     });
+  }
+
+  /** A run that was sent no rows, as when a file has not changed, leaves the last count true. */
+  #refusedRows(): SyncState['refused'] {
+    const {
+      added,
+      changed,
+      unchanged,
+      refused,
+      refusals: [first],
+    } = this.#rows;
+    if (first) return { rows: refused, example: `${first.position}: ${first.reason}` };
+    return added + changed + unchanged > 0 ? undefined : this.#state.refused;
   }
 
   async #markFresh(writer: Writer): Promise<void> {

@@ -23,9 +23,10 @@ function stateOf({ sync, stale, updatedAt }: SourceStatus): string {
 
 function remarksOn({ id, sync }: SourceStatus): string[] {
   if (!sync || sync.setup === 'off') return [];
-  const { missingKeys, lastFailure: failure } = sync;
+  const { missingKeys, lastFailure: failure, refused } = sync;
   return [
     ...(missingKeys.length > 0 ? [`${id} lacks ${missingKeys.join(', ')}`] : []),
+    ...(refused ? [`${id} refused ${refused.rows} of its last run's rows, as at ${refused.example}`] : []),
     ...(failure ? [`${id} last failed at ${toMinute(failure.at)} (${failure.kind}): ${failure.message}`] : []),
   ];
 }

@@ -44,6 +44,7 @@ function syncStatus(source: Source, { env }: Roster, state = NEVER_SYNCED): Sync
     lastSuccessAt: state.lastSuccessAt,
     lastFailure: state.lastFailure,
     failing: state.failuresInARow > 0,
+    refused: state.refused,
     loading: state.load === 'begun',
     nextRunAt: setup === 'ready' ? state.nextRunAt : null,
   };

@@ -34,6 +34,8 @@ const SyncStatusSchema = v.object({
   lastFailure: v.nullable(v.object({ at: InstantSchema, kind: v.picklist(FAILURE_KINDS), message: v.string() })),
   /** Whether the latest run failed. */
   failing: v.boolean(),
+  /** The rows that its latest run could not read, if any. The example is for operators, in English. */
+  refused: v.optional(v.object({ rows: v.number(), example: v.string() })),
   /** Whether its first load has begun and has yet to reach the oldest records. */
   loading: v.boolean(),
   /** Null where no run is planned. */

@@ -46,7 +46,7 @@ const placeOf = (source: SourceStatus): number => Object.keys(STATE_TONES).index
 function Source({ source }: { source: SourceStatus }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const { lastFailure, failing, nextRunAt } = source.sync ?? {};
+  const { lastFailure, failing, nextRunAt, refused } = source.sync ?? {};
   const failure =
     lastFailure && [formatInstant(lastFailure.at, language), t(lastFailure.kind), failing ? [] : t('recovered')].flat();
   return (
@@ -61,6 +61,7 @@ function Source({ source }: { source: SourceStatus }): ReactNode {
           [t('records'), source.records > 0 && formatNumber(source.records)],
           [t('newest'), source.newestAt !== null && formatDay(source.newestAt, language)],
           [t('updated'), source.updatedAt !== null && formatInstant(source.updatedAt, language)],
+          [t('unread'), refused && formatNumber(refused.rows)],
           [t('lastFailure'), failure?.join('\n')],
           [
             t('nextRun'),

@@ -44,6 +44,7 @@ export const strings = defineStrings('settings', {
   failing: ['받기 실패', 'Update failed'],
   inPart: ['일부만 연결됨', 'Connected in part'],
   lastFailure: ['마지막 실패', 'Last failure'],
+  unread: ['읽지 못한 공고', 'Unreadable notices'],
   recovered: ['그 뒤에 다시 받았어요.', 'It has been updated since.'],
   nextRun: ['다음 예정', 'Next update'],
   unreachable: ['기관 서버에 연결하지 못했어요.', 'Its server could not be reached.'],
