@@ -9,7 +9,9 @@ import { RefusedRow } from './source.ts';
 /** Every step leaves its own result as it is, so that importing an export changes nothing. */
 export function contentRecord(fields: Record<string, unknown>): ContentItem {
   const defaults = { publishedAt: null, language: 'ko', body: '', tags: [] };
-  const item = validRecord({ ...defaults, ...fields, alsoIn: undefined });
+  // Text that was copied from a web page brings its no-break spaces.
+  const spaced = JSON.parse(JSON.stringify(fields).replaceAll('\u00A0', ' '));
+  const item = validRecord({ ...defaults, ...spaced, alsoIn: undefined });
   if (item.sourceId === GUIDES_SOURCE_ID || item.sourceId === SAMPLE_SOURCE_ID) {
     throw new RefusedRow(`sourceId "${item.sourceId}" is kept for the app's own content`);
   }

@@ -7,7 +7,6 @@ import { wholeInput } from './whole-input.ts';
 const MAX_TABLE_MEGABYTES = 64;
 const ZIP = '504b0304';
 const COMPOUND_FILE = 'd0cf11e0';
-const NOT_CP949 = 'it is not UTF-8 or CP949 text. Save it as "CSV UTF-8" or xlsx';
 
 export type CsvRow = { position: string } & ({ fields: Record<string, string> } | { refused: string });
 
@@ -17,7 +16,6 @@ export type ColumnNamer = (cell: string) => string | undefined;
 export const headerKey = (cell: string): string => cell.normalize('NFKC').replace(/[\s\u200B\uFEFF]/g, '');
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
-const isGarbled = (cell: string): boolean => cell.includes('\uFFFD');
 
 async function sheetsOf(file: Buffer, headerScore: (cells: string[]) => number): Promise<Sheet[]> {
   const signature = file.toString('hex', 0, 4);
@@ -44,8 +42,6 @@ function* rowsUnder(header: string[], sheet: Sheet, isRead: (name: string) => bo
     const lost = read.find((index) => lossIn(cells[index] ?? ''));
     if (cells.length < needed || !cells.slice(header.length).every(isBlank)) {
       yield { position, refused: `it has ${cells.length} cells, and the header has ${width}` };
-    } else if (sheet.legacyEncoding && cells.some(isGarbled)) {
-      yield { position, refused: 'it has bytes that are not text in the encoding of the header' };
     } else if (lost !== undefined) {
       yield { position, refused: `${header[lost]} ${lossIn(cells[lost] ?? '')}` };
     } else {
@@ -78,11 +74,6 @@ export async function* csvRows(bytes: Bytes, columns: readonly string[], namer?:
       .sort((one, other) => one.missing.length - other.missing.length);
     if (!best) continue;
     if (best.missing.length < fewestMissing.length) fewestMissing = best.missing;
-    // Korean in the header proves the encoding. Without it, stray bytes mean that other rows may be misread unseen.
-    const proven = best.cells.some((cell) => known(cell) && /[가-힣]/.test(cell));
-    if (sheet.legacyEncoding && !proven && lines.some(({ cells }) => cells.some(isGarbled))) {
-      throw new UnreadableInput(NOT_CP949);
-    }
     if (best.missing.length > 0) {
       if (best.missing.length <= columns.length / 2) {
         nearMisses.push({

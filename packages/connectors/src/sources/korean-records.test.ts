@@ -383,6 +383,11 @@ describe('kr-kca-prices', () => {
     price('가온 우리밀밀가루 중력분(500g)', 10, '한별슈퍼', '2026-09-18'),
   ];
 
+  test('a price with a point for its thousands is refused, and not read as two won', async () => {
+    const { refused } = await read('kr-kca-prices', portal.csvOf([price('들녘 밀가루(1kg)', '2.000', '가게')]));
+    expect(refused).toMatchObject([{ refused: expect.stringMatching(/"2.000" is not a clear amount/) }]);
+  });
+
   test('compares a kind of product by its middle prices in the latest survey', async () => {
     const { items, results, refused } = await read(
       'kr-kca-prices',

@@ -5,6 +5,7 @@ import * as publishers from '../testing/overseas/publishers.ts';
 import { read } from '../testing/read.ts';
 import { NO_REAL_DATA, shared } from '../testing/real-data.ts';
 import { replay } from '../testing/replay.ts';
+import { toCsv } from '../testing/spreadsheets.ts';
 import { SOURCES } from './catalogue.ts';
 
 const TODAY = '2026-10-15';
@@ -299,6 +300,16 @@ describe('us-nhtsa', () => {
       { rows: 2, item: { modelOrLot: 'VOLTMOTH GLIDER 2025 2026', body: expect.stringMatching(/affected: 91$/) } },
       { item: { modelOrLot: 'VOLTMOTH MOTH', hazard: 'The 2" bolt is loose. More', publishedAt: '2026-10-01' } },
     ]);
+  });
+
+  test('the flat file gives the same records after a trip through Excel', async () => {
+    const lines = [line('26V001000', 'GLIDER', '2026'), line('26V002000', 'MOTH', '2025')];
+    const saved = toCsv(
+      [lines[0], '\t\t', lines[1]].map((text) => text.split('\t')),
+      '\t',
+    );
+    const { items } = await read('us-nhtsa', lines.join('\n'));
+    expect(await read('us-nhtsa', saved.replaceAll('\r\n', '\r'))).toMatchObject({ items, refused: [] });
   });
 
   test.each([

@@ -39,7 +39,7 @@ function barcodes(field: string, text: string): string[] {
   return codes;
 }
 
-function price(field: string, text: string): number {
+export function wonIn(field: string, text: string): number {
   const won = /^0\s*원?$/.test(text) ? 0 : valueIn(readWon(text));
   if (won === undefined)
     throw new RefusedRow(`${field} "${text.slice(0, 40)}" is not a clear amount of won. Write it as 35000`);
@@ -75,7 +75,7 @@ const READERS: Record<string, (field: string, text: string) => unknown> = {
   imageUrl: address,
   rows: json,
   translations: json,
-  price,
+  price: wonIn,
   scores,
   withdrawn: (_, text) => chosen('withdrawn', text) === 'true',
   country: (_, text) => text.toUpperCase(),

@@ -32,11 +32,13 @@ function delimiterOf(text: string, headerScore: (cells: string[]) => number): st
 
 /** CSV and its kin, in what Excel writes in Korea: CP949, UTF-8, or UTF-16 with its byte-order mark. */
 export function delimitedSheet(file: Buffer, headerScore: (cells: string[]) => number): Sheet {
-  const legacyEncoding = !isUtf8(file);
+  const isUnicode = isUtf8(file);
   // A byte-order mark outranks this label. Node's own decoder misreads the syllables that CP949 adds to EUC-KR.
-  const text = decodeBuffer(file, { userEncoding: legacyEncoding ? 'euc-kr' : 'utf-8' });
-  if (text.slice(0, HEAD_LENGTH).includes('\0')) {
-    throw new UnreadableInput('it is a binary file, or UTF-16 with no byte-order mark. Save it as "CSV UTF-8" or xlsx');
+  const text = decodeBuffer(file, { userEncoding: isUnicode ? 'utf-8' : 'euc-kr' });
+  if (text.slice(0, HEAD_LENGTH).includes('\0') || (!isUnicode && text.includes('\uFFFD'))) {
+    throw new UnreadableInput(
+      'it is not text in UTF-8, CP949, or UTF-16 with its mark. Save it as "CSV UTF-8" or xlsx',
+    );
   }
   if (/^\s*<(?:!doctype|html|table|meta|\?xml)/i.test(text)) {
     throw new UnreadableInput('it is a web page or XML, not a table. If Excel opens it, save it as xlsx');
@@ -44,6 +46,7 @@ export function delimitedSheet(file: Buffer, headerScore: (cells: string[]) => n
 
   const lines: Sheet['lines'] = [];
   let count = 0;
+  let lineBefore = 0;
   try {
     parse(text, {
       ...LENIENT,
@@ -51,12 +54,14 @@ export function delimitedSheet(file: Buffer, headerScore: (cells: string[]) => n
       on_record: (cells, info) => {
         count += cells.length;
         if (count > MAX_CELLS) throw new UnreadableInput(`it has more than the limit of ${MAX_CELLS} cells`);
-        lines.push({ position: `line ${info.lines}`, cells });
+        lines.push({ position: `line ${lineBefore + info.empty_lines + 1}`, cells });
+        // A cell can span lines, and the parser's own count is of a record's end.
+        lineBefore += cells.join().split(/\r\n?|\n/).length;
         return null;
       },
     });
   } catch (error) {
     throw error instanceof CsvError ? new UnreadableInput(`it is cut short or is not CSV: ${error.message}`) : error;
   }
-  return { lines, legacyEncoding, openEnded: !/[\r\n]$/.test(text) };
+  return { lines, openEnded: !/[\r\n]$/.test(text) };
 }

@@ -2,8 +2,6 @@
 export interface Sheet {
   /** Where a person would look for each row, and its cells as text. */
   lines: { position: string; cells: string[] }[];
-  /** Whether the text had to be read as CP949, for which any file that is not Unicode passes. */
-  legacyEncoding?: boolean;
   /** Whether the last line has no line break, as when a download stopped. */
   openEnded?: boolean;
 }

@@ -1,5 +1,5 @@
 import { peek } from '../../kit/peek.ts';
-import type { Source } from '../../kit/source.ts';
+import { type Source, UnreadableInput } from '../../kit/source.ts';
 import { readJsonLines } from './json-lines.ts';
 import { readSpreadsheet } from './spreadsheet.ts';
 
@@ -17,6 +17,7 @@ export const content: Source = {
   licence: { ko: '자료마다 표시된 기관의 조건에 따름', en: 'Under the terms of the body named on each item' },
   async *read(bytes) {
     const [head, whole] = await peek(bytes);
+    if (head.length === 0) throw new UnreadableInput('it is empty');
     for await (const row of isJson(head) ? readJsonLines(whole, ID) : readSpreadsheet(whole, ID)) {
       yield 'item' in row && row.item.sourceId === ID ? { ...row, chosenId: true } : row;
     }

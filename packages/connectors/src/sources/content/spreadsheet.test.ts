@@ -54,6 +54,7 @@ test.each(
       '바코드',
     ]),
     'Korean choices': withColumn('category', '공산품', ' 식품 '),
+    'no-break spaces': toCsv(TABLE).replaceAll(' ', '\u00A0'),
     'decomposed Hangul': toCsv(TABLE).normalize('NFD'),
     'Korean dates': withColumn('publishedAt', '2030. 1. 5.', '2030년 2월 25일 (월)'),
     'short years and day counts': withColumn('publishedAt', '’30.1.5.', '47539'),
@@ -96,6 +97,11 @@ test.each([
   expect(refused).toMatchObject([{ refused: expect.stringMatching(cause) }]);
 });
 
+test('a refusal names the line on which its row starts', async () => {
+  const file = `\r\n${toCsv(withColumn('category', '완구', '완구')).replace(';\n', ';\r\n')}`;
+  expect((await readTable(file)).refused.map(({ position }) => position)).toEqual(['line 3', 'line 5']);
+});
+
 const WORKBOOK = await toXlsx({ 목록: TABLE });
 function editedWorkbook(edit) {
   const parts = unzipSync(WORKBOOK);
@@ -113,8 +119,9 @@ test.each([
   [withHeader(HEADER.with(2, 'name')), /no header has the columns title$/],
   [withHeader(HEADER.with(7, '바코드')), /two of its columns stand for barcodes/],
   [withHeader(HEADER.with(8, '바코트')), /"바코트" would be left out/],
-  [Buffer.from(toCsv([HEADER, ROWS[1].with(2, 'Crème brûlée')]), 'latin1'), /not UTF-8 or CP949/],
-  [Buffer.from(toCsv([HEADER]), 'utf16le'), /UTF-16 with no byte-order mark/],
+  [Buffer.from(toCsv([HEADER, ROWS[1].with(2, 'Crème brûlée')]), 'latin1'), /not text in UTF-8, CP949/],
+  [Buffer.from(toCsv([HEADER]), 'utf16le'), /UTF-16 with its mark/],
+  ['', /it is empty/],
   ['<html><table></table></html>', /web page/],
   [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls/],
   [WORKBOOK.subarray(0, 900), /cut short/],

@@ -1,5 +1,6 @@
 import type { Comparison } from '@consumer-safety/core/content/item';
 import type { Day } from '@consumer-safety/core/values/day';
+import { wonIn } from '../../kit/cells/cell-fields.ts';
 import type { CsvRow } from '../../kit/csv-rows.ts';
 import { contentKey, recordId, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
@@ -38,9 +39,8 @@ interface Price {
 }
 
 function toPrice(row: Row): Price {
-  const text = row.required('판매가격');
-  const won = Number(text.replace(/[,\s원₩\\]/g, ''));
-  if (!(Number.isSafeInteger(won) && won > 0)) throw new RefusedRow(`판매가격 is not a price: "${text.slice(0, 40)}"`);
+  const won = wonIn('판매가격', row.required('판매가격'));
+  if (won === 0) throw new RefusedRow('판매가격 is 0');
   const day = row.day('조사일');
   if (!day) throw new RefusedRow('조사일 is missing');
   const shop = SHOPS.find(([pattern]) => pattern.test(row.text('판매업소') ?? ''))?.[1];

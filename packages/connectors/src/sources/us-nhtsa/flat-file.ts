@@ -32,15 +32,18 @@ interface Group {
   yearsByModel: Map<string, Set<string>>;
 }
 
+/** NHTSA quotes no cell, and its texts have stray quotation marks. Excel quotes those cells when it saves the file. */
+const unquoted = (cell: string): string => /^"((?:[^"]|"")*)"$/.exec(cell)?.[1]?.replaceAll('""', '"') ?? cell;
+
 async function* lines(bytes: Bytes): AsyncGenerator<{ record: string[]; info: Info }> {
   const parser = parse({
     delimiter: '\t',
     quote: false,
     // Left to itself the parser keeps to the first line's ending, and joins the rows that have another.
-    record_delimiter: ['\r\n', '\n'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     info: true,
     relax_column_count: true,
-    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
     max_record_size: MAX_ROW_LENGTH,
   });
   try {
@@ -79,8 +82,9 @@ function recordOf({ position, first, rows, makes, yearsByModel }: Group): RowRes
 /** The unzipped FLAT_RCL files: a row for each campaign, model, year and part, with a campaign's rows not always together. */
 export async function* readFlatFile(bytes: Bytes): AsyncGenerator<RowResult> {
   const groups = new Map<string, Group>();
-  for await (const { record, info } of lines(bytes)) {
+  for await (const { record: cells, info } of lines(bytes)) {
     const position = `line ${info.lines}`;
+    const record = cells.map(unquoted);
     const number = record[COLUMNS.CAMPNO]?.trim() ?? '';
     if (record.length <= COLUMNS.CORRECTIVE_ACTION + 1 || !/^\d\d[A-Z]\w+$/i.test(number)) {
       yield {

@@ -52,7 +52,7 @@ export const usNhtsa: Source = {
     const opening = head.toString().trimStart();
     if (opening.startsWith('PK'))
       throw new UnreadableInput('it is a zip archive. Unzip it, and import the file inside');
-    yield* /^\d/.test(opening) ? readFlatFile(whole) : readDataSet(whole);
+    yield* /^(?:[[{<]|$)/.test(opening) ? readDataSet(whole) : readFlatFile(whole);
   },
   live,
 };
