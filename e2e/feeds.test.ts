@@ -10,7 +10,8 @@ import { browserSuite, recordRequests } from './harness/suite.ts';
 
 const suite = browserSuite();
 const FEED = `<rss version="2.0"><channel><title>Notices</title>
-  <item><guid>1</guid><title>Voltmoth kettle</title><enclosure url="/1.png" type="image/png"/></item></channel></rss>`;
+  <item><guid>1</guid><title>Voltmoth kettle</title><enclosure url="/1.png" type="image/png"/></item>
+  <item><guid>2</guid><title>Voltmoth lamp</title><pubDate>soon</pubDate></item></channel></rss>`;
 
 test("a feed's picture comes through the backend, and a check says when the feed is behind", async () => {
   const photo = await sharp({ create: { width: 90, height: 60, channels: 3, background: 'red' } })
@@ -32,6 +33,7 @@ test("a feed's picture comes through the backend, and a check says when the feed
   expect((await picture).status()).toBe(200);
   await page.goto('/app/sources');
   await see(page, 'Kept up to date');
+  await see(page, 'Unreadable notices');
   await see(page, 'Its server reported an error.');
   expect(sent.filter((request) => request.startsWith(publisher.url))).toEqual([]);
 

@@ -34,7 +34,7 @@ function statesOf(source: SourceStatus): State[] {
     isStale(source, Date.now()) && 'stale',
     sync?.failing && 'failing',
     sync?.loading && 'firstLoad',
-    synced && sync?.setup === 'ready' && sync.missingKeys.length > 0 && 'inPart',
+    records > 0 && sync?.setup === 'ready' && sync.missingKeys.length > 0 && 'inPart',
   ].filter(Boolean) as State[];
   if (troubles.length > 0) return troubles;
   if (synced && sync?.setup === 'ready') return ['fresh'];
