@@ -6,13 +6,13 @@ const APP_ID = 'kr.consumersafety.app';
 const BLUE = '#1D5BD6';
 const CAMERA = 'The camera reads barcodes and takes photos of evidence.';
 
-if (process.env.EAS_BUILD_PROFILE === 'production') {
-  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-    throw new Error('A production build needs EXPO_PUBLIC_API_URL set to the https address of the backend.');
-  }
-  if (!existsSync(join(__dirname, 'snapshot', 'recall-index.json'))) {
-    throw new Error('A production build needs real bundled data. Run: consumer-safety snapshot --data DIR');
-  }
+const profile = process.env.EAS_BUILD_PROFILE;
+// A preview is a release build too: it has no Metro to find the backend by, and may not use plain http.
+if (profile && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(`A ${profile} build needs EXPO_PUBLIC_API_URL set to the https address of the backend.`);
+}
+if (profile === 'production' && !existsSync(join(__dirname, 'snapshot', 'recall-index.json'))) {
+  throw new Error('A production build needs real bundled data. Run: consumer-safety snapshot --data DIR');
 }
 
 const config: ExpoConfig = {
@@ -23,29 +23,23 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { ko: './locales/ko.json' },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
     permissions: ['android.permission.CAMERA'],
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      // Push messages and install tracking, which come with expo-notifications.
-      'com.google.android.c2dm.permission.RECEIVE',
-      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-    ],
   },
   web: { output: 'single' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    './plugins/least-permissions',
     './plugins/local-notifications-only',
     './plugins/exclude-from-backup',
     './plugins/no-third-party-reports',
     './plugins/privacy-manifest',
     'expo-background-task',
+    ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     [
       'expo-image-picker',
       {

@@ -3,7 +3,7 @@ import { proofOf } from '@consumer-safety/core/redress/passcode';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { kept } from 'expo-secure-store';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { queryClient } from '../data/api/query-client.ts';
 import { products } from '../data/products/products.ts';
 import { alertFor } from '../data/products/watch-products.ts';
@@ -15,6 +15,8 @@ const mockCamera = { permission: { hasPermission: false, canRequestPermission: f
 jest.mock('react-native-vision-camera', () => ({
   useCameraPermission: () => mockCamera.permission,
   useCameraDevice: () => mockCamera.device,
+  useObjectOutput: (options) => options,
+  isScannedCode: (object) => 'value' in object,
   Camera: (props) => {
     mockCamera.props = props;
     return null;
@@ -116,7 +118,11 @@ test('the camera has a torch, and takes a code on its second read', async () => 
   open('consumersafety://app/check');
   await press('button', 'Turn the torch on');
   expect(mockCamera.props.torchMode).toBe('on');
-  const scan = (rawValue) => act(() => mockCamera.props.outputs[0].onBarcodeScanned([{ rawValue }]));
+  const [output] = mockCamera.props.outputs;
+  const scan = (value) =>
+    act(() =>
+      Platform.OS === 'ios' ? output.onObjectsScanned([{ value }]) : output.onBarcodeScanned([{ rawValue: value }]),
+    );
   scan('036000291452');
   expect(screen.queryByText(/has a recall/)).toBeNull();
   scan('0036000291452');

@@ -4,6 +4,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-vision-camera', () => ({
   useCameraPermission: () => ({ hasPermission: false }),
   useCameraDevice: () => undefined,
+  useObjectOutput: (options) => options,
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({ useBarcodeScannerOutput: (options) => options }));
 jest.mock('expo-notifications', () => ({

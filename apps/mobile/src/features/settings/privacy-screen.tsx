@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { defineStrings } from '../../i18n/strings.ts';
 import { Section } from '../../ui/layout.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
@@ -22,15 +21,9 @@ const strings = defineStrings('privacy', {
     '이름과 연락처, 신청 내용, 첨부 파일은 동의한 기관에만 전달돼요. 이 앱의 서버는 전달만 하고 저장하지 않아요. 사진의 위치 정보는 미리 지워요.',
     "Your name, contact, request and attachments go only to the body that you consented to. This app's server passes them on and stores nothing. Location data is removed from photos.",
   ],
-  scanner: ['바코드를 찍을 때', 'When you scan a barcode'],
-  scannerText: [
-    '바코드는 기기 안에서 읽어요. 다만 이때 쓰는 Google ML Kit가 기기 정보와 사용 통계를 Google에 보낼 수 있어요.',
-    'Barcodes are read on this device, by Google ML Kit, which may send Google device information and usage figures.',
-  ],
 });
 
-// The web has another scanner, and the Android build takes away the place that ML Kit reports to.
-const PARTS = ['stays', 'sent', 'filed', ...(Platform.OS === 'ios' ? (['scanner'] as const) : [])] as const;
+const PARTS = ['stays', 'sent', 'filed'] as const;
 
 export function PrivacyScreen(): ReactNode {
   const t = strings.useT();

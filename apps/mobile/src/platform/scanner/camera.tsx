@@ -1,21 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCameraDevice, useCameraPermission, Camera as VisionCamera } from 'react-native-vision-camera';
-import { type TargetBarcodeFormat, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { onForegroundChange } from '../foreground.ts';
 import type { CameraProps } from './scanner.types.ts';
-
-// Few formats mean fewer wrong reads: https://github.com/margelo/react-native-vision-camera/issues/3544
-const FORMATS: TargetBarcodeFormat[] = [
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-  'itf',
-  'code-128',
-  'data-matrix',
-  'qr-code',
-];
+import { useCodeOutput } from './use-code-output';
 
 export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): ReactNode {
   // The hook reads the permission again whenever the app returns to the front.
@@ -23,11 +11,7 @@ export function Camera({ torch, onRead, onReady, onProblem }: CameraProps): Reac
   const device = useCameraDevice('back');
   const [inFront, setInFront] = useState(true);
   const [asked, setAsked] = useState(false);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned: (barcodes) => onRead(barcodes.flatMap(({ rawValue }) => rawValue ?? [])),
-    onError: () => onProblem('unavailable'),
-  });
+  const output = useCodeOutput({ onRead, onProblem });
 
   useEffect(() => onForegroundChange(setInFront), []);
   useEffect(() => {

@@ -9,3 +9,5 @@ export interface CameraProps {
   /** Called with undefined once a refusal has been lifted in the system's settings. */
   onProblem(problem: CameraProblem | undefined): void;
 }
+
+export type CodeListeners = Pick<CameraProps, 'onRead' | 'onProblem'>;
