@@ -19,6 +19,8 @@ export interface CaseFile {
   bytes: Buffer;
 }
 
+const CASES_PER_READ = 2000;
+
 type CaseRow = [string, string, string, string, string, string | null, string];
 
 // One statement, so that a case is never seen as ended without its result.
@@ -67,7 +69,12 @@ export class Cases {
 
   /** In order of arrival. */
   async all(): Promise<Case[]> {
-    return casesIn(await this.#sql.rows(`${CASES} ORDER BY cases.rowid, sequence`));
+    const [last] = (await this.#sql.row<[number | null]>('SELECT max(rowid) FROM cases')) ?? [];
+    const page = `${CASES} WHERE cases.rowid > ? AND cases.rowid <= ? ORDER BY cases.rowid, sequence`;
+    const cases: Case[] = [];
+    for (let after = 0; after < (last ?? 0); after += CASES_PER_READ)
+      cases.push(...casesIn(await this.#sql.rows(page, after, after + CASES_PER_READ)));
+    return cases;
   }
 
   async addEvent(caseNumber: string, event: CaseEvent, result?: string): Promise<void> {
@@ -85,12 +92,18 @@ export class Cases {
     return (await this.#sql.row<[number]>(count, caseNumber))?.[0] ?? 0;
   }
 
+  /** One query for each, since a case's files can come to 300 MB. */
   async filesOf(caseNumber: string): Promise<CaseFile[]> {
-    const rows = await this.#sql.rows<[string, AttachmentType, ArrayBuffer]>(
-      'SELECT digest, type, bytes FROM attachments WHERE case_number = ? ORDER BY rowid',
+    const listed = await this.#sql.rows<[number, string, AttachmentType]>(
+      'SELECT rowid, digest, type FROM attachments WHERE case_number = ? ORDER BY rowid',
       caseNumber,
     );
-    return rows.map(([digest, type, bytes]) => ({ digest, type, bytes: Buffer.from(bytes) }));
+    const files: CaseFile[] = [];
+    for (const [rowid, digest, type] of listed) {
+      for (const [bytes] of await this.#sql.rows<[ArrayBuffer]>('SELECT bytes FROM attachments WHERE rowid = ?', rowid))
+        files.push({ digest, type, bytes: Buffer.from(bytes) });
+    }
+    return files;
   }
 
   async addToken(tokenHash: string, caseNumber: string): Promise<void> {

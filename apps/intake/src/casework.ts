@@ -25,6 +25,7 @@ export function updateCase(
     if (!filed) throw new Error(`There is no case ${caseNumber}.`);
     const current = statusOf(filed);
     const status = change.status ?? (change.stage ? 'in_progress' : current);
+    if (hasEnded(current)) throw new Error(`${caseNumber} is ${current}, and nothing follows the end of a case.`);
     if (!mayFollow(current, status)) throw new Error(`${caseNumber} is ${current}, and cannot become ${status}.`);
     if (result && !hasEnded(status)) throw new Error('A result goes with the status closed or rejected.');
     await cases.addEvent(

@@ -29,6 +29,7 @@ function formIn(fields: Record<string, unknown>): RequestForm {
 /** Takes requests in. */
 export class Intake {
   readonly #settings: IntakeSettings;
+  readonly #underWay = new Map<string, Promise<Receipt>>();
 
   constructor(settings: IntakeSettings) {
     this.#settings = settings;
@@ -36,11 +37,24 @@ export class Intake {
 
   /** Resolves only once the request and its files are on disk. */
   async submit(fields: Record<string, unknown>, files: CaseFile[]): Promise<Receipt> {
-    const { store, proofCost, now } = this.#settings;
-    const { clientId, passcodeProof, bodyId } = this.#envelope(fields);
+    const envelope = this.#envelope(fields);
     const form = formIn(fields);
-    const contentHash = sha256(JSON.stringify([bodyId, form, files.map(({ digest }) => digest)]));
+    const contentHash = sha256(JSON.stringify([envelope.bodyId, form, files.map(({ digest }) => digest)]));
+    // A busy intake is sent again what it has not yet answered. Hashing each repeat would make it busier still.
+    const key = `${envelope.clientId} ${envelope.passcodeProof} ${contentHash}`;
+    const receipt =
+      this.#underWay.get(key) ??
+      this.#file(envelope, { form, contentHash }, files).finally(() => this.#underWay.delete(key));
+    this.#underWay.set(key, receipt);
+    return receipt;
+  }
 
+  async #file(
+    { clientId, passcodeProof, bodyId }: Envelope & { bodyId: string },
+    { form, contentHash }: Pick<Case, 'form' | 'contentHash'>,
+    files: CaseFile[],
+  ): Promise<Receipt> {
+    const { store, proofCost, now } = this.#settings;
     // A repeat is not validated again: its purchase date may have passed the limit since.
     if ((await store.claimOf(clientId)) === undefined) {
       const problems = Object.entries(problemsOf(form, dayInSeoul(now())));

@@ -1,22 +1,20 @@
-import { existsSync } from 'node:fs';
+import type { Schema } from '@consumer-safety/service/database';
 import type { Environment } from '@consumer-safety/service/http-service';
-import { openDatabase, sqliteFile } from '@consumer-safety/service/open-database';
+import { hasDatabase, openDatabase } from '@consumer-safety/service/open-database';
 import type { FastifyInstance } from 'fastify';
 import { CaseStore } from './case-store.ts';
 import { INTAKE_SCHEMA, PRACTICE_SCHEMA } from './schema.ts';
 import { PROOF_COST } from './secrets.ts';
 
+const placeOf = (dataDir: string, practice: boolean, { DATABASE_URL }: Environment): [Schema, string, Environment] =>
+  practice ? [PRACTICE_SCHEMA, dataDir, {}] : [INTAKE_SCHEMA, dataDir, { DATABASE_URL }];
+
 export async function openCaseStore(dataDir: string, practice: boolean, env: Environment): Promise<CaseStore> {
-  return new CaseStore(
-    await (practice
-      ? openDatabase(PRACTICE_SCHEMA, dataDir, {})
-      : openDatabase(INTAKE_SCHEMA, dataDir, { DATABASE_URL: env.DATABASE_URL })),
-  );
+  return new CaseStore(await openDatabase(...placeOf(dataDir, practice, env)));
 }
 
-export function hasCaseStore(dataDir: string, practice: boolean, env: Environment): boolean {
-  if (practice) return existsSync(sqliteFile(dataDir, PRACTICE_SCHEMA));
-  return Boolean(env.DATABASE_URL) || existsSync(sqliteFile(dataDir, INTAKE_SCHEMA));
+export function hasCaseStore(dataDir: string, practice: boolean, env: Environment): Promise<boolean> {
+  return hasDatabase(...placeOf(dataDir, practice, env));
 }
 
 export async function openIntake(

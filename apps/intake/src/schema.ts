@@ -36,14 +36,14 @@ export const INTAKE_SCHEMA: Schema = {
          content_hash TEXT NOT NULL,
          proof_hash TEXT NOT NULL,
          result TEXT,
-         rowid BIGINT GENERATED ALWAYS AS IDENTITY
+         rowid BIGINT GENERATED ALWAYS AS IDENTITY UNIQUE
        );
        CREATE TABLE events (
          case_number TEXT NOT NULL, sequence INTEGER NOT NULL, event TEXT NOT NULL, PRIMARY KEY (case_number, sequence)
        );
        CREATE TABLE attachments (
          case_number TEXT NOT NULL, digest TEXT NOT NULL, type TEXT NOT NULL, bytes BYTEA NOT NULL,
-         rowid BIGINT GENERATED ALWAYS AS IDENTITY,
+         rowid BIGINT GENERATED ALWAYS AS IDENTITY UNIQUE,
          UNIQUE (case_number, digest)
        );
        -- Photos and PDFs are compressed already.

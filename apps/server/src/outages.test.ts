@@ -37,7 +37,9 @@ describeOnPostgres('a primary with a streaming replica', () => {
   beforeAll(async () => {
     db.primary = await startPostgres();
     db.env = { DATABASE_URL: db.primary.url };
-    await (await testServer([recall('coded', { barcodes: [BARCODE] })], { env: db.env })).app.close();
+    // The second could have another body's notice too, which a check must look for.
+    const recalls = ['coded', 'kr-foodsafety-1'].map((id) => recall(id, { barcodes: [BARCODE] }));
+    await (await testServer(recalls, { env: db.env })).app.close();
     db.replica = await startPostgres(db.primary.url);
   });
   afterAll(() => Promise.all([db.primary?.remove(), db.replica?.remove(), cleanUp()]));
@@ -73,7 +75,6 @@ describeOnPostgres('a primary with a streaming replica', () => {
 
   test('without the primary, a server with a replica still searches and checks', async () => {
     const { outcome, ids, get } = await serve({ DATABASE_REPLICA_URLS: db.replica.url });
-    await outcome();
     await crash(db.primary);
     expect([await outcome(), (await get('/items/coded')).id]).toEqual(['match', 'coded']);
     expect(await ids({ q: 'coded' })).toEqual(['coded']);

@@ -23,6 +23,7 @@ import { chooseContent } from './services/content.ts';
 import { readProductFacts } from './services/product-facts.ts';
 import { sourceMetrics } from './services/source-metrics.ts';
 import { sourceStatuses } from './services/source-statuses.ts';
+import { syncStatesOf } from './services/sync-states.ts';
 import type { ContentStore } from './store/content-store.ts';
 import { openStore } from './store/open-store.ts';
 
@@ -50,6 +51,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   // Made ahead, so that the first misspelt search does not wait for it. If the store closes first, no one needs it.
   store.index().catch(() => undefined);
+  // Read once now, so that checks have an answer to fall back on whenever the primary is lost.
+  await syncStatesOf(store);
 
   const app = await createHttpService(env, {
     shared,

@@ -89,16 +89,20 @@ describeEachEngine('two servers and two intakes, as processes', (freshEnv) => {
     expect(cases.map(({ product }) => product).sort()).toEqual(requests.map(({ product }) => product).sort());
   });
 
-  test.each(['server', 'intake'])('on SIGTERM the %s finishes an upload, and then exits cleanly', async (part) => {
-    const { url, child } = site.pairs[1][part];
-    const headers = { 'content-type': 'application/json', expect: '100-continue' };
-    const upload = httpRequest(`${url}/requests`, { method: 'POST', headers });
-    await once(upload, 'continue');
-    const exited = once(child, 'exit');
-    child.kill('SIGTERM');
-    await expect.poll(() => get(`${url}/health`).catch(() => 'refused'), { timeout: 20_000 }).toBe('refused');
-    const [reply] = await once(upload.end(JSON.stringify(testRequest())), 'response');
-    expect(await json(reply)).toMatchObject({ status: 'submitted' });
-    expect(await exited).toEqual([0, null]);
-  });
+  test.each(['server', 'intake'])(
+    'on SIGTERM, even twice, the %s finishes an upload, and then exits cleanly',
+    async (part) => {
+      const { url, child } = site.pairs[1][part];
+      const headers = { 'content-type': 'application/json', expect: '100-continue' };
+      const upload = httpRequest(`${url}/requests`, { method: 'POST', headers });
+      await once(upload, 'continue');
+      const exited = once(child, 'exit');
+      child.kill('SIGTERM');
+      await expect.poll(() => get(`${url}/health`).catch(() => 'refused'), { timeout: 20_000 }).toBe('refused');
+      child.kill('SIGTERM');
+      const [reply] = await once(upload.end(JSON.stringify(testRequest())), 'response');
+      expect(await json(reply)).toMatchObject({ status: 'submitted' });
+      expect(await exited).toEqual([0, null]);
+    },
+  );
 });

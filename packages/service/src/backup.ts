@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type Copyable, copyTables, tablesOf } from './copy-tables.ts';
 import type { Database, Reads, Sql } from './database.ts';
 import type { Environment } from './http-service.ts';
-import { openDatabase, sqliteFile } from './open-database.ts';
+import { markAsMoved } from './moved-file.ts';
+import { openDatabase, requireDatabase, sqliteFile } from './open-database.ts';
+import { openSqlite } from './sqlite-database.ts';
 
 /** A data folder with its settings, which together name a database. */
 export interface Place {
@@ -19,10 +22,9 @@ async function using<T>({ schema }: Copyable, { dataDir, env }: Place, work: (db
   return work(db).finally(() => db.close());
 }
 
-function existing({ schema }: Copyable, place: Place): Place {
-  const file = sqliteFile(place.dataDir, schema);
-  if (!place.env.DATABASE_URL && !existsSync(file)) throw new Error(`There is no ${file}.`);
-  return place;
+async function inNewFolder<T>(prefix: string, work: (folder: string) => Promise<T>): Promise<T> {
+  const folder = await mkdtemp(prefix);
+  return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
 
 /** One transaction, so a copy that is cut short leaves the database empty, and can be run again. */
@@ -39,13 +41,12 @@ async function fill(what: Copyable, from: Reads, to: Database, finish?: (sql: Sq
 
 /** Writes the database, as of one moment and from either engine, as one SQLite file in `folder`. */
 export async function backUp(what: Copyable, source: Place, folder: string): Promise<Counts> {
-  existing(what, source);
+  await requireDatabase(what.schema, source.dataDir, source.env);
   const file = sqliteFile(folder, what.schema);
   if (existsSync(file)) throw new Error(`${file} exists already. Name a new folder.`);
   await mkdir(folder, { recursive: true });
   // The file gets its name only once it is whole.
-  const partial = await mkdtemp(join(folder, 'partial-'));
-  try {
+  return inNewFolder(join(folder, 'partial-'), async (partial) => {
     const counts = await using(what, source, (from) =>
       using(what, { dataDir: partial, env: {} }, async (to) => {
         const filled = await from.snapshot((sql) => fill(what, sql, to));
@@ -56,32 +57,35 @@ export async function backUp(what: Copyable, source: Place, folder: string): Pro
     );
     await rename(sqliteFile(partial, what.schema), file);
     return counts;
-  } finally {
-    await rm(partial, { recursive: true, force: true });
-  }
+  });
 }
 
+/** Reads a copy, since opening a file writes beside it and may migrate it, and a backup is often read-only. */
 export async function restore(what: Copyable, folder: string, target: Place): Promise<Counts> {
-  return using(what, existing(what, { dataDir: folder, env: {} }), (from) =>
-    using(what, target, (to) => from.snapshot((sql) => fill(what, sql, to, what.afterRestore))),
-  );
+  await requireDatabase(what.schema, folder, {});
+  return inNewFolder(join(tmpdir(), 'restore-'), async (scratch) => {
+    const [file, copy] = [sqliteFile(folder, what.schema), sqliteFile(scratch, what.schema)];
+    // A data folder that was copied by hand has its latest commits in the log.
+    for (const suffix of ['', '-wal'].filter((each) => existsSync(file + each))) {
+      await copyFile(file + suffix, copy + suffix);
+      await chmod(copy + suffix, 0o600);
+    }
+    const from = await openSqlite(copy, what.schema).catch(({ cause }: Error) => {
+      throw new Error(`Cannot restore from ${file}: ${(cause as Error).message}`, { cause });
+    });
+    return using(what, target, (to) => fill(what, from, to, what.afterRestore)).finally(() => from.close());
+  });
 }
 
-/**
- * Copies the folder's SQLite file into PostgreSQL as it is. The file takes no write during the copy or ever after, so a
- * process that was left running on it cannot acknowledge what would be lost.
- */
+/** Copies the folder's SQLite file into PostgreSQL as it is. The file takes no write during the copy or ever after. */
 export async function moveToPostgres(what: Copyable, place: Place): Promise<Counts> {
   if (!place.env.DATABASE_URL) throw new Error('Set DATABASE_URL to the PostgreSQL database to move to.');
-  return using(what, existing(what, { ...place, env: {} }), (from) =>
+  await requireDatabase(what.schema, place.dataDir, {});
+  const tables = (await tablesOf(what)).map(({ name }) => name);
+  return using(what, { ...place, env: {} }, (from) =>
     using(what, place, (to) =>
       from.transaction(async (sql) => {
-        for (const { name } of await tablesOf(what)) {
-          await sql.run(
-            `CREATE TRIGGER IF NOT EXISTS moved_${name} BEFORE INSERT ON ${name}
-             BEGIN SELECT RAISE(ABORT, 'This database has moved to PostgreSQL. Set DATABASE_URL.'); END`,
-          );
-        }
+        await markAsMoved(sql, tables);
         return fill(what, sql, to);
       }),
     ),

@@ -1,8 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from './open-database.ts';
+import { openPostgres } from './postgres-database.ts';
 import { describeEachEngine, describeOnPostgres, execute, freshPostgres } from './testing/engines.ts';
 
 const FIRST = 'CREATE TABLE counts (name TEXT PRIMARY KEY, count BIGINT NOT NULL)';
@@ -86,6 +88,19 @@ describeOnPostgres('PostgreSQL', () => {
   test('a transaction that swallowed a failed statement does not pass for committed', async () => {
     const { db } = await open();
     await expect(db.transaction((sql) => sql.run('SELECT 1 / 0').catch(() => 0))).rejects.toThrow('kept nothing');
+  });
+
+  test('a query that gets no answer is given up, while a turn at writing is waited for', async () => {
+    const { db, url } = await open();
+    const impatient = await openPostgres(url, [], schemaOf(FIRST), 1500);
+    onTestFinished(() => impatient.close());
+    await expect(impatient.row('SELECT pg_sleep(60)')).rejects.toMatchObject({ status: 503 });
+    let waiting: Promise<number> | undefined;
+    await db.transaction(() => {
+      waiting = impatient.transaction((sql) => sql.run("INSERT INTO counts VALUES ('late', 1)"));
+      return setTimeout(2000);
+    });
+    expect(await waiting).toBe(1);
   });
 
   test('reads go on while many writers wait their turn', async () => {

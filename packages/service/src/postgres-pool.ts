@@ -6,18 +6,21 @@ import type { Sql, Value } from './database.ts';
 const CONNECTIONS = 4;
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_BEFORE_PROBES_MS = 10_000;
+// A machine that loses power in the middle of a query would otherwise be waited for as long as TCP tries: 15 minutes.
+export const PATIENCE_MS = 30_000;
 const RETRY_SECONDS = 5;
+const LOCK_NOT_AVAILABLE = '55P03';
 // SQLSTATEs: no connection, no resources, shutting down or starting up, and a primary that has become a replica.
 const AWAY = /^(?:08|53|57P|25006)/;
 
-export function poolFor(url: string, setting: string, queryTimeoutMs?: number): pg.Pool {
+export function poolFor(url: string, setting: string, patienceMs = PATIENCE_MS): pg.Pool {
   if (!/^postgres(?:ql)?:\/\//.test(url)) throw new Error(`${setting} must start with postgresql://`);
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'consumer-safety',
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: queryTimeoutMs,
+    query_timeout: patienceMs,
     // A machine that loses power never closes its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: SILENCE_BEFORE_PROBES_MS,
@@ -51,10 +54,22 @@ export function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   };
 }
 
+/** A lock may be held for longer than any one query is waited for, so it is asked for again and again. */
+async function start(client: pg.PoolClient, begin: string): Promise<void> {
+  for (;;) {
+    try {
+      return void (await client.query(begin));
+    } catch (error) {
+      if ((error as pg.DatabaseError).code !== LOCK_NOT_AVAILABLE) throw error;
+      await client.query('ROLLBACK');
+    }
+  }
+}
+
 export async function within<T>(pool: pg.Pool, begin: string, work: (sql: Sql) => Promise<T>): Promise<T> {
   const client = await pool.connect().catch(rethrow);
   try {
-    await client.query(begin).catch(rethrow);
+    await start(client, begin).catch(rethrow);
     const result = await work(sqlOn(client));
     // After a statement has failed, even one that `work` caught, PostgreSQL answers COMMIT by rolling back.
     const { command } = await client.query('COMMIT').catch(rethrow);

@@ -1,12 +1,12 @@
-import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, brotliCompressSync, constants, gzip, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { isUnchanged, tagOf } from './validators.ts';
 
 /** A CDN may answer for half a minute. A browser asks each time, and mostly gets a 304. */
-export const PUBLIC_CACHING = 'public, max-age=0, s-maxage=30';
+const PUBLIC_CACHING = 'public, max-age=0, s-maxage=30';
 
 const ENTRY_OVERHEAD_BYTES = 500;
 // Replicas can differ for a moment, so nothing that was read from one is trusted for good.
@@ -52,11 +52,8 @@ export class PreparedReplies {
     const { headers } = reply.request;
     const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS);
     const { bytes, tag } = await (encoding ? this.#encoded(key, encoding, make) : this.#plain(key, make));
-    reply.headers({ 'cache-control': PUBLIC_CACHING, etag: `W/${tag}`, vary: 'accept-encoding' });
-    if (headers['if-none-match']?.includes(tag)) {
-      reply.status(304);
-      return Buffer.alloc(0);
-    }
+    reply.headers({ 'cache-control': PUBLIC_CACHING, vary: 'accept-encoding' });
+    if (isUnchanged(reply, tag)) return Buffer.alloc(0);
     if (encoding) reply.header('content-encoding', encoding);
     return bytes;
   }
@@ -65,8 +62,7 @@ export class PreparedReplies {
     return this.#once(`plain ${key}`, async () => {
       const made = await make();
       const bytes = Buffer.isBuffer(made) ? made : Buffer.from(JSON.stringify(made));
-      // From the content, so that every server gives the same one.
-      return { bytes, tag: `"${hash('sha1', bytes, 'base64url')}"` };
+      return { bytes, tag: tagOf(bytes) };
     });
   }
 

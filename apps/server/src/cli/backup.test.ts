@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDocuments, updateCase } from '@consumer-safety/intake/casework';
 import { testRequest } from '@consumer-safety/intake/conformance';
@@ -79,6 +79,7 @@ describeEachEngine('backup and restore', (freshEnv) => {
     await backUp(COPYABLE_CONTENT, old, folder);
     expect(readdirSync(folder)).toEqual(['content.db']);
     expect(await cliWith(fresh.env, 'restore', folder, '--data', fresh.dataDir)).toMatchObject({ code: 0 });
+    expect(readdirSync(folder)).toEqual(['content.db']);
     expect(await contentAt(fresh)).toEqual({ seen: before.seen, storeId: expect.not.stringMatching(before.storeId) });
     await expect(restore(COPYABLE_CONTENT, folder, old)).rejects.toThrow('not empty');
     await expect(backUp(COPYABLE_CONTENT, old, folder)).rejects.toThrow('exists already');
@@ -89,18 +90,40 @@ describeEachEngine('backup and restore', (freshEnv) => {
     const expectAllIn = await fillIntake(await intakeAt(old));
     const backup = await cliWith(old.env, 'intake', 'backup', folder, '--data', old.dataDir, '--json');
     expect([backup.json().rows.cases, statSync(join(folder, 'intake.db')).mode & 0o077]).toEqual([6, 0]);
+    const written = readFileSync(join(folder, 'intake.db'));
     await restore(COPYABLE_INTAKE, folder, fresh);
+    expect(readFileSync(join(folder, 'intake.db')).equals(written)).toBe(true);
     await expectAllIn(await intakeAt(fresh));
     await expect(restore(COPYABLE_INTAKE, folder, fresh)).rejects.toThrow('not empty');
   });
+
+  test('a wrong folder or database is not taken for an empty one', async () => {
+    const place = await newPlace();
+    await expect(backUp(COPYABLE_CONTENT, place, tempDir())).rejects.toThrow('There is no store of content');
+    await putRecords(place.dataDir, [recall('a')], place.env);
+    await expect(backUp(COPYABLE_INTAKE, place, tempDir())).rejects.toThrow('There is no store of intake');
+    const listing = await cliWith(place.env, 'intake', 'list', '--data', place.dataDir);
+    expect([listing.code, listing.stderr]).toEqual([1, expect.stringContaining('There is no intake')]);
+  });
 });
 
-test('a mistyped folder is not taken for an empty database', async () => {
-  const place = { dataDir: tempDir(), env: {} };
-  await expect(backUp(COPYABLE_INTAKE, place, tempDir())).rejects.toThrow(/There is no .*intake\.db/);
-  await expect(restore(COPYABLE_CONTENT, tempDir(), place)).rejects.toThrow(/There is no .*content\.db/);
-  await expect(moveToPostgres(COPYABLE_CONTENT, place)).rejects.toThrow('Set DATABASE_URL');
+test('a backup that is missing, empty or cut short restores nothing', async () => {
+  const [old, fresh, folder] = [{ dataDir: tempDir(), env: {} }, { dataDir: tempDir(), env: {} }, tempDir()];
+  await expect(restore(COPYABLE_INTAKE, folder, fresh)).rejects.toThrow(/There is no .*intake\.db/);
+  await fillIntake(await intakeAt(old));
+  await backUp(COPYABLE_INTAKE, old, folder);
+  for (const [size, cause] of [
+    [300_000, /Cannot restore from .*malformed/],
+    [0, /There is no/],
+  ]) {
+    truncateSync(join(folder, 'intake.db'), size);
+    await expect(restore(COPYABLE_INTAKE, folder, fresh)).rejects.toThrow(cause);
+  }
+  expect(readdirSync(fresh.dataDir)).toEqual([]);
 });
+
+test('a move needs somewhere to go', () =>
+  expect(moveToPostgres(COPYABLE_CONTENT, { dataDir: tempDir(), env: {} })).rejects.toThrow('Set DATABASE_URL'));
 
 describeOnPostgres('moving from SQLite', () => {
   test('content keeps its store id and revisions, so a phone carries on', async () => {
@@ -115,6 +138,8 @@ describeOnPostgres('moving from SQLite', () => {
     onTestFinished(() => app.close());
     expect((await get('/recalls/changes', { since: before.seen.changes.revision })).recalls.id).toEqual(['next']);
     await expect(putRecords(old.dataDir, [recall('astray')])).rejects.toThrow('has moved');
+    await expect(backUp(COPYABLE_CONTENT, old, tempDir())).rejects.toThrow('has moved');
+    expect((await restore(COPYABLE_CONTENT, old.dataDir, { dataDir: tempDir(), env: {} })).items).toBeGreaterThan(450);
   });
 
   test('an intake keeps everything, and one that was left running acknowledges nothing more', async () => {

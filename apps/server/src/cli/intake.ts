@@ -29,13 +29,14 @@ interface Opened {
 
 /** Opens the real intake and the demo's, whichever exist, for as long as `use` takes. */
 async function withStores<T>(dataDir: string, use: (each: Opened) => Promise<T[]>): Promise<T[]> {
-  const kinds = [false, true].filter((practice) => hasCaseStore(dataDir, practice, process.env));
-  if (kinds.length === 0) throw new Error(`There is no intake in ${dataDir}. Check --data and DATABASE_URL.`);
   const results: T[][] = [];
-  for (const practice of kinds) {
+  for (const practice of [false, true]) {
+    if (!(await hasCaseStore(dataDir, practice, process.env))) continue;
     const store = await openCaseStore(dataDir, practice, process.env);
     results.push(await use({ store, practice }).finally(() => store.close()));
   }
+  const place = process.env.DATABASE_URL ? 'the database of DATABASE_URL' : dataDir;
+  if (results.length === 0) throw new Error(`There is no intake in ${place}. Check --data and DATABASE_URL.`);
   return results.flat();
 }
 

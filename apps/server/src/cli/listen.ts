@@ -4,7 +4,9 @@ import type { FastifyInstance } from 'fastify';
 export async function listen(app: FastifyInstance, { host, port }: { host: string; port: number }): Promise<string> {
   try {
     const address = await app.listen({ host, port });
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+    let closing: Promise<unknown> | undefined;
+    // A signal often comes twice: from the terminal or the supervisor, and again from npx, which passes it on.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= app.close()));
     return address;
   } catch (cause) {
     await app.close();

@@ -85,3 +85,9 @@ test('an amendment reaches every prepared reply', async () => {
 test('metrics tell how many records each source has', async () => {
   expect((await call('/metrics')).body).toContain('consumer_safety_source_records{source="content"} 450\n');
 });
+
+test('a placeholder picture revalidates too', async () => {
+  const { etag } = (await call('/items/r0/image')).headers;
+  for (const known of [etag, '*'])
+    expect((await call('/items/r0/image', { 'if-none-match': known })).statusCode).toBe(304);
+});

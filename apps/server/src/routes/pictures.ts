@@ -1,8 +1,8 @@
-import { hash } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Refusal } from '@consumer-safety/core/api/refusal';
 import { PICTURE_WIDTHS } from '@consumer-safety/core/content/picture';
 import type { Api } from '@consumer-safety/service/api';
+import { isUnchanged, tagOf } from '@consumer-safety/service/validators';
 import * as v from 'valibot';
 import type { Pictures } from '../pictures/pictures.ts';
 import type { Content } from '../services/content.ts';
@@ -20,7 +20,9 @@ const PictureRequestSchema = v.object({
 });
 
 export function addPictureRoute(api: Api, content: () => Promise<Content>, pictures: Pictures): void {
-  let placeholder: Promise<Buffer> | undefined;
+  let drawn: Promise<Buffer> | undefined;
+  const placeholder = (): Promise<Buffer> =>
+    (drawn ??= import('../pictures/resize.ts').then((resize) => resize.placeholder()));
   api.app.addHook('preClose', async () => pictures.close());
   api.route(
     {
@@ -31,20 +33,15 @@ export function addPictureRoute(api: Api, content: () => Promise<Content>, pictu
       reply: v.unknown(),
       errors: { 404: 'No record has this id.' },
     },
-    async ({ params, query, request, reply }) => {
+    async ({ params, query, reply }) => {
       const item = await (await content()).store.get(params.id ?? '');
       if (!item) throw new Refusal(404, 'not_found', 'No record has this id.');
       const width = PICTURE_WIDTHS.find((each) => each === query.width) ?? 640;
       const picture = await Promise.race([pictures.get(item, width), delay(PATIENCE_MS, undefined, { ref: false })]);
       reply.header('cache-control', picture ? 'public, max-age=604800, stale-if-error=604800' : 'public, max-age=60');
       if (!picture && query.fallback) return void reply.status(204);
-      if (!picture) {
-        placeholder ??= import('../pictures/resize.ts').then((resize) => resize.placeholder());
-        return placeholder;
-      }
-      const tag = `"${hash('sha1', picture, 'base64url')}"`;
-      reply.header('etag', tag);
-      return request.headers['if-none-match']?.includes(tag) ? void reply.status(304) : picture;
+      const bytes = picture ?? (await placeholder());
+      return isUnchanged(reply, tagOf(bytes)) ? undefined : bytes;
     },
   );
 }

@@ -63,6 +63,7 @@ test('the body moves a case forward only, and can write out its files', async ()
     stderr: expect.stringContaining('cannot become received'),
   });
   await update('--status', 'closed', '--result', '환급');
+  expect((await update('--note', 'Too late')).stderr).toContain('nothing follows the end');
   const typed = caseNumber.toLowerCase().replaceAll('0', 'o');
   expect(await (await status(real.server.url, typed, `Bearer ${token}`)).json()).toMatchObject({
     status: 'closed',

@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
 import type { Environment } from '@consumer-safety/service/http-service';
-import { openDatabase, sqliteFile } from '@consumer-safety/service/open-database';
+import { openDatabase, requireDatabase } from '@consumer-safety/service/open-database';
 import { IN_MEMORY, openSqlite } from '@consumer-safety/service/sqlite-database';
 import type { ContentStore } from './content-store.ts';
 import type { SegmentSource } from './index/segment-cache.ts';
@@ -18,8 +17,7 @@ export async function openStore(
 
 /** For commands that only read, where a mistyped folder must not pass for an empty store. */
 export async function openExistingStore(dataDir: string): Promise<ContentStore> {
-  if (!process.env.DATABASE_URL && !existsSync(sqliteFile(dataDir, CONTENT_SCHEMA)))
-    throw new Error(`There is no store in ${dataDir}. Check --data, or import first.`);
+  await requireDatabase(CONTENT_SCHEMA, dataDir, process.env);
   return openStore(dataDir);
 }
 

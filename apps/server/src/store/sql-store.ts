@@ -80,7 +80,7 @@ export class SqlStore implements ContentStore {
   }
 
   noticesOf(recall: Recall): Promise<Recall[]> {
-    return noticesOf(this.#db, recall);
+    return noticesOf(this.#db.replica, recall);
   }
 
   async index(): Promise<SearchIndex<StoredHit>> {
