@@ -2,14 +2,13 @@ import { Refusal } from '@consumer-safety/core/api/refusal';
 import type { CaseReply } from '@consumer-safety/core/api/requests';
 import { readCaseNumber } from '@consumer-safety/core/redress/case-number';
 import { LOCKOUT_MS, MAX_TRIES } from '@consumer-safety/core/redress/passcode';
+import { unauthorised } from '@consumer-safety/service/exchange';
 import type { Case, Cases } from './case-store.ts';
 import { statusOf } from './casework.ts';
 import type { IntakeSettings } from './intake.ts';
 import { hashProof, isProofOf, newToken, sha256 } from './secrets.ts';
 
 const FORGET_TRIES_AFTER_MS = 24 * 3_600_000;
-
-const unauthorised = (): Refusal => new Refusal(401, 'unauthorized', 'The case number or the passcode is wrong.');
 
 /** What could be no body's case number is not worth counting, and a database may not be able to store it. */
 function caseNumberIn(typed: string): string {

@@ -9,6 +9,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Capacity } from './capacity.ts';
 import { addDocuments, updateCase } from './casework.ts';
 import { conformanceChecks, testRequest } from './conformance.ts';
+import { Intake } from './intake.ts';
 import { openCaseStore } from './open-intake.ts';
 import { createIntakeServer } from './server.ts';
 
@@ -50,6 +51,27 @@ describeEachEngine('two intakes on one database', (freshEnv) => {
       const filed = (await filing).json();
       expect(filed.caseNumber ?? filed.error.code).toBe(cancel.cancelled ? 'cancelled' : cancel.caseNumber);
     }
+  });
+
+  test('repeats of a request that is under way share its work, and one with another proof does not', async () => {
+    const intake = new Intake({
+      store: site.stores[0],
+      bodyIds: ['kca'],
+      practice: false,
+      proofCost: 2,
+      now: Date.now,
+    });
+    const request = testRequest();
+    const [first, repeat] = [intake.submit(request, []), intake.submit(request, [])];
+    expect(await repeat).toBe(await first);
+    const proofs = [request.passcodeProof, '0'.repeat(64)];
+    const later = await Promise.allSettled(
+      proofs.map((passcodeProof) => intake.submit({ ...request, passcodeProof }, [])),
+    );
+    expect(later).toMatchObject([
+      { value: { caseNumber: (await first).caseNumber } },
+      { reason: { code: 'conflict' } },
+    ]);
   });
 
   test('a lockout from one holds at the other, and ends after ten minutes', async () => {

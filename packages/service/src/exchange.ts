@@ -1,3 +1,4 @@
+import { Refusal } from '@consumer-safety/core/api/refusal';
 import {
   CancelReplySchema,
   CaseReplySchema,
@@ -35,6 +36,9 @@ const attachments: JsonSchema = {
   description: 'JPEG, PNG or PDF, each 10 MB or less',
 };
 const UNAUTHORISED = 'The proof or token is wrong, or there is no such case: the answer is the same.';
+
+export const unauthorised = (): Refusal =>
+  new Refusal(401, 'unauthorized', 'The case number or the passcode is wrong.');
 
 /** The calls that an intake answers and the backend relays. */
 export const EXCHANGE = {

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 const outputOf = (program: string, ...args: string[]) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
 /** One of PostgreSQL's programs: in `POSTGRES_BIN`, or where `pg_config` says. */
-export function postgresProgram(name: string): string {
+function postgresProgram(name: string): string {
   try {
     return join(process.env.POSTGRES_BIN || outputOf('pg_config', '--bindir'), name);
   } catch (cause) {
