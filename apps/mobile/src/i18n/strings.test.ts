@@ -13,4 +13,13 @@ test('every text has both languages, with the same values in them', () => {
     );
   expect(shapeOf('ko').length).toBeGreaterThan(400);
   expect(shapeOf('en')).toEqual(shapeOf('ko'));
+  expect(shapeOf('ko').filter(([, , written]) => !written)).toEqual([]);
+
+  const wordsOf = (language) =>
+    Object.values(i18n.getDataByLanguage(language)).flatMap((texts) =>
+      Object.values(texts).map((text) => text.replace(/{{\w+}}|^(?:English|한국어)$/g, '')),
+    );
+  // A text that was left untranslated, or a pair in the wrong order. A language may go by its own name.
+  expect(wordsOf('ko').filter((text) => /[a-z]{3}/.test(text) && !/[가-힣]/.test(text))).toEqual([]);
+  expect(wordsOf('en').filter((text) => /[가-힣]/.test(text) && !/[a-z]/i.test(text))).toEqual([]);
 });

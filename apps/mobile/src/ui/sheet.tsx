@@ -1,12 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../i18n/common.ts';
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, MARGIN, themedStyles, useStyles } from './theme.ts';
+
+// The web's dialog gives the focus to the first element that has any tabindex, even -1.
+const NEVER_FOCUSED = (Platform.OS === 'web' ? null : -1) as -1;
 
 interface SheetProps {
   title: string;
@@ -21,7 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable aria-hidden tabIndex={NEVER_FOCUSED} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <Row style={styles.bar}>
             <Text variant="title" level={2} style={styles.title}>
