@@ -1,9 +1,4 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-
-/** What the device believes. It can be wrong both ways, so a request is still worth trying. */
-export async function isConnected(): Promise<boolean> {
-  return (await getNetworkStateAsync()).isConnected !== false;
-}
+import { addNetworkStateListener } from 'expo-network';
 
 /** Returns the function that stops listening. */
 export function onConnectionChange(listener: (connected: boolean) => void): () => void {

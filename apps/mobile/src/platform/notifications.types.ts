@@ -1,3 +1,6 @@
+/** Android's, which a person sees in the system's settings. */
+export const CHANNEL_ID = 'alerts';
+
 export interface LocalNotice {
   /** A second notice with the same id replaces the first. */
   id: string;

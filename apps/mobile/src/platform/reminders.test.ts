@@ -1,4 +1,5 @@
 import * as System from 'expo-notifications';
+import { Platform } from 'react-native';
 import { reminders } from './reminders.ts';
 
 test('a reminder is scheduled at each of its times, and cancelling it leaves the others', async () => {
@@ -8,6 +9,8 @@ test('a reminder is scheduled at each of its times, and cancelling it leaves the
   expect(scheduled).toMatchObject(
     [1000, 2000].map((date) => ({ trigger: { type: 'date', date }, content: { data: { path: notice.path } } })),
   );
+  const channels = System.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channels).toEqual(Platform.OS === 'android' ? [scheduled[0].trigger.channelId] : []);
 
   System.getAllScheduledNotificationsAsync.mockResolvedValue([...scheduled, { identifier: 'ab/1000' }]);
   await reminders.cancel('a');

@@ -1,5 +1,6 @@
 import * as System from 'expo-notifications';
 import { notifications } from './notifications';
+import { CHANNEL_ID } from './notifications.types.ts';
 import type { Reminders } from './reminders.types.ts';
 
 export const reminders: Reminders = {
@@ -9,7 +10,7 @@ export const reminders: Reminders = {
       await System.scheduleNotificationAsync({
         identifier: `${id}/${date}`,
         content: { title, body, data: { path } },
-        trigger: { type: System.SchedulableTriggerInputTypes.DATE, date },
+        trigger: { type: System.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
       });
     return 'notification';
   },

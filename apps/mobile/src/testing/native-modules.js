@@ -13,6 +13,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: true }),
   requestPermissionsAsync: async () => ({ granted: true }),
+  setNotificationChannelAsync: jest.fn(),
+  AndroidImportance: { HIGH: 6 },
   scheduleNotificationAsync: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   getAllScheduledNotificationsAsync: jest.fn(async () => []),
@@ -33,7 +35,6 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 // FlashList draws no row until it has measured a box, and its own Jest setup leaves the component undefined.
