@@ -11,7 +11,7 @@ import { CHOICES, type ChoiceField } from '../kit/cells/choices.ts';
 import { FEED_ENTRY_FIELDS } from '../kit/feed-entries.ts';
 import { FIELD_NAMES } from '../sources/content/columns.ts';
 
-export const FORMATS = ['rss', 'atom', 'json', 'xml', 'csv', 'xlsx'] as const;
+const FORMATS = ['rss', 'atom', 'json', 'xml', 'csv', 'xlsx'] as const;
 const KEY_IN_ADDRESS = /^(?:(?:service|api|auth|access|crtfc|secret|app)[-_]?(?:key|token)|token|secret|password)$/i;
 
 // No message quotes the value that it refuses, which may be a key in the wrong place.

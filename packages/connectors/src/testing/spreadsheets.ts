@@ -7,7 +7,7 @@ export const toCsv = (rows, delimiter = ',') =>
     .join('');
 
 /** What Excel makes of a CSV cell when it opens the file. */
-export function asExcelCell(text) {
+function asExcelCell(text) {
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return { value: new Date(text), type: Date, format: 'yyyy"년" m"월" d"일"' };
   return /^\d+$/.test(text) ? Number(text) : text || null;
 }

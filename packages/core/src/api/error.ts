@@ -1,5 +1,3 @@
 import * as v from 'valibot';
 
 export const ErrorReplySchema = v.object({ error: v.object({ code: v.string(), message: v.string() }) });
-
-export type ErrorReply = v.InferOutput<typeof ErrorReplySchema>;

@@ -6,6 +6,3 @@ const RecallReplySchema = v.object({ ...RecallSchema.entries, ...LabelsSchema.en
 
 /** The whole record, with the labels that the server derives from it. */
 export const ItemReplySchema = v.variant('type', [RecallReplySchema, ComparisonSchema, ArticleSchema, HarmCaseSchema]);
-
-export type RecallReply = v.InferOutput<typeof RecallReplySchema>;
-export type ItemReply = v.InferOutput<typeof ItemReplySchema>;

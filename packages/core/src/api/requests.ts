@@ -3,7 +3,7 @@ import { BodySchema } from '../redress/bodies.ts';
 import { CASE_STATUSES, STAGES } from '../redress/case-status.ts';
 import { DaySchema } from '../values/day.ts';
 
-export const ProofSchema = v.pipe(v.string(), v.regex(/^[\w+/=-]{32,128}$/, 'must be a SHA-256 digest'));
+const ProofSchema = v.pipe(v.string(), v.regex(/^[\w+/=-]{32,128}$/, 'must be a SHA-256 digest'));
 
 /** What travels with a request beside its form, and all that a cancellation needs. */
 export const EnvelopeSchema = v.object({
@@ -57,4 +57,3 @@ export type Receipt = v.InferOutput<typeof ReceiptSchema>;
 export type CancelReply = v.InferOutput<typeof CancelReplySchema>;
 export type CaseEvent = v.InferOutput<typeof CaseEventSchema>;
 export type CaseReply = v.InferOutput<typeof CaseReplySchema>;
-export type BodiesReply = v.InferOutput<typeof BodiesReplySchema>;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { type Day, DaySchema } from '../values/day.ts';
 
-export const CERTIFICATE_STATES = ['certified', 'expired', 'revoked', 'suspended', 'unknown'] as const;
+const CERTIFICATE_STATES = ['certified', 'expired', 'revoked', 'suspended', 'unknown'] as const;
 
 export const CertificateSchema = v.object({
   status: v.picklist(CERTIFICATE_STATES),

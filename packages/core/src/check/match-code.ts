@@ -30,7 +30,7 @@ export function keysOfCode(code: CodeReading): string[] {
   return code.kind === 'certificate' ? [certificateKey(code.number)] : [];
 }
 
-export function reasonFor(code: CodeReading, recall: Coded): MatchReason | undefined {
+function reasonFor(code: CodeReading, recall: Coded): MatchReason | undefined {
   const keys = keysOfCode(code);
   if (!keysOfRecall(recall).some((key) => keys.includes(key))) return undefined;
   if (code.kind === 'certificate') {

@@ -3,7 +3,7 @@ import { DaySchema } from '../values/day.ts';
 import { LANGUAGES } from '../values/language.ts';
 import { CATEGORIES, NOTICE_KINDS, OUTCOME_TYPES, RECALL_CATEGORIES, SCOPES, SEVERITIES } from './vocabulary.ts';
 
-export const MAX_ID_LENGTH = 200;
+const MAX_ID_LENGTH = 200;
 
 const Text = v.pipe(v.string(), v.nonEmpty('must not be empty'));
 const OptionalText = v.optional(Text);

@@ -1,7 +1,6 @@
 export const REQUEST_KINDS = ['counselling', 'redress'] as const;
 
 export const CHANNELS = ['shop', 'online', 'phone', 'door'] as const;
-export type Channel = (typeof CHANNELS)[number];
 
 export const PAYMENTS = ['once', 'card-instalments', 'other-instalments'] as const;
 export type Payment = (typeof PAYMENTS)[number];

@@ -1,7 +1,7 @@
 import { FIELD_BITS, FIELD_MASK, MAX_RECORDS, SKIP_BITS, STEP_BITS } from './postings.ts';
 import type { Postings } from './segment.ts';
 
-export const END = MAX_RECORDS;
+const END = MAX_RECORDS;
 
 /** Walks the records of one segment that may meet a condition. Records must be asked about in rising order. */
 export interface Cursor {
