@@ -90,6 +90,26 @@ test.each([
   expect((await localSearch(records).search({ q })).items.map(({ id }) => id).sort()).toEqual(ids);
 });
 
+test.each([
+  ['신라면', 'Fernwick cinnamon', false],
+  ['모스키노', 'Fernwick ski', false],
+  ['두바이 초콜릿', 'Dubai chocolate', true],
+  ['어린이 자전거', "Fernwick children's bicycle", true],
+  ['chocolate', 'Fernwick choclate', true],
+  ['choclate', 'Fernwick chocolate', true],
+  ['혈압약 발암물질', 'Valsartan tablets recalled due to nitrosamine', true],
+])('%s finds %s: %s', async (q, productName, found) => {
+  const category = productName.includes('tablets') ? 'medicines' : 'goods';
+  const { items } = await localSearch([recall('one', { productName, category })]).search({ q, type: ['recall'] });
+  expect(items.length > 0).toBe(found);
+});
+
+test('an English word that no Korean case can have is left out, and that is shown', async () => {
+  const { items, reading } = await server.get('/search', { q: 'gym stubbornly refunded', type: 'case' });
+  expect([items[0]?.id, reading]).toMatchObject(['copy-2', { corrected: true, searched: 'gym refunded' }]);
+  expect(await server.ids({ q: 'gym stubbornly refunded', type: 'recall' })).toEqual([]);
+});
+
 test('initials are read as initials, though their keys spell a word that a record has', async () => {
   const records = [recall('pram', { productName: '유모차' }), recall('keys', { productName: 'Voltmoth DAC' })];
   expect((await localSearch(records).search({ q: 'ㅇㅁㅊ' })).items.map(({ id }) => id)).toEqual(['pram']);

@@ -1,7 +1,7 @@
 import type { RecallCategory } from '../content/vocabulary.ts';
 import type { Bilingual } from '../values/language.ts';
 
-export type ConceptKind = 'product' | 'hazard' | 'brand' | 'topic';
+export type ConceptKind = 'product' | 'hazard' | 'brand' | 'topic' | 'trait';
 
 /** One thing that people and notices call by several names. */
 export interface Concept {

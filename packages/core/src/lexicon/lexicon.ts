@@ -15,6 +15,7 @@ import { MEDICINE_HAZARDS } from './data/medicine-hazards.ts';
 import { DRUGS, MEDICINES } from './data/medicines.ts';
 import { TOPICS } from './data/topics.ts';
 import { TOYS } from './data/toys.ts';
+import { TRAITS } from './data/traits.ts';
 import { VEHICLES } from './data/vehicles.ts';
 
 const DRUG_SECTION: Section = { kind: 'product', lines: DRUGS, categories: ['medicines'] };
@@ -35,6 +36,7 @@ const SECTIONS: Section[] = [
   { kind: 'hazard', lines: GENERAL_HAZARDS, categories: RECALL_CATEGORIES, general: true },
   { kind: 'brand', lines: BRANDS },
   { kind: 'topic', lines: TOPICS },
+  { kind: 'trait', lines: TRAITS },
 ];
 
 export const CONCEPTS: readonly Concept[] = SECTIONS.flatMap(conceptsIn);

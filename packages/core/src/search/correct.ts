@@ -1,12 +1,14 @@
 import { byInitials, nearestName, onOtherLayout } from './respell.ts';
 import { isHangul } from './tokens.ts';
-import { hasKind, splitAtNames, type Term, termOf, type Understanding, understand } from './understand.ts';
+import { hasKind, partsOf, splitAtNames, type Term, termOf, type Understanding, understand } from './understand.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
 export interface Known {
   vocabulary: Vocabulary;
   /** Whether any record at all has the term. */
   occurs(term: Term): boolean;
+  /** Whether harm cases are among the records asked for. */
+  withCases: boolean;
 }
 
 const MAX_CORRECTED_TERMS = 8;
@@ -14,6 +16,12 @@ const MAX_CORRECTED_TERMS = 8;
 const wordsIn = (term: Term | undefined): string[] => term?.spellings[0] ?? [];
 // A model number that is one character off is another model.
 const isWord = (term: Term): boolean => term.concepts.length === 0 && !/\d/.test(term.text);
+
+/** What looks like a particle may be a name's last syllable: 두바이 is Dubai. */
+function inOtherScript(term: Term, vocabulary: Vocabulary): string | undefined {
+  const [word = ''] = wordsIn(term);
+  return vocabulary.soundAlike(word) ?? (term.text === word ? undefined : vocabulary.soundAlike(term.text));
+}
 
 function splitInTwo(word: string, vocabulary: Vocabulary): Term[] | undefined {
   const cuts = Array.from({ length: Math.max(word.length - 5, 0) }, (_, index) => [
@@ -32,7 +40,7 @@ function respelled(term: Term, vocabulary: Vocabulary): Term[] | undefined {
   if (listed) return [listed];
   const parts = isHangul(word) ? splitAtNames(word) : [];
   if (parts.length > 1) return parts;
-  const other = vocabulary.soundAlike(word) ?? vocabulary.nearest(word);
+  const other = inOtherScript(term, vocabulary) ?? vocabulary.nearest(word);
   return other ? [termOf([other])] : isHangul(word) ? undefined : splitInTwo(word, vocabulary);
 }
 
@@ -69,9 +77,9 @@ export function* correctionsOf(text: string, { terms, sentence }: Understanding,
   const mended = withSlipsMended(terms, known);
   yield mended;
   // A word that the records do have may still be spaced otherwise, or be written in the other script, in those asked for.
-  yield mended.flatMap((term) => (isWord(term) && isHangul(term.text) ? splitAtNames(term.text) : [term]));
+  yield mended.flatMap(partsOf);
   yield mended.map((term) => {
-    const alike = isWord(term) && known.vocabulary.soundAlike(wordsIn(term)[0] ?? '');
+    const alike = isWord(term) && inOtherScript(term, known.vocabulary);
     return alike ? { ...termOf([alike]), spellings: [[alike], ...term.spellings] } : term;
   });
   if (mended.length === 2 && mended.every(isWord)) yield [termOf([mended.flatMap(wordsIn).join('')])];
@@ -87,6 +95,9 @@ export function* correctionsOf(text: string, { terms, sentence }: Understanding,
       },
     ];
   }
+  // Harm cases are in Korean, so none has an English word that the lexicon cannot translate.
+  if (known.withCases && mended.some((term) => hasKind(term, 'topic')))
+    yield mended.filter((term) => !isWord(term) || isHangul(term.text));
   // No list of framing words is complete, so a sentence falls back on the things in it that we know.
   if (sentence) yield mended.filter((term) => !isWord(term));
   if (sentence) yield mended.filter((term) => hasKind(term, 'product') || hasKind(term, 'brand'));

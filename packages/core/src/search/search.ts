@@ -30,11 +30,15 @@ function aboutRecalls(terms: Term[]): Term[] {
 }
 
 /** The text as typed, and then each correction of it. */
-function* attemptsAt<Hit extends { position: number }>(index: SearchIndex<Hit>, text: string): Generator<Term[]> {
+function* attemptsAt<Hit extends { position: number }>(
+  index: SearchIndex<Hit>,
+  text: string,
+  withCases: boolean,
+): Generator<Term[]> {
   const understood = understand(text);
   yield understood.terms;
   const occurs = (term: Term): boolean => index.find(anywhere(term), spanOf(undefined, undefined), 1).length > 0;
-  yield* correctionsOf(text, understood, { occurs, vocabulary: index.vocabulary() });
+  yield* correctionsOf(text, understood, { occurs, vocabulary: index.vocabulary(), withCases });
 }
 
 /** One page of a search. Every term must match, and a correction is tried only where the text as typed finds nothing. */
@@ -49,7 +53,7 @@ export function search<Hit extends { position: number }>(
   const tried: string[] = [];
   let asTyped: QueryReading | undefined;
   let attempt = -1;
-  for (const all of attemptsAt(index, text)) {
+  for (const all of attemptsAt(index, text, !request.type?.length || request.type.includes('case'))) {
     const terms = asksOnlyRecalls(request) ? aboutRecalls(all) : all;
     const searched = terms.map((term) => term.text).join(' ');
     const corrected = ++attempt > 0;

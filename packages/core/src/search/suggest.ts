@@ -11,7 +11,7 @@ export function suggest(text: string, language: Language): { name: string; trans
   const starting = allNames()
     .filter(
       (name) =>
-        name.concept.kind !== 'hazard' &&
+        !['hazard', 'trait'].includes(name.concept.kind) &&
         (name.strokes.startsWith(strokes) || (typed.length > 1 && name.initials?.startsWith(typed))),
     )
     .map((name) => ({ ...name, isLabel: Object.values(name.concept.label).includes(name.text) }))

@@ -100,6 +100,16 @@ export function splitAtNames(word: string): Term[] {
   return terms;
 }
 
+/** A compound's parts, or else itself. A name in its middle is there by chance, as 스프 is in 에스프레소. */
+export function partsOf(term: Term): Term[] {
+  if (term.concepts.length > 0 || !isHangul(term.text)) return [term];
+  const parts = splitAtNames(term.text);
+  const stem = term.spellings[0]?.[0] ?? term.text;
+  const isAtAnEnd = ({ text, concepts }: Term): boolean =>
+    concepts.length > 0 && (stem.startsWith(text) || stem.endsWith(text) || term.text.endsWith(text));
+  return parts.some(isAtAnEnd) ? parts : [term];
+}
+
 /** A Korean word that names no concept as it stands. */
 function koreanTerms(word: string, alone: boolean): Term[] {
   const beforeQuestion = /^(.{2,}?)(?:리콜|회수)/.exec(word)?.[1];

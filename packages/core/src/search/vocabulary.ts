@@ -1,19 +1,26 @@
+import { distance } from 'fastest-levenshtein';
 import { strokesOf } from './concept-names.ts';
 import { Spellings, slipsAllowed } from './slips.ts';
-import { skeletonOf, soundOf, soundsApart } from './sound.ts';
+import { skeletonOf, soundOf, soundsOf } from './sound.ts';
 import { fold, isHangul, wordsOf } from './tokens.ts';
+import { transliterates } from './transliteration.ts';
 
 interface Word {
   text: string;
-  sound: string;
   count: number;
+}
+
+/** One way to say a word. */
+interface Heard {
+  word: Word;
+  sound: string;
 }
 
 const commonestFirst = (a: Word, b: Word): number => b.count - a.count || (a.text < b.text ? -1 : 1);
 
-function push<K>(groups: Map<K, Word[]>, key: K, word: Word): void {
+function push(groups: Map<string, Heard[]>, key: string, heard: Heard): void {
   // Most groups stay small, and pushing would leave each with room for sixteen more.
-  groups.set(key, groups.get(key)?.concat(word) ?? [word]);
+  groups.set(key, groups.get(key)?.concat(heard) ?? [heard]);
 }
 
 /** What a record gives the vocabulary. */
@@ -25,7 +32,7 @@ export function vocabularyWords({ title, maker = '' }: { title: string; maker?: 
 export class Vocabulary {
   readonly #words = new Map<string, Word>();
   readonly #byFirstStroke = new Map<string | undefined, Spellings<Word>>();
-  readonly #bySkeleton = new Map<string, Word[]>();
+  readonly #bySkeleton = new Map<string, Heard[]>();
 
   add(text: string, count = 1): void {
     const known = this.#words.get(text);
@@ -33,13 +40,15 @@ export class Vocabulary {
       known.count += count;
       return;
     }
-    const word = { text, sound: soundOf(text), count };
+    const word = { text, count };
     this.#words.set(text, word);
     const strokes = strokesOf(text);
     const spellings = this.#byFirstStroke.get(strokes[0]) ?? new Spellings();
     this.#byFirstStroke.set(strokes[0], spellings);
     spellings.add(strokes, word);
-    push(this.#bySkeleton, `${isHangul(text)}${skeletonOf(word.sound)}`, word);
+    // Only a ch gives a second reading that is worth its memory here.
+    for (const sound of text.includes('ch') ? soundsOf(text) : [soundOf(text)])
+      push(this.#bySkeleton, `${isHangul(text)}${skeletonOf(sound)}`, { word, sound });
   }
 
   has(text: string): boolean {
@@ -52,19 +61,16 @@ export class Vocabulary {
     return this.#byFirstStroke.get(strokes[0])?.nearest(strokes, slipsAllowed(strokes)).sort(commonestFirst)[0]?.text;
   }
 
-  /** The word in the other script that sounds most like this one. */
+  /** The word that this one is in the other script. Of several, the nearest in sound. */
   soundAlike(text: string): string | undefined {
     const sound = soundOf(text);
     if (sound.length < 4 || skeletonOf(sound).length < 2) return undefined;
     const candidates = this.#bySkeleton.get(`${!isHangul(text)}${skeletonOf(sound)}`) ?? [];
-    return best(candidates, (word) => soundsApart(sound, word.sound), sound.length)[0];
+    return candidates
+      .map((heard) => ({ word: heard.word, apart: distance(sound, heard.sound) }))
+      .filter(({ apart }) => apart <= sound.length / 2)
+      .sort((a, b) => a.apart - b.apart || commonestFirst(a.word, b.word))
+      .map(({ word }) => word.text)
+      .find((other) => (isHangul(text) ? transliterates(text, other) : transliterates(other, text)));
   }
-}
-
-function best(words: Word[], distanceTo: (word: Word) => number, allowed: number): string[] {
-  return words
-    .map((word) => ({ word, apart: distanceTo(word) }))
-    .filter(({ apart }) => apart <= allowed)
-    .sort((a, b) => a.apart - b.apart || commonestFirst(a.word, b.word))
-    .map(({ word }) => word.text);
 }

@@ -1,7 +1,7 @@
 import type { Concept } from '../../lexicon/concept.ts';
 import { CONCEPTS, isDrug } from '../../lexicon/lexicon.ts';
 import { fold, isHangul, wordsOf } from '../../search/tokens.ts';
-import { hasKind, splitAtNames, type Term, termOf } from '../../search/understand.ts';
+import { hasKind, partsOf, type Term, termOf } from '../../search/understand.ts';
 import { termsOf } from '../match-name.ts';
 
 /** The name that an owner typed, taken apart. */
@@ -31,18 +31,6 @@ const only = (term: Term, keep: (concept: Concept) => boolean): Term => ({
 const isKind = (term: Term): boolean =>
   hasKind(term, 'product') && !hasKind(term, 'brand') && !term.concepts.some(isDrug);
 const describes = (term: Term): boolean => DESCRIBES.has(term.text) && !hasKind(term, 'brand');
-
-/** Korean closes its compounds, and puts the kind last: 새우튀김, 헤어로션. */
-function opened(term: Term): Term[] {
-  if (term.concepts.length > 0 || !isHangul(term.text)) return [term];
-  const parts = splitAtNames(term.text);
-  // A name in the middle is there by chance, as 스프 is in 에스프레소.
-  return parts.some(
-    ({ text, concepts }) => concepts.length > 0 && (term.text.startsWith(text) || term.text.endsWith(text)),
-  )
-    ? parts
-    : [term];
-}
 
 /** A first word that a search would drop or read as a kind of thing, but that stands where a brand does. */
 function plainWordBrand(name: string, terms: Term[]): Term | undefined {
@@ -76,15 +64,15 @@ export function readOwnedName(name: string): OwnedName[] {
   const terms = termsOf(name).filter((term) => !describes(term));
   const first = terms.findIndex((term) => !isKind(term));
   // A brand may hold the name of a kind by chance, as 서울우유 does, and is taken apart only when it is all there is.
-  const plain = sorted(terms.flatMap((term, at) => (at === first ? [term] : opened(term))));
+  const plain = sorted(terms.flatMap((term, at) => (at === first ? [term] : partsOf(term))));
   const readings = [
     first > 0 && plain.own[0]?.concepts.length === 0 ? { ...plain, doubt: 'comes late' as const } : plain,
   ];
-  if (terms.length === 1) readings.push(sorted(terms.flatMap(opened)));
+  if (terms.length === 1) readings.push(sorted(terms.flatMap(partsOf)));
 
   const brand = plainWordBrand(name, terms);
   if (brand) {
-    const rest = sorted(terms.filter(({ text }) => !brand.spellings[0]?.includes(text)).flatMap(opened));
+    const rest = sorted(terms.filter(({ text }) => !brand.spellings[0]?.includes(text)).flatMap(partsOf));
     readings.push({
       own: [brand, ...rest.own],
       kinds: rest.kinds,

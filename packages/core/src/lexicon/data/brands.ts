@@ -58,7 +58,7 @@ export const BRANDS = `
 폴라리스|polaris
 미쉐린,미슐랭|michelin
 브리지스톤|bridgestone
-콘티넨탈|continental
+콘티넨탈,컨티넨탈|continental
 굿이어|goodyear
 피렐리|pirelli
 한국타이어|hankook
@@ -77,6 +77,27 @@ export const BRANDS = `
 스포티지|sportage
 셀토스|seltos
 니로|niro
+스타렉스|starex
+스타리아|staria
+캐스퍼|casper
+벨로스터|veloster
+캠리|camry
+프리우스|prius
+라브4,라브포|rav4
+어코드|accord
+시빅|civic
+익스플로러|explorer
+머스탱|mustang
+랭글러|wrangler
+체로키|cherokee
+티구안|tiguan
+파사트|passat
+카이엔|cayenne
+타이칸|taycan
+모델3,모델쓰리|model 3
+모델와이,모델y|model y
+모델에스,모델s|model s
+모델엑스,모델x|model x
 마이바흐|maybach
 에이클래스,a클래스|a-class,a-klasse,~a 200,~a 220,~a 250
 씨클래스,c클래스|c-class,c-klasse,~c 200,~c 220,~c 300
@@ -93,6 +114,7 @@ export const BRANDS = `
 맥북,애플 맥북|macbook,apple macbook
 아이패드,애플 아이패드|ipad,apple ipad
 에어팟,애플 에어팟|airpods,apple airpods
+애플워치|apple watch
 갤럭시|galaxy
 소니|sony
 파나소닉|panasonic
@@ -166,6 +188,7 @@ export const BRANDS = `
 이케아,아이케아|ikea
 코스트코,커클랜드|costco,kirkland
 월마트|walmart
+까르푸|carrefour
 다이소|daiso
 무인양품|muji
 미니소|miniso
@@ -274,6 +297,7 @@ export const BRANDS = `
 농심|nongshim
 오뚜기|ottogi
 삼양|samyang
+불닭|buldak
 팔도|paldo
 풀무원|pulmuone
 비비고,제일제당|bibigo,cheiljedang

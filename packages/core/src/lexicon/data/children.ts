@@ -16,7 +16,7 @@ export const CHILDREN = `
 수유 쿠션,셀프 수유 쿠션|nursing pillow,self-feeding pillow
 아기 수면조끼,속싸개|baby sleeping bag,sleep sack,sleep bag,swaddle
 범퍼 가드,침대 범퍼|crib bumper,cot bumper
-공갈젖꼭지,쪽쪽이,노리개젖꼭지|pacifier,soother
+공갈젖꼭지,쪽쪽이,노리개젖꼭지|pacifier,soother,pacifer
 쪽쪽이 클립,노리개젖꼭지 걸이|soother holder,pacifier clip,soother chain,pacifier holder
 젖병|baby bottle,feeding bottle
 빨대컵|sippy cup,training cup

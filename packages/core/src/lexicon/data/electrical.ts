@@ -53,15 +53,16 @@ export const ELECTRICAL = `
 다리미,스팀다리미|steam iron,clothes iron,garment steamer,~steamer
 전자레인지,전자렌지|microwave,microwave oven
 오븐|oven
-가스레인지,가스렌지,가스버너|gas range,gas stove,gas cooker,camping stove,~stove,~range
-인덕션,전기레인지,핫플레이트|cooktop,induction hob,hot plate,electric range
-에어프라이어,에어후라이어|air fryer
+가스레인지,가스렌지,가스버너|gas range,gas stove,gas cooker,camping stove,~stove,~range<stove
+인덕션,전기레인지,핫플레이트|cooktop,induction hob,hot plate,electric range,electric stove<stove
+조리용 레인지,스토브|stove
+에어프라이어,에어후라이어,에어프라이기|air fryer
 튀김기|deep fryer,~fryer
 밥솥,전기밥솥|rice cooker
 압력솥,압력밥솥,압력냄비|pressure cooker
 슬로우 쿠커|slow cooker,multicooker
 전기포트,전기주전자,커피포트|kettle,electric kettle
-커피 머신,커피메이커|coffee maker,coffee machine,espresso machine,coffee pot
+커피 머신,커피메이커,에스프레소 머신|coffee maker,coffee machine,espresso machine,coffee pot
 토스터,토스트기|toaster
 와플 메이커|waffle maker,sandwich maker
 믹서기,블렌더|blender,food processor,~mixer

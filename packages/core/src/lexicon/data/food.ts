@@ -5,7 +5,7 @@ export const FOOD = `
 두유|soy milk,soy beverage,almond milk,oat milk,oat beverage
 치즈|cheese,cheddar,mozzarella,brie,queso,feta,gouda,camembert,parmesan,ricotta
 크림치즈|cream cheese<cheese
-요거트,요구르트,발효유|yogurt,yoghurt,kefir
+요거트,요구르트,발효유|yogurt,yoghurt,yogourt,kefir
 버터|butter,ghee
 생크림,사워크림|sour cream,whipping cream,heavy cream
 아이스크림,빙과|ice cream,gelato,sorbet,frozen dessert,ice pops,popsicle,sherbet
@@ -48,7 +48,7 @@ export const FOOD = `
 김치|kimchi
 두부|tofu,bean curd
 만두|dumpling,gyoza,wonton
-라면|ramen,instant noodles
+라면,컵라면,볶음면|ramen,instant noodles,ramyun
 국수,당면|noodles,vermicelli
 파스타|pasta,spaghetti,macaroni,mac and cheese,mac & cheese,ravioli,lasagna,penne,tortellini,gnocchi,fettuccine
 떡,떡볶이|rice cake,mochi,tteokbokki
@@ -75,7 +75,7 @@ export const FOOD = `
 감자칩|potato chips,crisps,~chips
 팝콘|popcorn,caramel corn,kettle corn
 프레첼|pretzel
-초콜릿,초콜렛,초코|chocolate,truffle,~cocoa
+초콜릿,초콜렛,초코|chocolate,truffle,choclate,chocolat,~cocoa
 사탕,캔디|candy,lollipop,toffee,fudge,~caramel,licorice,confectionery,brittle
 젤리,구미|gummy,gummies,jelly
 마시멜로|marshmallow
@@ -98,7 +98,7 @@ export const FOOD = `
 해바라기씨|sunflower seeds,sunflower kernels
 치아씨드|chia
 타히니|tahini,tahina,halva
-후무스|hummus
+후무스|hummus,hummous,houmous
 딥 소스|~dip,guacamole,~spread
 살사|salsa,pico de gallo
 소스|sauce,gravy,marinade,pesto
@@ -117,7 +117,7 @@ export const FOOD = `
 설탕|sugar
 소금|salt
 향신료,조미료,양념|spice,seasoning,masala
-계피,시나몬|cinnamon
+계피,시나몬|cinnamon,cinamon
 고춧가루|chili powder,red pepper powder,paprika
 후추|black pepper
 강황|turmeric
@@ -140,8 +140,8 @@ export const FOOD = `
 시금치|spinach<vegetable
 케일|kale<vegetable
 양배추,배추|cabbage<vegetable
-브로콜리|broccoli<vegetable
-콜리플라워|cauliflower<vegetable
+브로콜리|broccoli,brocoli<vegetable
+콜리플라워|cauliflower,califlower<vegetable
 당근|carrot<vegetable
 양파|onion<vegetable
 대파,쪽파|scallion,green onion<vegetable
@@ -167,14 +167,14 @@ export const FOOD = `
 과일|fruit
 사과|apple<fruit
 딸기|strawberry<fruit
-베리류,블루베리,라즈베리|berries,blueberry,raspberry,blackberry,cranberry<fruit
+베리류,블루베리,라즈베리|berries,blueberry,raspberry,rasberry,blackberry,cranberry<fruit
 포도|grape<fruit
 복숭아|peach,nectarine<fruit
 자두|plum<fruit
 체리|cherry<fruit
 망고|mango<fruit
-파인애플|pineapple<fruit
-멜론|cantaloupe,melon,honeydew<fruit
+파인애플|pineapple,pinapple<fruit
+멜론|cantaloupe,canteloupe,melon,honeydew<fruit
 수박|watermelon<fruit
 바나나|banana<fruit
 오렌지,감귤|orange,mandarin<fruit
@@ -190,7 +190,7 @@ export const FOOD = `
 생수,먹는샘물|bottled water,spring water,drinking water,mineral water,purified water<beverage
 탄산음료,탄산수|soda,sparkling water,cola<beverage
 에너지 음료|energy drink<beverage
-커피|coffee,espresso,latte,cold brew<beverage
+커피|coffee,espresso,expresso,latte,cold brew<beverage
 녹차,홍차,티백|tea,matcha<beverage
 콤부차|kombucha<beverage
 맥주|beer
@@ -204,7 +204,7 @@ export const FOOD = `
 콜라겐|collagen<dietary supplement
 단백질 보충제,프로틴|protein powder,whey protein,protein shake,~shake<dietary supplement
 다이어트 보조제|weight loss,slimming<dietary supplement
-사료,개사료,고양이 사료|pet food,dog food,cat food,dog treats
+사료,개사료,고양이 사료,강아지 사료,강아지 간식,고양이 간식|pet food,dog food,cat food,dog treats,cat treats
 순대|blood sausage
 곱창|tripe
 닭가슴살|chicken breast<chicken
@@ -257,4 +257,5 @@ export const FOOD = `
 스프링롤,춘권|spring roll,egg roll
 팔라펠|falafel
 파테|pate,terrine
+곤약|konjac
 `;

@@ -9,4 +9,5 @@ export const GENERAL_HAZARDS = `
 품질 기준 부적합,부적합,품질부적합|out of specification,failed,~product quality
 오염|contamination,contaminated
 성능 이상|~performance
+발암물질,발암|carcinogen,carcinogenic
 `;

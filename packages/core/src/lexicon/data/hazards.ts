@@ -28,11 +28,11 @@ export const HAZARDS = `
 크롬|chromium
 프탈레이트,가소제|phthalate,dehp
 붕소|boron
-폼알데하이드,포름알데히드|formaldehyde
-벤젠|benzene
+폼알데하이드,포름알데히드|formaldehyde<carcinogen
+벤젠|benzene<carcinogen
 메탄올|methanol
-석면|asbestos
-벤조피렌|benzopyrene,polycyclic aromatic
+석면|asbestos<carcinogen
+벤조피렌|benzopyrene,polycyclic aromatic<carcinogen
 비스페놀|bisphenol
 염화파라핀|chlorinated paraffins,sccp
 과불화화합물|pfas,pfoa

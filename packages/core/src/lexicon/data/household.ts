@@ -40,7 +40,7 @@ export const HOUSEHOLD = `
 프라이팬,후라이팬|frying pan,skillet
 냄비|saucepan,cooking pot,cookware
 그릇,접시,식기|bowl,plate,tableware,dinnerware
-머그컵,유리컵|mug,drinking glass,~cup
+머그컵,유리컵,머그,머그잔|mug,drinking glass,~cup
 텀블러,보온병,물병|tumbler,travel mug,water bottle,thermos,flask
 밀폐용기,도시락통|food container,lunch box
 식칼,칼|knife
@@ -173,4 +173,5 @@ export const HOUSEHOLD = `
 캠핑 매트,에어매트|air mattress,sleeping pad
 캣타워|cat tree
 반려동물 급식기|pet feeder,pet fountain
+가습기 살균제|humidifier disinfectant
 `;

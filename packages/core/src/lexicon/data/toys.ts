@@ -16,7 +16,7 @@ export const TOYS = `
 승용완구,전동차,붕붕카|ride-on toy,ride-on car<toy
 블록 완구,블록,블럭|building blocks,toy blocks,construction set<toy
 퍼즐|puzzle,jigsaw<toy
-풍선|balloon<toy
+풍선|balloon,ballon<toy
 비눗방울,버블건|soap bubbles,bubble gun,bubble wand<toy
 점토,클레이,찰흙|modelling clay,modeling clay,play dough<toy
 핑거페인트|finger paint<toy
