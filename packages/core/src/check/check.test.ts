@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { checkDigit } from '../values/barcode.ts';
 import { statusOn } from './certification.ts';
+import { listsLot } from './lists-lot.ts';
 import { matchCodes, outcomeOf } from './match-code.ts';
 import { readCode } from './read-code.ts';
 
@@ -12,6 +13,8 @@ describe('reading a code', () => {
     `(01)${GTIN}(17)280200(10)AB-12`,
     `]d201${GTIN}1728020010AB-12\u001d21SERIAL`,
     `\u001d01${GTIN}10AB-12\u001d17280229`,
+    `1728022901${GTIN}10AB-12`,
+    `]d210AB-12\u001d01${GTIN}17280229`,
     `https://id.example.com/x/01/${GTIN}/10/AB%2D12?17=280229`,
   ])('GS1 data gives its product, lot and date: %j', (text) => {
     expect(readCode(text)).toMatchObject({ gtins: [GTIN], lot: 'AB-12', expiry: '2028-02-29' });
@@ -27,9 +30,18 @@ describe('reading a code', () => {
     'ＣＢ９９９Ｒ００１–０００１',
     'CB999R0010001',
     '인증번호: CB999R001-0001',
+    'KC CB999R001 0001',
+    'KC 안전확인 번호 cb999r0010001',
   ])('%s is a KC number', (text) => {
     expect(readCode(text)).toEqual({ kind: 'certificate', number: 'CB999R001-0001' });
   });
+
+  test.each(['XH99999-99001', 'XH999999-99001A', 'XH99999-9001', 'B999R999-99001', 'CB999R9999-9001'])(
+    '%s is found without its dash',
+    (number) => {
+      for (const gap of ['', ' ']) expect(readCode(number.replace('-', gap))).toEqual({ kind: 'certificate', number });
+    },
+  );
 
   test('nothing personal is kept in a reading', () => {
     expect(['00가0000', 'KMHAA00AAAA000000'].map(readCode)).toEqual(Array(2).fill({ kind: 'vehicle' }));
@@ -76,6 +88,14 @@ test.each([
   expect(statusOn('2030-01-02', { status, validUntil })).toBe(expected);
 });
 
-test.each(['UPC 036000291452', '바코드: 0 36000 29145 2'])('%s is read as its barcode', (typed) => {
+test.each(['UPC 036000291452', '바코드 번호: 0 36000 29145 2'])('%s is read as its barcode', (typed) => {
   expect(readCode(typed)).toMatchObject({ kind: 'barcode', digits: '036000291452' });
 });
+
+test.each([
+  ['Lots AB12, AB13', 'ab-12', true],
+  ['제조번호:AB-12(2028)', 'AB12', true],
+  ['Lots AB120 to AB125', 'AB12', false],
+  ['Best before 2028', '8', false],
+  ['Any lot', '(*', false],
+])('%s lists lot %s: %s', (lots, lot, listed) => expect(listsLot(lots, lot)).toBe(listed));

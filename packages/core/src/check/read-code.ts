@@ -33,7 +33,13 @@ const FIXED_LENGTHS: Record<string, number> = {
   '17': 6,
   '20': 2,
 };
-const LEADING_LABEL = new RegExp(String.raw`^\s*(?:${BARCODE_LABELS.join('|')})[\s:#]*(?=\d[\d\s-]{7,}$)`, 'i');
+const AFTER_LABEL = String.raw`(?:[\s:#.]|번호|(?:number|no|code)\b)*`;
+const BARCODE_LABEL = new RegExp(String.raw`^\s*(?:${BARCODE_LABELS.join('|')})${AFTER_LABEL}(?=\d[\d\s-]{7,}$)`, 'i');
+const KC_LABEL = new RegExp(String.raw`^(?:kc\b)?\s*(?:(?:안전)?(?:인증|확인|신고))?${AFTER_LABEL}`, 'i');
+// With no dash, the digits are parted as most numbers of that form are.
+const KC_PARTS = /^([A-Z]{2}\d{3}[A-Z]\d{3,4}|[A-Z]\d{3}[A-Z]\d{3,4}?|[A-Z]{2}\d{5,6}?) ?(\d{4,5}[A-Z]{0,3})$/i;
+// The product's number need not come first. Fourteen digits or fewer are a plain barcode.
+const FIRST_FIELD = /^(?:01\d{14}|1[1-7]\d{6}01\d{14})/;
 const GROUP_SEPARATOR = '\u001d';
 
 /** The fields of a GS1 code by application identifier: from a Digital Link, its printed form or its raw data. */
@@ -52,7 +58,7 @@ function gs1Fields(text: string): Map<string, string> {
 
   const fields = new Map<string, string>();
   for (let rest of text.replace(/^\][A-Za-z]\d/, '').split(GROUP_SEPARATOR)) {
-    while (rest.length > 2 && (fields.size > 0 || /^01\d{14}/.test(rest))) {
+    while (rest.length > 2 && (fields.size > 0 || text.includes(GROUP_SEPARATOR) || FIRST_FIELD.test(rest))) {
       const end = 2 + (FIXED_LENGTHS[rest.slice(0, 2)] ?? rest.length);
       fields.set(rest.slice(0, 2), rest.slice(2, end));
       rest = rest.slice(end);
@@ -81,13 +87,19 @@ function barcode(digits: string, maybePersonal: boolean): BarcodeReading {
   };
 }
 
+/** People type a KC number with its label, with spaces, or without its dash. */
+function withItsDash(text: string): string {
+  const bare = text.replace(KC_LABEL, '');
+  return (KC_PARTS.test(bare) ? bare : bare.replace(/ /g, '')).replace(KC_PARTS, '$1-$2');
+}
+
 /** What a typed or scanned text is. Whatever is personal in it is left out of the reading. */
 export function readCode(input: string): CodeReading {
   const text = input
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/[\u200b-\u200d]/g, '')
-    .replace(LEADING_LABEL, '')
+    .replace(BARCODE_LABEL, '')
     .trim();
 
   const gs1 = gs1Fields(text);
@@ -103,13 +115,9 @@ export function readCode(input: string): CodeReading {
   if (/^\d{8,14}$/.test(digits) && !writtenAsResident && !isPhone) return barcode(digits, fitsResidentNumber(digits));
   if (removed.includes('plate') || removed.includes('vin')) return { kind: 'vehicle' };
 
-  // People type a KC number with spaces, or without its dash.
-  const dashed = impersonal
-    .replace(/ /g, '')
-    .replace(/^([A-Z]{1,2}\d{3}[A-Z]\d{3,5}|[A-Z]{2}\d{5,6})(\d{4}[A-Z]{0,3})$/i, '$1-$2');
   const [number] = [
     ...findCertNumbers(impersonal),
-    ...findCertNumbers(dashed),
+    ...findCertNumbers(withItsDash(impersonal)),
     ...findCertNumbers(impersonal.toUpperCase()),
   ];
   if (number) return { kind: 'certificate', number };

@@ -1,3 +1,4 @@
+import { listsLot } from '@consumer-safety/core/check/lists-lot';
 import type { Hit } from '@consumer-safety/core/check/match-code';
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ export function RecallHit({ hit, lot }: { hit: Hit<RecallEntry>; lot?: string })
   const t = strings.useT();
   const language = useLanguage();
   const navigator = useNavigator();
-  const lotListed = lot !== undefined && hit.modelOrLot?.toLowerCase().includes(lot.toLowerCase());
+  const lotListed = lot !== undefined && listsLot(hit.modelOrLot ?? '', lot);
   return (
     <Column gap={6}>
       <ItemBadges item={{ ...hit, type: 'recall' }} />
