@@ -104,8 +104,11 @@ test('a saved product alerts exactly once when its recall arrives, no request na
   await press(page, 'Save the file');
   const file = await (await downloading).path();
   expect(readFileSync(file, 'latin1')).not.toContain('Voltmoth');
+  // This one has no code, so the new phone's index lacks it, and the old phone never heard of it.
+  await importRecords(data, [recall('between', { productName: 'Voltmoth slim power bank' })]);
   const next = await suite.phone(url);
   await next.goto('/app/move');
+  await untilSynced(next);
   await press(next, 'Import', 'radio');
   for (const [passphrase, result] of [
     ['five tall lanterns', 'The passphrase is wrong'],
@@ -117,6 +120,41 @@ test('a saved product alerts exactly once when its recall arrives, no request na
     await (await choosing).setFiles(file);
     await see(next, result);
   }
+  await expect.poll(async () => (await storedTexts(next))['products.json']).toContain('slim power bank');
+});
+
+test('a barcode typed as the name is matched as a barcode, the sources are named, and typing is not lost to a slip', async () => {
+  const page = await suite.phone();
+  await page.goto('/app/products');
+  await untilSynced(page);
+  await press(page, 'Add a product');
+  await field(page, 'Barcode or certificate number (optional)').fill('8801234567890');
+  await see(page, 'Please check the digits');
+  await field(page, 'Barcode or certificate number (optional)').fill('');
+  await field(page, 'Brand and product name').fill(PRACTICE_CODES.recalledFormula);
+  await press(page, 'Close');
+  await press(page, 'Cancel');
+  await press(page, 'Save');
+  await see(page, 'Affected models, lots and dates');
+  await see(page, /up to \d+ \w+ 20\d\d/);
+});
+
+test('a product that was saved but never compared is compared at the next launch', async () => {
+  const page = await suite.phone();
+  await page.goto('/app/products');
+  await untilSynced(page);
+  const product = { id: 'tin', name: 'Tin', code: PRACTICE_CODES.recalledFormula, matches: [], checked: false };
+  await page.evaluate(
+    (text) =>
+      new Promise((resolve) => {
+        indexedDB.open('consumer-safety').onsuccess = ({ target: { result: db } }) => {
+          db.transaction('texts', 'readwrite').objectStore('texts').put(text, 'products.json').onsuccess = resolve;
+        };
+      }).then(() => true),
+    JSON.stringify({ version: 1, data: [product] }),
+  );
+  await skipOnboarding(page);
+  await see(page, 'A recall names one of your products');
 });
 
 describe.skipIf(NO_REAL_DATA)('on real data', () => {

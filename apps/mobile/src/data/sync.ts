@@ -18,7 +18,7 @@ export async function refreshBackend(): Promise<string> {
 async function syncOnce(): Promise<void> {
   const checkData = loadCheckData();
   // Needs no connection, and so comes before anything that does.
-  await checkData.then((data) => data.installBundledIndex()).catch(() => undefined);
+  await checkData.then((data) => data.prepareCheckData()).catch(() => undefined);
   const storeId = await refreshBackend();
   const results = await Promise.allSettled([
     syncContent(storeId),

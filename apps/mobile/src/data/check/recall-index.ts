@@ -5,19 +5,21 @@ import * as v from 'valibot';
 import { withLock } from '../../platform/lock';
 import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
 import { queryClient } from '../api/query-client.ts';
-import { isOfCurrentStore } from '../content/backend.ts';
-import { defineStored } from '../storage/stored.ts';
+import { isOfCurrentStore, useBackend } from '../content/backend.ts';
+import { defineStored, useStored } from '../storage/stored.ts';
 import { amendIndex, DamagedIndex, writeIndex } from './index-files.ts';
 
 const LOCK = 'recall-index';
+
+/** How far the changes of one store have been compared with the person's products. */
+export const ProgressSchema = v.object({ storeId: v.string(), revision: v.number() });
+type Progress = v.InferOutput<typeof ProgressSchema>;
 
 const state = defineStored({
   name: 'recall-index.json',
   version: 1,
   schema: v.object({
-    storeId: v.string(),
-    /** Every change up to this one has been applied, and compared with the person's products. */
-    revision: v.number(),
+    ...ProgressSchema.entries,
     /** False until every file is written, and again once one is found damaged. */
     complete: v.boolean(),
     sources: v.array(SourceStatusSchema),
@@ -44,6 +46,27 @@ export async function readIndex<T>(read: () => Promise<T>): Promise<{ found: T; 
   return noticingDamage(read).then(
     (found) => ({ found, sources }),
     () => undefined,
+  );
+}
+
+/** The sources that the index covers. None where there is no index to trust. */
+export function useIndexSources(): SourceStatus[] {
+  const [index, backend] = [useStored(state), useBackend()];
+  return index?.complete && (!backend || backend.storeId === index.storeId) ? index.sources : [];
+}
+
+export async function readProgress(): Promise<Progress> {
+  const { storeId, revision } = await state.read();
+  return { storeId, revision };
+}
+
+/** Makes the next sync go back to where another phone stopped, for the products that came from it. */
+export async function goBackTo({ storeId, revision }: Progress): Promise<void> {
+  await withLock(LOCK, () =>
+    state.update((own) => {
+      if (own.storeId === '') return { ...own, storeId, revision };
+      return own.storeId === storeId ? { ...own, revision: Math.min(own.revision, revision) } : own;
+    }),
   );
 }
 

@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { keptFiles } from '../../platform/kept-files';
 import { secrets } from '../../platform/secrets';
 import { addBookmarks, BookmarkSchema, bookmarks } from '../bookmarks.ts';
+import { goBackTo, ProgressSchema, readProgress } from '../check/recall-index.ts';
 import { ProductSchema, products } from '../products/products.ts';
 import { letters } from '../redress/letters.ts';
 import { requestStore } from '../redress/request-store.ts';
@@ -14,6 +15,7 @@ import { seal, unseal } from './sealed-file.ts';
 /** One line of JSON, and then the bytes of each of `files` in turn. */
 const ContentsSchema = v.object({
   products: v.array(ProductSchema),
+  comparedTo: v.optional(ProgressSchema),
   bookmarks: v.array(BookmarkSchema),
   requests: v.array(
     v.object({ request: StoredRequestSchema, token: v.optional(v.string()), proof: v.optional(v.string()) }),
@@ -37,6 +39,8 @@ export async function exportEverything(passphrase: string): Promise<Uint8Array<A
   for (const { localId, status } of await requestStore.all()) {
     if (status === 'queued') await requestStore.update(localId, (request) => request && shared(request));
   }
+  // Read before the products, so that it never claims more than their matches show.
+  const comparedTo = await readProgress();
   const [owned, saved, stored] = await Promise.all([products.read(), bookmarks.read(), requestStore.all()]);
   const requests = await Promise.all(
     stored.map(async (request) => ({
@@ -51,6 +55,7 @@ export async function exportEverything(passphrase: string): Promise<Uint8Array<A
   }
   const contents: Contents = {
     products: owned,
+    comparedTo,
     bookmarks: saved,
     requests,
     letters: await letters.read(),
@@ -89,6 +94,8 @@ export async function importEverything(
     ...all,
     ...contents.products.filter(({ id }) => !all.some((known) => known.id === id)),
   ]);
+  // The index lacks most overseas recalls, so those published between the two phones must come as changes.
+  if (contents.comparedTo && contents.products.length > 0) await goBackTo(contents.comparedTo);
   return {
     products: contents.products.length,
     bookmarks: contents.bookmarks.length,

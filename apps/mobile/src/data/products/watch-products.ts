@@ -21,7 +21,8 @@ type Finder = (recalls: RecallEntry[]) => Hit<RecallEntry>[];
 
 async function finderFor({ name, code }: Product): Promise<Finder> {
   const isOwned = (await loadLanguageTools()).ownedMatcher(name);
-  const codes = code ? [readCode(code)] : [];
+  // A code may be all that was typed as the name.
+  const codes = [code ?? '', name].map(readCode);
   return (recalls) => {
     const byCode = matchCodes(codes, recalls);
     const byName = isOwned
@@ -90,6 +91,15 @@ export async function checkProduct(product: Product, seen: boolean): Promise<Hit
   return record(product.id, hits.slice(0, MAX_FOUND_AT_ONCE), { seen, checked: true });
 }
 
+async function compare(owned: Product[]): Promise<void> {
+  for (const product of owned) await notify(product, await checkProduct(product, false));
+}
+
 export async function recheckProducts(): Promise<void> {
-  for (const product of await products.read()) await notify(product, await checkProduct(product, false));
+  await compare(await products.read());
+}
+
+/** Those saved before there was an index, or just before the app was closed. */
+export async function checkWaitingProducts(): Promise<void> {
+  await compare((await products.read()).filter(({ checked }) => !checked));
 }

@@ -8,12 +8,14 @@ import type { Product } from '../../data/products/products.ts';
 import { today } from '../../data/today.ts';
 import { formatDay } from '../../i18n/format.ts';
 import { useLanguage } from '../../i18n/strings.ts';
+import { keptFiles } from '../../platform/kept-files';
 import { newId } from '../../platform/random.ts';
 import { Button } from '../../ui/button.tsx';
 import { ReadField } from '../../ui/read-field.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
+import { ConfirmSheet, Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TextField } from '../../ui/text-field.tsx';
+import { strings as checkStrings } from '../check/strings.ts';
 import { AttachmentPicker } from '../redress/form/attachment-picker.tsx';
 import { useFields } from '../redress/form/use-fields.ts';
 import { strings } from './strings.ts';
@@ -33,15 +35,18 @@ export function AddProductSheet({ start, onSave, onClose }: AddProductSheetProps
   const [bought, setBought] = useState('');
   const [receipts, setReceipts] = useState<Attachment[]>([]);
   const [busy, setBusy] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const day = readDay(bought, today());
   const purchaseDate = valueIn(day);
   const hasCode = code.trim() !== '';
+  const reading = readCode(code);
+  const isEdited = name !== (start.name ?? '') || code !== (start.code ?? '') || bought !== '' || receipts.length > 0;
 
   const errors: [string, string][] = [];
   if (name.trim() === '') errors.push(['name', t('nameRequired')]);
   else if (readCode(name).kind === 'vehicle') errors.push(['name', t('noPlates')]);
   else if (!hasCode && tools && !tools.ownedMatcher(name)) errors.push(['name', t('tooGeneral')]);
-  if (hasCode && !['barcode', 'certificate'].includes(readCode(code).kind)) errors.push(['code', t('badCode')]);
+  if (hasCode && !['barcode', 'certificate'].includes(reading.kind)) errors.push(['code', t('badCode')]);
   if (bought.trim() !== '' && (!purchaseDate || purchaseDate > today())) errors.push(['bought', t('badDate')]);
   const fields = useFields(errors);
 
@@ -59,8 +64,13 @@ export function AddProductSheet({ start, onSave, onClose }: AddProductSheetProps
     }).finally(() => setBusy(false));
   }
 
+  async function discard(): Promise<void> {
+    onClose();
+    for (const { file } of receipts) await keptFiles.remove(file);
+  }
+
   return (
-    <Sheet title={t('add')} onClose={onClose}>
+    <Sheet title={t('add')} onClose={isEdited ? () => setLeaving(true) : onClose}>
       <TextField
         label={t('name')}
         hint={t('nameHint')}
@@ -71,6 +81,7 @@ export function AddProductSheet({ start, onSave, onClose }: AddProductSheetProps
       />
       <TextField
         label={t('code')}
+        hint={reading.kind === 'barcode' && !reading.whole ? checkStrings.t('checkDigits') : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={200}
@@ -91,6 +102,16 @@ export function AddProductSheet({ start, onSave, onClose }: AddProductSheetProps
       </Text>
       <AttachmentPicker attachments={receipts} limit={1} onChange={setReceipts} onBusy={setBusy} />
       <Button label={t('save')} busy={busy} onPress={save} />
+      {leaving && (
+        <ConfirmSheet
+          destructive
+          title={t('discardTitle')}
+          message={t('discardHint')}
+          confirmLabel={t('discard')}
+          onConfirm={discard}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Sheet>
   );
 }

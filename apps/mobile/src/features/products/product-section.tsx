@@ -20,7 +20,8 @@ export function ProductSection({ product, checking }: { product: Product; checki
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
   const [confirming, setConfirming] = useState(false);
-  const { name, code, purchaseDate, receipt, matches, checked } = product;
+  const { name, code, purchaseDate, receipt, checked } = product;
+  const matches = [...product.matches].sort((a, b) => Number(a.withdrawn ?? false) - Number(b.withdrawn ?? false));
 
   async function remove(): Promise<void> {
     await products.update((all) => all.filter(({ id }) => id !== product.id));
@@ -48,7 +49,7 @@ export function ProductSection({ product, checking }: { product: Product; checki
       {matches.slice(0, showsAll ? undefined : 1).map((match) => (
         <Fragment key={match.id}>
           <RecallHit hit={match} />
-          <ClaimButton product={product} recall={match} />
+          {!match.withdrawn && <ClaimButton product={product} recall={match} />}
         </Fragment>
       ))}
       {!showsAll && matches.length > 1 && (

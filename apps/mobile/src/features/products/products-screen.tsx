@@ -1,15 +1,18 @@
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useIndexSources } from '../../data/check/recall-index.ts';
 import { type Product, products } from '../../data/products/products.ts';
 import { checkProduct } from '../../data/products/watch-products.ts';
 import { useStored } from '../../data/storage/stored.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { notifications } from '../../platform/notifications';
 import { Button, IconButton } from '../../ui/button.tsx';
+import { Section } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Page, Screen } from '../../ui/screen.tsx';
 import { EmptyState, LoadingState } from '../../ui/states.tsx';
+import { Coverage, StaleSources } from '../check/coverage.tsx';
 import { AddProductSheet } from './add-product-sheet.tsx';
 import { ProductSection } from './product-section.tsx';
 import { strings } from './strings.ts';
@@ -18,6 +21,7 @@ export function ProductsScreen({ route }: ScreenProps<'Products'>): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
   const owned = useStored(products);
+  const sources = useIndexSources();
   const given = route.params?.unlisted;
   const [adding, setAdding] = useState(given);
   const [checking, setChecking] = useState<string>();
@@ -49,6 +53,12 @@ export function ProductsScreen({ route }: ScreenProps<'Products'>): ReactNode {
           <ProductSection key={product.id} product={product} checking={checking === product.id} />
         ))}
         <Notice text={t('covers')} />
+        {Boolean(owned?.length) && sources.length > 0 && (
+          <Section title={t('sources')}>
+            <StaleSources sources={sources} />
+            <Coverage sources={sources} />
+          </Section>
+        )}
       </Page>
       {adding && <AddProductSheet start={adding} onSave={save} onClose={() => setAdding(undefined)} />}
     </Screen>

@@ -26,13 +26,20 @@ export const strings = defineStrings('products', {
   badDate: ['오늘까지의 날짜를 2026. 1. 5.처럼 적어 주세요.', 'Write a date up to today, like 2026-01-05.'],
   receipt: ['영수증 (선택)', 'Receipt (optional)'],
   hasReceipt: ['영수증 있음', 'Receipt saved'],
+  discardTitle: ['저장하지 않고 닫을까요?', 'Close without saving?'],
+  discardHint: ['적은 내용은 남지 않아요.', 'What you entered will be lost.'],
+  discard: ['저장하지 않고 닫기', 'Discard'],
   save: ['저장', 'Save'],
   checking: ['받아 둔 리콜과 맞춰 보는 중', 'Comparing with the recalls on this device'],
   unchecked: [
     '리콜 목록을 아직 받지 못해 확인하지 못했어요. 받는 대로 맞춰 볼게요.',
     'Could not check yet: there is no recall list on this device. It will be compared once there is.',
   ],
-  none: ['받아 둔 목록에서는 찾지 못했어요.', 'No match in the list on this device.'],
+  none: [
+    '받아 둔 목록에서는 찾지 못했어요. 문제가 없다는 뜻은 아니에요.',
+    'No match in the list on this device. This is not an all-clear.',
+  ],
+  sources: ['맞춰 본 출처', 'Sources compared'],
   covers: [
     '저장할 때는 국내 리콜과, 바코드나 인증번호가 적힌 해외 리콜을 확인해요. 그 뒤로는 새로 나오는 모든 리콜과 맞춰 봐요. 앱이 닫혀 있을 때의 알림은 휴대전화가 허락할 때만 와서 늦을 수 있어요.',
     'Saving checks domestic recalls, and overseas ones that give a barcode or certificate number. After that, every new recall is compared. Alerts while the app is closed are best effort: the phone decides when they run.',

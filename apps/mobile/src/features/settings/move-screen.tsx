@@ -3,6 +3,7 @@ import { exportEverything, importEverything } from '../../data/move/move.ts';
 import { UnopenableFile } from '../../data/move/sealed-file.ts';
 import { recheckProducts } from '../../data/products/watch-products.ts';
 import { loadRedress } from '../../data/redress/load-redress.ts';
+import { sync } from '../../data/sync.ts';
 import { today } from '../../data/today.ts';
 import { defineStrings } from '../../i18n/strings.ts';
 import { keptFiles } from '../../platform/kept-files';
@@ -67,7 +68,7 @@ export function MoveScreen(): ReactNode {
     setBusy(true);
     try {
       setOutcome({ text: t('imported', await importEverything(await keptFiles.readPicked(picked.uri), passphrase)) });
-      void Promise.allSettled([recheckProducts(), loadRedress().then(({ send }) => send('all'))]);
+      void Promise.allSettled([recheckProducts().then(sync), loadRedress().then(({ send }) => send('all'))]);
     } catch (error) {
       if (!(error instanceof UnopenableFile)) throw error;
       setOutcome({ text: t(error.reason), failed: true });
