@@ -10,7 +10,7 @@ export type Named = Pick<RecallEntry, 'title' | 'maker' | 'modelOrLot' | 'catego
 const MODELS_LENGTH = { abroad: 400, korean: 6000 };
 /** A size, a count or a model year: an owner adds them, and a notice words them otherwise or not at all. */
 const MEASURE =
-  /^(?:(?:19|20)\d\d|\d+(?:[./]\d+)*\s?(?:m?[gl]|kg|oz|lbs?|mah|[cm]m|ct|pack|pcs|inch)|\d|년식?|개입?|단계?|인치|호|구|밀리그램|팩|봉|매)$/;
+  /^(?:(?:19|20)\d\d|\d+(?:[./]\d+)*\s?(?:m?[gl]|kg|oz|lbs?|mah|[cm]m|ct|pack|pcs|inch)|spf\d*|\d|년식?|개입?|단계?|인치|호|구|밀리그램|팩|봉|매)$/;
 
 export function termsOf(name: string): Term[] {
   return understand(name).terms.filter((term) => !MEASURE.test(term.text));

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { CONCEPTS } from '../lexicon/lexicon.ts';
 import { confirmReads } from './confirm-reads.ts';
 import { ownedMatcher } from './match-owned.ts';
+import { FAMILIES } from './owned/families.ts';
 
 test.each([
   ['Voltmoth 보조배터리 10000mAh', { title: 'Voltmoth Power Banks recalled' }, true],
@@ -29,9 +31,33 @@ test.each([
   ['대상 고추장', { title: 'Daesang brand gochujang' }, true],
   ['벤츠 E클래스', { title: 'E 300 4MATIC', maker: '메르세데스벤츠코리아(주)' }, true],
   ['벤츠 E클래스', { title: 'Passenger car – S-Class', maker: 'Mercedes-Benz' }, false],
+  ['벤틀리 볼트모스', { title: '볼트모스 W12', maker: '들녘모터스(주)', category: 'vehicles' }, true],
+  ['벤틀리 볼트모스', { title: 'Light trailer', maker: 'Voltmoth Boats', category: 'vehicles' }, false],
+  ['Voltmoth 아기침대', { title: 'Voltmoth baby loungers' }, true],
+  ['Voltmoth 우유', { title: 'Voltmoth ice cream recalled due to undeclared milk' }, false],
+  ['볼트사이드 보조배터리', { title: 'Volt Side power bank' }, true],
+  ['새봄맥스 철분제', { title: '새봄맥스액', category: 'medicines' }, true],
+  ['들녘', { title: '새봄정', maker: '(주)들녘바이오텍' }, false],
+  ['들녘', { title: '들녘 쌀과자' }, true],
+  ['Fjordmoth 쪽쪽이', { title: 'Fjørdmoth soother' }, true],
+  ['Voltmoth 영양제', { title: 'Voltmoth Deep Calm capsule', category: 'medicines' }, true],
+  [
+    'Voltmoth 난로',
+    { title: 'The agency warns consumers that Voltmoth Zorbulators may ignite', category: 'goods' },
+    true,
+  ],
+  ['볼트모트 인형', { title: 'Plush toy – Green dragon of Voltmot' }, true],
+  ['벨킨 보조배터리 20000', { title: 'Belkin power bank 20K' }, true],
+  ['볼트앤모트 의자', { title: 'Volt & Mot dining chairs' }, true],
+  ['새봄뜰 쌍테', { title: '새봄뜰 쌍꺼풀 테이프', maker: '들녘상사' }, true],
+  ['들녘허브 박하', { title: '들녘허브천마', maker: '(주)들녘허브' }, false],
   ['삼성 냉장고', { title: 'Samsung washing machines' }, false],
   ['현대 아반떼', { title: '쏘나타', maker: '현대자동차(주)' }, false],
 ])('%s', (name, recall, matched) => expect(ownedMatcher(name)(recall)).toBe(matched));
+
+test('every member of a family is the label of a kind', () => {
+  expect(FAMILIES.flat().filter((name) => !CONCEPTS.some(({ label }) => label.en === name))).toEqual([]);
+});
 
 test('a kind of thing is not a product to watch', () => {
   expect(

@@ -25,7 +25,7 @@ export type RecallEntry = v.InferOutput<typeof RecallEntrySchema>;
 
 // News is matched against what people own, so it keeps more of a name than the index, which has a size to keep to.
 const TITLE_LENGTH = { index: 50, news: 200 };
-const MAKER_LENGTH = 32;
+const MAKER_LENGTH = { index: 32, news: 80 };
 const HAZARD_LENGTH = 40;
 const UNINDEXED_MODELS_LENGTH = 400;
 
@@ -49,7 +49,7 @@ export function toEntry(recall: Recall, use: keyof typeof TITLE_LENGTH): RecallE
     noticeKind: recall.noticeKind,
     withdrawn,
     hazard: recall.hazard && shorten(recall.hazard, HAZARD_LENGTH),
-    maker: recall.maker && shorten(recall.maker, MAKER_LENGTH),
+    maker: recall.maker && shorten(recall.maker, MAKER_LENGTH[use]),
     title: shorten(recall.title, TITLE_LENGTH[use]),
     modelOrLot: recall.modelOrLot && (kept ? recall.modelOrLot : shorten(recall.modelOrLot, UNINDEXED_MODELS_LENGTH)),
     barcodes,

@@ -15,7 +15,7 @@ export interface Concept {
   clues: string[];
   /** The id of the concept that this is a kind of. A search for that one also finds this. */
   broader?: string;
-  /** The recalls that it may label. */
+  /** The recalls that it may label, or that a brand is known for. */
   categories: readonly RecallCategory[];
   /** Labels a recall only where nothing more telling does. */
   general: boolean;

@@ -16,6 +16,7 @@ import { DRUGS, MEDICINES } from './data/medicines.ts';
 import { TOPICS } from './data/topics.ts';
 import { TOYS } from './data/toys.ts';
 import { TRAITS } from './data/traits.ts';
+import { VEHICLE_BRANDS } from './data/vehicle-brands.ts';
 import { VEHICLES } from './data/vehicles.ts';
 
 const DRUG_SECTION: Section = { kind: 'product', lines: DRUGS, categories: ['medicines'] };
@@ -34,6 +35,7 @@ const SECTIONS: Section[] = [
   { kind: 'hazard', lines: HAZARDS, categories: RECALL_CATEGORIES },
   { kind: 'hazard', lines: MEDICINE_HAZARDS, categories: ['medicines', 'cosmetics'] },
   { kind: 'hazard', lines: GENERAL_HAZARDS, categories: RECALL_CATEGORIES, general: true },
+  { kind: 'brand', lines: VEHICLE_BRANDS, categories: ['vehicles'] },
   { kind: 'brand', lines: BRANDS },
   { kind: 'topic', lines: TOPICS },
   { kind: 'trait', lines: TRAITS },

@@ -1,6 +1,8 @@
 const WORD =
   /[가-힣]+|[0-9]+|[a-z]+|[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]|[^\P{L}a-z가-힣\p{Script=Han}]+/gu;
 const ASCII_WORD = /[0-9]+|[a-z]+/g;
+// Letters that Unicode does not take apart, and that few keyboards have.
+const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 const NOT_ASCII = /[^\0-\x7f]/;
 const MAY_NEED_FOLDING = /[^\0-\x7f가-힣]/;
 
@@ -13,6 +15,7 @@ export function fold(text: string): string {
         .normalize('NFKD')
         .replace(/[\u0300-\u036f\u200b-\u200d\u00ad]/g, '')
         .normalize('NFC')
+        .replace(/[øłđıßæœ]/gi, (letter) => PLAIN_LETTERS[letter.toLowerCase()] ?? letter)
     : text;
   return plain.toLowerCase().replace(/['’]s\b/g, 's');
 }

@@ -22,12 +22,12 @@ const FIRST = table({
   'ㅅ ㅆ': 's c sc sh sch th ch t ts z x',
   ㅇ: '- h',
   'ㅈ ㅉ': 'j z g s dg ds x',
-  ㅊ: 'ch tch ts tz z c',
+  ㅊ: 'ch tch ts tz z c tu',
   ㅎ: 'h f wh j ch',
 });
 
 const VOWEL = table({
-  ㅏ: 'a o u ah ar er',
+  ㅏ: 'a ah ar',
   ㅐ: 'a ae e ai',
   ㅓ: 'u o e a er ir ur or ar ou our eo ure re ear',
   ㅔ: 'e a ea ai ae ay ei',
@@ -38,7 +38,7 @@ const VOWEL = table({
   ㅑ: 'ya ia ja',
   'ㅕ ㅖ ㅒ': 'ye ie io yo yu yeo',
   ㅛ: 'yo io jo',
-  ㅠ: 'u yu ew eu ue iu ou eau',
+  ㅠ: 'u yu you ew eu ue iu ou eau',
   'ㅗㅏ ㅗㅐ': 'wa ua oi war',
   'ㅗㅣ ㅜㅔ ㅡㅣ': 'we ue wa e oe ui',
   ㅜㅓ: 'wo wa uo ua wer wor war uar',
@@ -61,6 +61,7 @@ const LONG_VOWEL = table({
   ㅏㅣ: 'i y ie igh ei',
   ㅔㅣ: 'a ai ay',
   ㅏㅜ: 'ow',
+  'ㅏㅜㅓ ㅑㅜㅓ': 'ower',
   ㅗㅜ: 'o oa',
   ㅔㅓ: 'ar air are',
   ㅣㅓ: 'ear er ere',
@@ -98,11 +99,13 @@ function after(latin: string, starts: number[], spellings: string[] = []): numbe
   return [...ends];
 }
 
-function vowelsOf({ first, vowel, last }: Syllable): string[] {
+function vowelsOf({ first, vowel, last }: Syllable, endsWord: boolean): string[] {
   const plain = 'ㅅㅈㅊ'.includes(first) ? VOWEL[WITHOUT_Y[vowel] ?? ''] : undefined;
   // The faint vowel of "Dyson" or "metal".
   const faint = vowel === 'ㅡ' && last ? ['o', 'a'] : [];
-  return [...(VOWEL[vowel] ?? []), ...(plain ?? []), ...faint];
+  // The short vowel of "box" or "Buddha", which never ends a word.
+  const short = vowel === 'ㅏ' && !endsWord ? ['o', 'u'] : [];
+  return [...(VOWEL[vowel] ?? []), ...(plain ?? []), ...faint, ...short];
 }
 
 /** Whether Korean may write this Latin word so, letter for letter. Far stricter than comparing sounds, and slower. */
@@ -116,7 +119,7 @@ export function transliterates(hangul: string, latinWord: string): boolean {
     const [previous, next] = [syllables[at - 1], syllables[at + 1]];
     // One letter may end a syllable and begin the next: 첼로.
     const begun = after(latin, used[at] ?? [], previous?.last === first ? ['', ...(FIRST[first] ?? [])] : FIRST[first]);
-    const voiced = after(latin, begun, vowelsOf(syllable));
+    const voiced = after(latin, begun, vowelsOf(syllable, !next && !last));
     const endings = last === 'ㅇ' && next && 'ㄱㅋ'.includes(next.first) ? ['n', 'ng'] : LAST[last];
     used[at + 1]?.push(...after(latin, UNVOICED.includes(hangul.charAt(at)) ? [...voiced, ...begun] : voiced, endings));
 

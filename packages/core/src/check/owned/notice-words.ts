@@ -1,10 +1,13 @@
+import { distance } from 'fastest-levenshtein';
 import { slipsBetween } from '../../search/slips.ts';
-import { soundsApart, soundsOf, startOf } from '../../search/sound.ts';
+import { skeletonOf, soundsApart, soundsOf, startOf } from '../../search/sound.ts';
 import { fold, isHangul, stem, wordsOf } from '../../search/tokens.ts';
+import { transliterates } from '../../search/transliteration.ts';
 import type { Term } from '../../search/understand.ts';
 import { modelsOf, type Named } from '../match-name.ts';
 
-const FEWEST_SOUNDS = 3;
+const FEWEST_SOUNDS = { letterForLetter: 3, alike: 4 };
+const MOST_WORDS_AS_ONE = 3;
 // A word this long is recognised with something added to it, and a longer one with a slip in it.
 const LONG_WORD = 6;
 
@@ -15,7 +18,7 @@ export const SPELLED: Sureness = Number.POSITIVE_INFINITY;
 /** Whether some words in a row make this key, however they are spaced: "C.A.M.P.", "hair clips" and "Hairclips". */
 function hasKey(words: string[], key: string): boolean {
   // Korean runs its words together, so one may start or end anywhere.
-  if (isHangul(key)) return key.length > 1 ? words.join('').includes(key) : words.includes(key);
+  if (isHangul(key)) return key.length > 1 ? words.some(isHangul) && words.join('').includes(key) : words.includes(key);
   const stemmed = stem(key);
   return words.some((first, start) => {
     if (first[0] !== key[0]) return false;
@@ -53,7 +56,24 @@ function soundIn(words: string[], sound: string, inHangul: boolean): Sureness {
       );
     }
   }
-  return best >= FEWEST_SOUNDS ? best : 0;
+  return best >= FEWEST_SOUNDS.alike ? best : 0;
+}
+
+/** Whether one to three words in a row are this one in the other script. */
+function hasTransliteration(words: string[], typed: string, sound: string): boolean {
+  const inHangul = isHangul(typed);
+  return words.some((word, start) => {
+    if (isHangul(word) === inHangul || !heard(word).some((each) => startOf(each) === startOf(sound))) return false;
+    let [run, runSound] = ['', ''];
+    return words.slice(start, start + MOST_WORDS_AS_ONE).some((next) => {
+      run += next;
+      runSound += heard(next)[0];
+      // Rules out nearly every word at a small part of the cost.
+      if (Math.abs(runSound.length - sound.length) > 3 || distance(skeletonOf(runSound), skeletonOf(sound)) > 1)
+        return false;
+      return inHangul ? transliterates(typed, run) : transliterates(run, typed);
+    });
+  });
 }
 
 /** A capital inside a word starts another, as in EKXBike. */
@@ -61,7 +81,11 @@ export function wordsIn(text: string): string[] {
   return wordsOf(fold(text.replace(/([a-z])(?=[A-Z])|([A-Z])(?=[A-Z][a-z]{2})/g, '$1$2 ')));
 }
 
-type NoticeWords = Record<'makerWords' | 'titleWords' | 'names' | 'all', string[]>;
+// A notice gives the brand as its maker, within the first words of its title, or after these.
+const HEAD_WORDS = 3;
+const BEFORE_A_BRAND = /\b(?:recalls|warns(?: consumers)? that)\b/i;
+
+type NoticeWords = Record<'makerWords' | 'headWords' | 'names' | 'all', string[]>;
 
 // One notice is compared with every product in turn.
 const wordsByNotice = new WeakMap<Named, NoticeWords>();
@@ -70,8 +94,9 @@ export function wordsOfNotice(recall: Named): NoticeWords {
   let words = wordsByNotice.get(recall);
   if (!words) {
     const [makerWords, titleWords] = [wordsIn(recall.maker ?? ''), wordsIn(recall.title)];
+    const headWords = recall.title.split(BEFORE_A_BRAND).flatMap((part) => wordsIn(part).slice(0, HEAD_WORDS));
     const names = [...makerWords, ...titleWords];
-    words = { makerWords, titleWords, names, all: [...names, ...wordsIn(modelsOf(recall))] };
+    words = { makerWords, headWords, names, all: [...names, ...wordsIn(modelsOf(recall))] };
     wordsByNotice.set(recall, words);
   }
   return words;
@@ -81,8 +106,13 @@ export function hasName(words: string[], name: string): boolean {
   return hasKey(words, wordsIn(name).join(''));
 }
 
+interface Finder {
+  isSpelledIn(words: string[]): boolean;
+  findIn(words: string[]): Sureness;
+}
+
 /** Finds one of the terms, also where a notice closes it up with its neighbour. */
-export function finderOf(terms: Term[], at: number): (words: string[]) => Sureness {
+export function finderOf(terms: Term[], at: number): Finder {
   const { spellings, concepts } = terms[at] as Term;
   const [before = '', typed = '', after = ''] = [at - 1, at, at + 1].map((each) =>
     wordsIn(terms[each]?.text ?? '').join(''),
@@ -95,9 +125,18 @@ export function finderOf(terms: Term[], at: number): (words: string[]) => Surene
   const keys = new Set(
     [...spellings, ...names.map(wordsIn), [before, typed], [typed, after]].map((words) => words.join('')),
   );
-  const sounds = concepts.length === 0 && !/\d/.test(typed) ? soundsOf(typed) : [];
-  return (words) => {
-    for (const key of keys) if (hasKey(words, key)) return SPELLED;
-    return Math.max(0, ...sounds.map((sound) => soundIn(words, sound, !isHangul(typed))));
-  };
+  // An ampersand is no word, but Korean spells it out: 돌체앤가바나.
+  const spoken = typed.replace(/(?<=..)앤드?(?=..)/, '');
+  const sounds = concepts.length === 0 && !/\d/.test(typed) ? soundsOf(spoken) : [];
+  const [sound = ''] = sounds;
+  function isSpelledIn(words: string[]): boolean {
+    for (const key of keys) if (hasKey(words, key)) return true;
+    return false;
+  }
+  function findIn(words: string[]): Sureness {
+    if (isSpelledIn(words)) return SPELLED;
+    if (sound.length >= FEWEST_SOUNDS.letterForLetter && hasTransliteration(words, spoken, sound)) return sound.length;
+    return Math.max(0, ...sounds.map((each) => soundIn(words, each, !isHangul(typed))));
+  }
+  return { isSpelledIn, findIn };
 }

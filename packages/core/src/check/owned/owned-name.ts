@@ -14,15 +14,16 @@ export interface OwnedName {
   doubt?: 'plain word' | 'comes late';
 }
 
-export const DESCRIBES = new Set(
-  `baby kids kid child children childrens infant toddler adult men mens women womens big large small mini portable wireless cordless electric digital smart
-   organic fresh frozen dried whole sliced mixed roasted smoked ground sweet hot dark white black blue red green pink yellow grey gray brown silver gold
-   wooden plastic metal glass steel stainless leather cotton folding led usb bluetooth kitchen bathroom outdoor garden home house travel set pack liquid
-   chip raw natural rechargeable plush inflatable wheat greek phone rain winter summer bath car pet dog cat
-   아기 유아 유아용 아동 아동용 어린이 어린이용 성인 남성 여성 대형 소형 미니 휴대용 무선 유선 전기 전동 스마트 유기농 냉동 국산 흰색 검정 원목 접이식 주방 욕실 가정용 캠핑 세트
-   키즈 베이비 여아 남아 충전식 훈제 차량용 스프레이
-   우리집 거실 안방 회사 엄마 아빠 첫째 둘째 새 여름 겨울`.split(/\s+/),
-);
+const TRAITS = CONCEPTS.filter(({ kind }) => kind === 'trait').flatMap(({ names }) => [...names.ko, ...names.en]);
+
+export const DESCRIBES = new Set([
+  ...TRAITS,
+  ...`kid men women big large small mini electric digital smart fresh dried whole sliced mixed roasted ground sweet
+   hot dark white black blue red green pink yellow grey gray brown silver gold plastic metal glass steel leather
+   cotton led usb kitchen bathroom outdoor garden home house travel set pack liquid chip raw natural plush
+   inflatable wheat greek phone rain winter summer bath car pet 대형 소형 미니 유선 전기 전동 스마트 국산 흰색 검정 주방 욕실 가정용 캠핑 세트 여아
+   남아 차량용 스프레이 우리집 거실 안방 회사 엄마 아빠 첫째 둘째 새 여름 겨울`.split(/\s+/),
+]);
 
 const only = (term: Term, keep: (concept: Concept) => boolean): Term => ({
   ...term,

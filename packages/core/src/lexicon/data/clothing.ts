@@ -13,9 +13,9 @@ export const CLOTHING = `
 운동복,트레이닝복|tracksuit,sportswear,sports outfit
 잠옷,파자마,내복|pajamas,pyjamas,sleepwear,nightgown,loungewear
 목욕 가운|bathrobe,robe
-속옷,내의|underwear,bra
+속옷,내의,팬티|underwear,bra
 수영복,래시가드|swimsuit,bikini,swimwear
-우비,우의,비옷|raincoat
+우비,우의,비옷,레인코트|raincoat
 양말,덧신|socks,tights
 모자|hat,beanie,~cap
 목도리,스카프|scarf

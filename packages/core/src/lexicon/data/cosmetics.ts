@@ -11,7 +11,7 @@ export const COSMETICS = `
 헤어 왁스,헤어젤,헤어 무스|hair gel,hair wax,hair mousse,hair cream,styling gel,hair foam,styling foam
 헤어 오일,헤어 에센스,헤어 로션|hair oil,hair serum,hair lotion,hair tonic
 파마약|perm lotion,hair relaxer,hair straightening
-바디워시,샤워젤,바디클렌저|shower gel,body wash,shower cream,shower foam,bath gel
+바디워시,샤워젤,바디클렌저|shower gel,body wash,shower cream,shower milk,shower foam,bath gel
 입욕제,거품 목욕제|bath foam,bubble bath,bath bomb,bath cream,bath salts
 비누|soap
 손세정제,핸드워시|hand soap,liquid soap,hand wash
@@ -22,13 +22,13 @@ export const COSMETICS = `
 풋크림|foot cream
 수분크림,보습크림,영양크림|face cream,moisturiser,moisturizer,moisturising cream,skin cream,day cream,night cream
 미백 크림,미백크림|skin lightening,skin whitening,whitening cream,lightening cream
-아이크림|eye cream
+아이크림,아이젤|eye cream,eye gel,eye contour
 세럼,앰플,에센스|face serum,~serum
 토너,스킨로션|face tonic,facial toner,~toner
 클렌저,클렌징,세안제,메이크업 리무버|cleanser,cleansing milk,face wash,micellar water,make-up remover,cleansing gel
 마스크팩|sheet mask,facial mask
 각질 제거제,스크럽|body scrub,exfoliant,~scrub,~peeling
-선크림,자외선차단제,썬크림,선블록,선스프레이,선스틱|sunscreen,sun cream,sunblock,sun lotion,sun protection,sun spray
+선크림,자외선차단제,썬크림,선블록,선스프레이,선스틱,선로션,선밀크|sunscreen,sun cream,sunblock,sun lotion,sun protection,sun spray
 태닝 제품|self-tanning,tanning lotion
 파운데이션,비비크림|make-up foundation,~foundation,concealer
 페이스 파우더|face powder,compact powder

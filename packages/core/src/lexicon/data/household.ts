@@ -49,7 +49,7 @@ export const HOUSEHOLD = `
 수저,숟가락,젓가락|cutlery,spoon,chopsticks
 빨대|drinking straw
 바비큐 그릴,그릴|grill,barbecue
-아이스박스|cooler,cool box
+아이스박스,쿨러|cooler,cool box
 부탄가스|gas canister,gas cartridge,propane cylinder
 세제,세탁세제|detergent,laundry pods
 섬유유연제|fabric softener
@@ -119,6 +119,7 @@ export const HOUSEHOLD = `
 덤벨,아령|dumbbell,kettlebell
 요가 매트|yoga mat
 텐트|tent
+야전침대|camping cot,camp bed
 침낭|sleeping bag
 해먹|hammock
 석궁|crossbow
