@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { DaySchema } from '../values/day.ts';
-
-const BilingualSchema = v.object({ ko: v.string(), en: v.string() });
+import { BilingualSchema } from '../values/language.ts';
 
 const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
 

@@ -1,13 +1,9 @@
 import { matches } from '../search/evaluate.ts';
+import type { Phrase } from '../search/match.ts';
 import { inNames } from '../search/ranks.ts';
-import { fold, tokenText } from '../search/tokens.ts';
+import { tokenText } from '../search/tokens.ts';
 import { type Term, understand } from '../search/understand.ts';
-import type { RecallEntry } from './recall-entry.ts';
 
-export type Named = Pick<RecallEntry, 'title' | 'maker' | 'modelOrLot' | 'category'>;
-
-// Past this a notice lists lots and serial numbers, not models. A Korean vehicle notice can list ninety models, though.
-const MODELS_LENGTH = { abroad: 400, korean: 6000 };
 /** A size, a count or a model year: an owner adds them, and a notice words them otherwise or not at all. */
 const MEASURE =
   /^(?:(?:19|20)\d\d|\d+(?:[./]\d+)*\s?(?:m?[gl]|kg|oz|lbs?|mah|[cm]m|ct|pack|pcs|inch)|spf\d*|\d|년식?|개입?|단계?|인치|호|구|밀리그램|팩|봉|매)$/;
@@ -16,23 +12,35 @@ export function termsOf(name: string): Term[] {
   return understand(name).terms.filter((term) => !MEASURE.test(term.text));
 }
 
-export function modelsOf({ maker = '', modelOrLot = '' }: Named): string {
-  return modelOrLot.slice(0, /[가-힣]/.test(maker) ? MODELS_LENGTH.korean : MODELS_LENGTH.abroad);
+/** Both read the result of `namesOf`. */
+export interface NameMatcher {
+  /** Is found in all that match, and passes over nearly all others without the cost of tokens. */
+  hint: RegExp;
+  isNamed(names: string): boolean;
 }
 
-/** Whether a recall names all that this text does. */
-export function nameMatcher(name: string): (recall: Named) => boolean {
-  const terms = termsOf(name);
-  const conditions = terms.map(inNames);
-  // The first letters of any spelling rule out nearly every recall, without the cost of tokens.
-  const starts = conditions.map((match) => [
-    ...new Set(match.phrases.map(({ tokens }) => tokens[0]?.slice(0, 3) ?? '')),
-  ]);
-  return (recall) => {
-    const text = `${recall.maker ?? ''} ${recall.title} ${modelsOf(recall)}`;
-    const folded = fold(text);
-    if (terms.length === 0 || !starts.every((each) => each.some((start) => folded.includes(start)))) return false;
-    const tokens = tokenText(text);
-    return matches(() => tokens, { all: conditions });
-  };
+/** The letters that a phrase's longest word has in any form: the stem "fry" is not in "fries", nor "knife" in "knives". */
+function lettersOf({ tokens }: Phrase): string {
+  return tokens.map((token) => token.replace(/(?<=..)(?:y|fe?)$/, '')).sort((a, b) => b.length - a.length)[0] ?? '';
+}
+
+const shortest = (texts: string[]): number => Math.min(...texts.map(({ length }) => length));
+
+/** Tells whether a recall names all that this text does. Undefined for a text that names nothing. */
+export function nameMatcher(name: string): NameMatcher | undefined {
+  const conditions = termsOf(name).map(inNames);
+  const letters = conditions.map(({ phrases }) => phrases.map(lettersOf));
+  // A token is only letters or digits, so none needs escaping.
+  const hints = letters.sort((a, b) => shortest(b) - shortest(a)).map((each) => new RegExp(each.join('|')));
+  const [hint] = hints;
+  return (
+    hint && {
+      hint,
+      isNamed(names) {
+        if (!hints.every((each) => each.test(names))) return false;
+        const tokens = tokenText(names);
+        return matches(() => tokens, { all: conditions });
+      },
+    }
+  );
 }

@@ -1,7 +1,7 @@
 import { isDrug } from '../lexicon/lexicon.ts';
 import { isHangul } from '../search/tokens.ts';
 import type { Term } from '../search/understand.ts';
-import { modelsOf, type Named } from './match-name.ts';
+import { modelsOf, type Named } from './names-of-recall.ts';
 import { compareKinds, type KindAgreement } from './owned/compare-kinds.ts';
 import { finderOf, SPELLED, wordsOfNotice } from './owned/notice-words.ts';
 import { type OwnedName, readOwnedName } from './owned/owned-name.ts';

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-
-export const BilingualSchema = v.object({ ko: v.string(), en: v.string() });
+import { BilingualSchema } from '../values/language.ts';
 
 /** Derived from the lexicon and never stored. Each carries both names, so that a list needs no lexicon. */
 export const LabelsSchema = v.object({

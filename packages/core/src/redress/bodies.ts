@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { both } from '../values/language.ts';
+import { BilingualSchema, both } from '../values/language.ts';
 
-const BilingualSchema = v.object({ ko: v.string(), en: v.string() });
 const Phone = v.pipe(v.string(), v.regex(/^\d+(?:-\d+)*$/));
 
 export const BodySchema = v.object({

@@ -3,7 +3,7 @@ import { type Hit, keysOfCode, matchCodes, outcomeOf } from '@consumer-safety/co
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { loadLanguageTools } from '../content/load-language-tools.ts';
-import { entriesUnder, visitAllEntries } from './index-files.ts';
+import { entriesNamed, entriesUnder } from './index-files.ts';
 import { savedProductFacts } from './product-facts.ts';
 import { readIndex } from './recall-index.ts';
 
@@ -11,11 +11,8 @@ const MAX_NAME_HITS = 10;
 
 async function hitsFor(code: CodeReading): Promise<Hit<RecallEntry>[]> {
   if (code.kind !== 'name') return matchCodes([code], await entriesUnder(keysOfCode(code)));
-  const isNamed = (await loadLanguageTools()).nameMatcher(code.text);
-  const named: RecallEntry[] = [];
-  await visitAllEntries((entries) => named.push(...entries.filter(isNamed)));
-  named.sort((a, b) => (b.publishedAt ?? '').localeCompare(a.publishedAt ?? ''));
-  return named.slice(0, MAX_NAME_HITS).map((entry) => ({ ...entry, reason: 'name' }));
+  const matcher = (await loadLanguageTools()).nameMatcher(code.text);
+  return matcher ? (await entriesNamed(matcher, MAX_NAME_HITS)).map((entry) => ({ ...entry, reason: 'name' })) : [];
 }
 
 /** The product check with no connection. Certificates are not kept on the phone. */

@@ -1,16 +1,17 @@
 import { keysOfRecall } from '@consumer-safety/core/check/match-code';
+import type { NameMatcher } from '@consumer-safety/core/check/match-name';
+import { namesOf } from '@consumer-safety/core/check/names-of-recall';
 import { belongsInIndex, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { textFiles } from '../../platform/text-files';
+import { DamagedIndex } from './damaged-index.ts';
+import { prependToList, readList, writeList } from './index-lists.ts';
 
-// A check reads the list of keys, which it searches as text, and then parses only the parts that it names.
+// A check reads the list of keys or of names, which it searches as text, and then parses only the parts that it names.
 const PARTS = 128;
 const KEYS_FILE = 'recall-index-v1-keys.txt';
-const KEYS_END = '\nend';
+const NAMES_FILE = 'recall-index-v1-names.txt';
 const partFile = (part: number): string => `recall-index-v1-${part}.json`;
 const ALL_PARTS = Array.from({ length: PARTS }, (_, part) => part);
-
-/** A file of the index is missing or cut short, so that finding nothing in it would mean nothing. */
-export class DamagedIndex extends Error {}
 
 function partOf(id: string): number {
   let hash = 0;
@@ -27,15 +28,26 @@ async function readPart(part: number): Promise<RecallEntry[]> {
   }
 }
 
-async function readKeys(): Promise<string> {
-  const text = await textFiles.read(KEYS_FILE);
-  if (!text?.endsWith(KEYS_END)) throw new DamagedIndex();
-  return text;
-}
-
 function keyLines(entries: RecallEntry[]): string[] {
   return [...new Set(entries.flatMap((entry) => keysOfRecall(entry).map((key) => `\n${key} ${partOf(entry.id)};`)))];
 }
+
+export const newestFirst = (a: RecallEntry, b: RecallEntry): number => {
+  const [first, second] = [a.publishedAt ?? '', b.publishedAt ?? ''];
+  return Number(first < second) - Number(first > second);
+};
+
+function nameLines(entries: RecallEntry[]): string[] {
+  return entries
+    .filter(belongsInIndex)
+    .sort(newestFirst)
+    .map((entry) => `\n${namesOf(entry)}\t${partOf(entry.id)}`);
+}
+
+const LISTS = [
+  [KEYS_FILE, keyLines],
+  [NAMES_FILE, nameLines],
+] as const;
 
 function byPart(entries: RecallEntry[]): Map<number, RecallEntry[]> {
   const parts = new Map<number, RecallEntry[]>();
@@ -51,14 +63,13 @@ function byPart(entries: RecallEntry[]): Map<number, RecallEntry[]> {
 export async function writeIndex(entries: RecallEntry[]): Promise<void> {
   const parts = byPart(entries);
   for (const part of ALL_PARTS) await textFiles.update(partFile(part), () => JSON.stringify(parts.get(part) ?? []));
-  await textFiles.update(KEYS_FILE, () => keyLines(entries).join('') + KEYS_END);
+  for (const [file, linesOf] of LISTS) await writeList(file, linesOf(entries));
 }
 
-/** Applying the same changes twice does no harm. A key that no longer holds stays: the matcher looks at the entry itself. */
+/** Applying the same changes twice does no harm. A line that no longer holds stays: the matcher looks at the entry itself. */
 export async function amendIndex(changed: RecallEntry[]): Promise<void> {
   if (changed.length === 0) return;
-  const keys = await readKeys();
-  await textFiles.update(KEYS_FILE, (current = keys) => keyLines(changed).join('') + current);
+  for (const [file, linesOf] of LISTS) await prependToList(file, linesOf(changed));
   for (const [part, entries] of byPart(changed)) {
     const old = await readPart(part);
     const ids = new Set(entries.map(({ id }) => id));
@@ -69,7 +80,7 @@ export async function amendIndex(changed: RecallEntry[]): Promise<void> {
 }
 
 export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
-  const text = await readKeys();
+  const text = await readList(KEYS_FILE);
   const parts = new Set<number>();
   for (const key of keys) {
     const needle = `\n${key} `;
@@ -78,6 +89,37 @@ export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
     }
   }
   return (await Promise.all([...parts].map(readPart))).flat();
+}
+
+/** The part of each line that matches, in the order of the list. */
+function* partsNaming(list: string, { hint, isNamed }: NameMatcher): Generator<number> {
+  const next = new RegExp(hint, 'g');
+  for (let found = next.exec(list); found; found = next.exec(list)) {
+    const end = list.indexOf('\n', found.index + 1);
+    if (end < 0) return;
+    const [names = '', part] = list.slice(list.lastIndexOf('\n', found.index) + 1, end).split('\t');
+    if (isNamed(names)) yield Number(part);
+    next.lastIndex = end;
+  }
+}
+
+/** The latest entries that have a name. */
+export async function entriesNamed(matcher: NameMatcher, most: number): Promise<RecallEntry[]> {
+  const parts = partsNaming(await readList(NAMES_FILE), matcher);
+  const read = new Set<number>();
+  const named: RecallEntry[] = [];
+  // Outdated lines lead to nothing, so one round may not be enough.
+  while (named.length < most) {
+    const round: number[] = [];
+    for (let next = parts.next(); !next.done; next = parts.next()) {
+      if (read.has(next.value)) continue;
+      read.add(next.value);
+      if (round.push(next.value) === most) break;
+    }
+    if (round.length === 0) break;
+    named.push(...(await Promise.all(round.map(readPart))).flat().filter((entry) => matcher.isNamed(namesOf(entry))));
+  }
+  return named.sort(newestFirst).slice(0, most);
 }
 
 /** One part at a time, so that the screen stays alive. */

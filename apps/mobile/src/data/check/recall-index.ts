@@ -7,7 +7,8 @@ import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
 import { queryClient } from '../api/query-client.ts';
 import { isOfCurrentStore, useBackend } from '../content/backend.ts';
 import { defineStored, useStored } from '../storage/stored.ts';
-import { amendIndex, DamagedIndex, writeIndex } from './index-files.ts';
+import { DamagedIndex } from './damaged-index.ts';
+import { amendIndex, writeIndex } from './index-files.ts';
 
 const LOCK = 'recall-index';
 

@@ -36,7 +36,7 @@ export function useCheck(code: Checkable, maySend: boolean): CheckState {
   const unanswered = !maySend || remote.errorUpdateCount > 0;
   const local = useQuery({
     ...deviceCheck(code),
-    // A name means reading the whole index, which is worth it only without the backend.
+    // The backend knows every recall's name, and the device only those of its index.
     enabled: code.kind !== 'name' || unanswered,
   });
 

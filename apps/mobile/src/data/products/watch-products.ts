@@ -3,7 +3,7 @@ import { readCode } from '@consumer-safety/core/check/read-code';
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { defineStrings } from '../../i18n/strings.ts';
 import { notifications } from '../../platform/notifications';
-import { visitAllEntries } from '../check/index-files.ts';
+import { newestFirst, visitAllEntries } from '../check/index-files.ts';
 import { readIndex } from '../check/recall-index.ts';
 import { loadLanguageTools } from '../content/load-language-tools.ts';
 import { type Product, products } from './products.ts';
@@ -83,11 +83,7 @@ export async function checkProduct(product: Product, seen: boolean): Promise<Hit
   const find = await finderFor(product);
   const hits: Hit<RecallEntry>[] = [];
   if (!(await readIndex(() => visitAllEntries((entries) => hits.push(...find(entries)))))) return [];
-  hits.sort(
-    (a, b) =>
-      Number(b.reason === 'code') - Number(a.reason === 'code') ||
-      (b.publishedAt ?? '').localeCompare(a.publishedAt ?? ''),
-  );
+  hits.sort((a, b) => Number(b.reason === 'code') - Number(a.reason === 'code') || newestFirst(a, b));
   return record(product.id, hits.slice(0, MAX_FOUND_AT_ONCE), { seen, checked: true });
 }
 

@@ -1,7 +1,7 @@
 import type { Concept } from '../../lexicon/concept.ts';
 import { lineageOf } from '../../lexicon/lexicon.ts';
 import { mentionsIn } from '../../lexicon/mentions.ts';
-import type { Named } from '../match-name.ts';
+import type { Named } from '../names-of-recall.ts';
 import { areOfOneFamily } from './families.ts';
 import { hasName, wordsIn } from './notice-words.ts';
 import { DESCRIBES } from './owned-name.ts';

@@ -4,7 +4,7 @@ import { skeletonOf, soundsApart, soundsOf, startOf } from '../../search/sound.t
 import { fold, isHangul, stem, wordsOf } from '../../search/tokens.ts';
 import { transliterates } from '../../search/transliteration.ts';
 import type { Term } from '../../search/understand.ts';
-import { modelsOf, type Named } from '../match-name.ts';
+import { modelsOf, type Named } from '../names-of-recall.ts';
 
 const FEWEST_SOUNDS = { letterForLetter: 3, alike: 4 };
 const MOST_WORDS_AS_ONE = 3;

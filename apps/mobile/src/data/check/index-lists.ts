@@ -1,0 +1,33 @@
+import { textFiles } from '../../platform/text-files';
+import { DamagedIndex } from './damaged-index.ts';
+
+// A list is lines that each start with a line break. This last one shows that it is whole.
+const END = '\nend';
+
+// Reading a list from storage takes longer than searching it.
+const readings = new Map<string, Promise<string>>();
+textFiles.onOutsideChange((file) => readings.delete(file));
+
+function whole(text: string | undefined): string {
+  if (!text?.endsWith(END)) throw new DamagedIndex();
+  return text;
+}
+
+export function readList(file: string): Promise<string> {
+  const reading = readings.get(file) ?? textFiles.read(file).then(whole);
+  readings.set(file, reading);
+  reading.catch(() => readings.delete(file));
+  return reading;
+}
+
+function changeList(file: string, change: (text: string | undefined) => string): Promise<void> {
+  return textFiles.update(file, change).finally(() => readings.delete(file));
+}
+
+export function writeList(file: string, lines: string[]): Promise<void> {
+  return changeList(file, () => lines.join('') + END);
+}
+
+export function prependToList(file: string, lines: string[]): Promise<void> {
+  return changeList(file, (text) => lines.join('') + whole(text));
+}
