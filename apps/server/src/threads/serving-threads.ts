@@ -6,8 +6,9 @@ import { allocateMeetings, closeTogether } from './close-together.ts';
 import type { FromThread, ThreadData, ToThread } from './messages.ts';
 import { allocateConnectionCounts, shareConnections } from './share-connections.ts';
 
-// A request's objects die young, so V8's default of eight times this room buys no speed.
-const resourceLimits = { maxYoungGenerationSizeMb: 6 };
+// A request's objects die young, so V8's default of eight times this room buys no speed. The lower the limit on old
+// objects, the less garbage V8 lets pile up among them. A thread keeps about 35 MB, since the index is not among them.
+const resourceLimits = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 512 };
 
 const tell = (worker: Worker, message: ToThread): void => worker.postMessage(message);
 

@@ -14,7 +14,7 @@ import { once } from './once.ts';
 import { fold, tokenText } from './tokens.ts';
 
 /** Raise it with any change to tokens, documents, labelling, list rows or the index's form: a store that was indexed otherwise reindexes itself. */
-const FORMAT = 9;
+const FORMAT = 10;
 
 /** A changed lexicon changes it too. */
 export const indexVersion = once(

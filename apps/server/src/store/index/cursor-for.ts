@@ -2,6 +2,7 @@ import { FIELDS, type Field, type Match, type Phrase } from '@consumer-safety/co
 import { type CodedTexts, idAt, putId } from './coded-texts.ts';
 import { AllCursor, AnyCursor, type Cursor, TokenCursor } from './cursors.ts';
 import { ABSENT, withRoom } from './dictionary.ts';
+import { beginAlike, FIELD_MASK } from './postings.ts';
 import { OPEN_MARK, type Segment, TOKEN_TEXTS } from './segment.ts';
 
 let encoded = new Uint8Array(256);
@@ -26,22 +27,36 @@ function idOf({ dictionary }: CodedTexts, token: string): number {
   return dictionary.find(bytes, 0, length);
 }
 
+/** Where the run first ends in these units, or -1. */
+function endOfRun(units: Uint16Array, from: number, to: number, run: number[]): number {
+  const first = run[0]!;
+  for (let at = from, last = to - run.length; at <= last; at++) {
+    if (units[at] !== first) continue;
+    let same = 1;
+    while (same < run.length && units[at + same] === run[same]) same++;
+    if (same === run.length) return at + same;
+  }
+  return -1;
+}
+
 /** Postings say that a record has a phrase's tokens. Only its text can say that they stand in a row. */
-function inARow(texts: CodedTexts, ids: number[], fields: number, then?: string): (record: number) => boolean {
+function inARow(texts: CodedTexts, parts: TokenCursor[], ids: number[], open?: boolean): (record: number) => boolean {
   const { units, starts, dictionary } = texts;
   const run: number[] = [];
-  for (const id of ids) putId(run, run.length, id);
-  const first = run[0];
+  for (const id of open ? ids.slice(0, -1) : ids) putId(run, run.length, id);
+  const last = ids[ids.length - 1]!;
   return (record) => {
-    for (let field = 0; field < FIELDS.length; field++) {
-      if ((fields & (1 << field)) === 0) continue;
-      const text = record * TOKEN_TEXTS + field;
-      const lastStart = starts[text + 1]! - run.length - (then ? 1 : 0);
-      for (let at = starts[text]!; at <= lastStart; at++) {
-        if (units[at] !== first) continue;
-        let same = 1;
-        while (same < run.length && units[at + same] === run[same]) same++;
-        if (same === run.length && (!then || dictionary.text(idAt(units, at + same)).startsWith(then))) return true;
+    let fields = FIELD_MASK;
+    for (const part of parts) fields &= part.foundIn;
+    for (let text = record * TOKEN_TEXTS; fields > 0; fields >>= 1, text++) {
+      if ((fields & 1) === 0) continue;
+      const to = starts[text + 1]!;
+      for (
+        let end = endOfRun(units, starts[text]!, to, run);
+        end >= 0;
+        end = endOfRun(units, end - run.length + 1, to, run)
+      ) {
+        if (!open || (end < to && beginAlike(dictionary, idAt(units, end), last))) return true;
       }
     }
     return false;
@@ -50,7 +65,7 @@ function inARow(texts: CodedTexts, ids: number[], fields: number, then?: string)
 
 function phraseCursor(segment: Segment, { tokens, open }: Phrase, fields: number): Cursor | undefined {
   const ids: number[] = [];
-  const parts: Cursor[] = [];
+  const parts: TokenCursor[] = [];
   for (const token of tokens) {
     const id = idOf(segment.tokens, open && ids.length === tokens.length - 1 ? token + OPEN_MARK : token);
     if (id === ABSENT) return undefined;
@@ -59,10 +74,7 @@ function phraseCursor(segment: Segment, { tokens, open }: Phrase, fields: number
     ids.push(id);
   }
   if (ids.length < 2) return parts[0];
-  return new AllCursor(
-    parts,
-    open ? inARow(segment.tokens, ids.slice(0, -1), fields, tokens.at(-1)) : inARow(segment.tokens, ids, fields),
-  );
+  return new AllCursor(parts, inARow(segment.tokens, parts, ids, open));
 }
 
 const bitsOf = (fields: readonly Field[]): number =>

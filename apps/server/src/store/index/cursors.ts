@@ -56,6 +56,11 @@ export class TokenCursor implements Cursor {
     return this.seek(record) === record;
   }
 
+  /** Which of the fields have the token, in the record that was last found. */
+  get foundIn(): number {
+    return this.#postings[this.#at - 1]! & this.#fields;
+  }
+
   /** Moves to the last skip that is short of the record. It gallops, since the record is usually near. */
   #skipTowards(record: number): void {
     const skips = this.#skips;

@@ -2,8 +2,8 @@ export const ABSENT = -1;
 
 const MOST_FILLED = 0.8;
 
-/** Text is copied eight bytes at a time, which may touch up to seven past its end. */
-export const SLACK = 7;
+/** Text is copied 16 bytes at a time, which may touch up to 15 past its end. */
+export const SLACK = 15;
 
 /** The same values, in an array with room for at least `length`. */
 export function withRoom<T extends Uint8Array | Uint16Array | Uint32Array>(array: T, length: number): T {

@@ -14,9 +14,12 @@ export class Output {
     if (this.#end + length + SLACK > this.#bytes.length) this.#move(length + SLACK);
     const view = this.#view;
     const end = this.#end;
-    for (let done = 0; done < length; done += 8) {
+    // Most pieces take one round, so the processor seldom guesses wrong about a second.
+    for (let done = 0; done < length; done += 16) {
       view.setInt32(end + done, from.getInt32(start + done, true), true);
       view.setInt32(end + done + 4, from.getInt32(start + done + 4, true), true);
+      view.setInt32(end + done + 8, from.getInt32(start + done + 8, true), true);
+      view.setInt32(end + done + 12, from.getInt32(start + done + 12, true), true);
     }
     this.#end = end + length;
   }

@@ -19,6 +19,13 @@ export const MAX_RECORDS = 5_000_000;
 const SYLLABLE_BYTES = 3;
 const beginsHangul = (byte: number): boolean => byte >= 0xea && byte <= 0xed;
 
+/** Whether a token begins with the syllable that an open one stands for. */
+export function beginAlike({ bytes, starts }: Dictionary, token: number, open: number): boolean {
+  for (let at = 0; at < SYLLABLE_BYTES; at++)
+    if (bytes[starts[token]! + at] !== bytes[starts[open]! + at]) return false;
+  return true;
+}
+
 /** For each Hangul token, the token that stands for all that begin with its first syllable. */
 function addOpenTokens(dictionary: Dictionary): Int32Array {
   const open = new Int32Array(dictionary.size).fill(ABSENT);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Reads, Sql } from '@consumer-safety/service/database';
 import { arraysIn, bytesOf, Segment, type SegmentArrays } from './segment.ts';
 import { SegmentBuilder } from './segment-builder.ts';
@@ -27,6 +28,8 @@ export async function loadSegment(sql: Reads, { id, bytes }: StoredSegment): Pro
     if (!row) throw new Error('A part of the search index is missing.');
     new Uint8Array(buffer).set(row[0], start);
     start += row[0].length;
+    // Searches get their turn, and the part's memory is let go of.
+    await setImmediate();
   }
   return buffer;
 }
