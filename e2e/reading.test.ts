@@ -120,6 +120,10 @@ describe.skipIf(NO_REAL_DATA)('on the real records', () => {
     await page.mouse.click(200, 400);
     await press(page, 'Back');
     await expect.poll(rowInView).toBe(before);
+    await press(page, 'Bookmarks', 'tab');
+    await see(page, 'No bookmarks yet');
+    await press(page, 'Home', 'tab');
+    await expect.poll(rowInView).toBe(before);
     await page.goto('/app/privacy');
     await page.waitForTimeout(3000);
     expect(sent.filter((line) => line.includes('cursor='))).toEqual([]);

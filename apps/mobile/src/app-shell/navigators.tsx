@@ -7,7 +7,7 @@ import { OnboardingScreen } from '../features/onboarding/onboarding-screen.tsx';
 import type { Routes, TabRoutes } from '../navigation/routes.ts';
 import { FailureBoundary, LazyScreen } from './lazy-screen.tsx';
 import { STACK_SCREENS, TAB_SCREENS } from './screens.ts';
-import { TabBar } from './tab-bar.tsx';
+import { TAB_BAR_PLACE, TabBar } from './tab-bar.tsx';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -19,7 +19,10 @@ function FirstScreen(): ReactNode {
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_PLACE }}
+    >
       <Tab.Screen name="Home" component={FirstScreen} />
       {Object.entries(TAB_SCREENS).map(([name, loader]) => (
         <Tab.Screen key={name} name={name as keyof TabRoutes}>
