@@ -10,28 +10,39 @@ import {
   useState,
 } from 'react';
 import type { LongListProps } from './long-list.types.ts';
+import { type ListWindow, windowOver } from './long-list-window.ts';
 
 const GROUP_ROWS = 3;
-const USUAL_ROW_HEIGHT = 140;
-const SCREENS_AHEAD = 2;
+const SCREENS_AROUND = 2;
+const AT_FIRST: ListWindow = { first: 0, end: 1, above: 0, below: 0 };
 
 const SCROLLER: CSSProperties = {
+  position: 'relative',
   flex: 1,
   minHeight: 0,
   overflowX: 'hidden',
   overflowY: 'auto',
   willChange: 'scroll-position',
 };
-const SKIPPED_OFF_SCREEN: CSSProperties = {
-  contentVisibility: 'auto',
-  containIntrinsicHeight: `auto ${GROUP_ROWS * USUAL_ROW_HEIGHT}px`,
-};
 
-type GroupProps<Row> = Pick<LongListProps<Row>, 'rows' | 'keyOf' | 'renderRow'> & { start: number };
+interface GroupProps<Row> extends Pick<LongListProps<Row>, 'rows' | 'keyOf' | 'renderRow'> {
+  group: number;
+  onHeight(group: number, height: number): void;
+}
 
-function RowGroup<Row>({ rows, start, keyOf, renderRow }: GroupProps<Row>): ReactNode {
+function RowGroup<Row>({ rows, group, keyOf, renderRow, onHeight }: GroupProps<Row>): ReactNode {
+  const box = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => {
+      // A covered screen has no size.
+      if (entry?.contentRect.height) onHeight(group, entry.contentRect.height);
+    });
+    if (box.current) observer.observe(box.current);
+    return () => observer.disconnect();
+  }, [group, onHeight]);
+  const start = group * GROUP_ROWS;
   return (
-    <div style={SKIPPED_OFF_SCREEN}>
+    <div ref={box} style={{ contain: 'content' }}>
       {rows.slice(start, start + GROUP_ROWS).map((row, index) => (
         <Fragment key={keyOf(row)}>{renderRow(row, rows[start + index - 1])}</Fragment>
       ))}
@@ -39,59 +50,71 @@ function RowGroup<Row>({ rows, start, keyOf, renderRow }: GroupProps<Row>): Reac
   );
 }
 
-function drawsTheSame<Row>(before: GroupProps<Row>, after: GroupProps<Row>): boolean {
-  for (let index = after.start - 1; index < after.start + GROUP_ROWS; index++) {
-    if (before.rows[index] !== after.rows[index]) return false;
-  }
-  return before.renderRow === after.renderRow;
-}
-
-const Group = memo(RowGroup, drawsTheSame) as typeof RowGroup;
+const Group = memo(RowGroup) as typeof RowGroup;
 
 /**
- * FlashList measures and redraws rows on every frame of a scroll, which a browser on a slow phone cannot keep up with.
- * Here a row is drawn once, ahead of the reader and between frames, and the browser skips those that are off screen.
+ * FlashList measures and redraws rows within the frames of a scroll, which a browser on a slow phone cannot keep up
+ * with. Here rows are drawn a few at a time, well ahead of the reader and between frames.
  */
 export function LongList<Row>({
   rows,
-  keyOf,
-  renderRow,
   header,
   empty,
   footer,
   onEndReached,
+  ...drawing
 }: LongListProps<Row>): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
-  const end = useRef<HTMLDivElement>(null);
-  const [allowed, setAllowed] = useState(GROUP_ROWS);
-  const drawn = Math.min(allowed, rows.length);
-  const undrawn = rows.length - drawn;
+  const body = useRef<HTMLDivElement>(null);
+  const heights = useRef<number[]>([]).current;
+  const asked = useRef(AT_FIRST);
+  const [view, setView] = useState(AT_FIRST);
+  const groups = Math.ceil(rows.length / GROUP_ROWS);
 
-  const reachEnd = useEffectEvent(() => onEndReached?.());
-  // Observing anew reports at once, so the list grows until its end is far enough away.
+  const follow = useEffectEvent(() => {
+    const { scrollTop = 0, clientHeight = 0 } = scroller.current ?? {};
+    if (clientHeight === 0 || heights.length === 0 || groups === 0) return;
+    const top = scrollTop - (body.current?.offsetTop ?? 0) - SCREENS_AROUND * clientHeight;
+    const next = windowOver(heights, groups, top, top + (2 * SCREENS_AROUND + 1) * clientHeight);
+    if (JSON.stringify(next) !== JSON.stringify(asked.current)) startTransition(() => setView(next));
+    asked.current = next;
+    if (next.end === groups) onEndReached?.();
+  });
+  const [onHeight] = useState(() => (group: number, height: number) => {
+    heights[group] = height;
+    follow();
+  });
   useEffect(() => {
-    if (!end.current || drawn === 0) return;
-    const observer = new IntersectionObserver(
-      (entries) => {
-        if (!entries.at(-1)?.isIntersecting) return;
-        if (undrawn > 0) startTransition(() => setAllowed(drawn + 2 * GROUP_ROWS));
-        else reachEnd();
-      },
-      { root: scroller.current, rootMargin: `${SCREENS_AHEAD * 100}% 0px` },
-    );
-    observer.observe(end.current);
-    return () => observer.disconnect();
-  }, [drawn, undrawn]);
+    if (rows.length > 0) follow();
+  }, [rows]);
+  useEffect(() => {
+    const box = scroller.current as HTMLDivElement;
+    const onChange = (): void => follow();
+    const observer = new ResizeObserver(onChange);
+    observer.observe(box);
+    box.addEventListener('scroll', onChange);
+    return () => {
+      observer.disconnect();
+      box.removeEventListener('scroll', onChange);
+    };
+  }, []);
 
-  const starts = Array.from({ length: Math.ceil(drawn / GROUP_ROWS) }, (_, group) => group * GROUP_ROWS);
+  const end = Math.min(view.end, groups);
+  const first = Math.min(view.first, Math.max(end - 1, 0));
   return (
     <div ref={scroller} style={SCROLLER}>
       {header}
-      {rows.length === 0 && empty}
-      {starts.map((start) => (
-        <Group key={start} rows={rows} start={start} keyOf={keyOf} renderRow={renderRow} />
-      ))}
-      <div ref={end}>{undrawn === 0 && footer}</div>
+      {groups === 0 && empty}
+      {groups > 0 && (
+        <div ref={body}>
+          <div style={{ height: view.above }} />
+          {Array.from({ length: end - first }, (_, index) => first + index).map((group) => (
+            <Group key={group} group={group} rows={rows} onHeight={onHeight} {...drawing} />
+          ))}
+          <div style={{ height: view.below }} />
+        </div>
+      )}
+      {end === groups && footer}
     </div>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { type Choice, Choices } from './chips.tsx';
+import { steady } from './steady.tsx';
 import { Text } from './text.tsx';
 import { FieldNote } from './text-field.tsx';
 
@@ -14,7 +15,7 @@ interface ChoiceFieldProps<T> {
   ref?: Ref<View>;
 }
 
-export function ChoiceField<T>({ label, hint, error, ref, onChange, ...choices }: ChoiceFieldProps<T>): ReactNode {
+function Field<T>({ label, hint, error, ref, onChange, ...choices }: ChoiceFieldProps<T>): ReactNode {
   const note = error ?? hint;
   return (
     <View ref={ref} tabIndex={-1} style={{ gap: 4 }}>
@@ -26,3 +27,5 @@ export function ChoiceField<T>({ label, hint, error, ref, onChange, ...choices }
     </View>
   );
 }
+
+export const ChoiceField = steady(Field) as typeof Field;

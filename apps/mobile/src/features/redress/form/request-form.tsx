@@ -6,7 +6,7 @@ import { proofOf } from '@consumer-safety/core/redress/passcode';
 import { formOf, mayHoldHealthDetails, sensitiveNumbersIn } from '@consumer-safety/core/redress/read-draft';
 import type { StoredRequest } from '@consumer-safety/core/redress/stored-request';
 import { CONSENT_VERSION } from '@consumer-safety/core/redress/vocabulary';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useConnections } from '../../../data/redress/directory.ts';
 import { queue, send } from '../../../data/redress/redress.ts';
 import { changeRequest } from '../../../data/redress/request-store.ts';
@@ -44,8 +44,7 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
   const editor = useDraft(request);
   const { draft, attachments, bodyId } = editor.value;
   const body = bodyOrGeneral(bodyId);
-  // A key shows in its field first, and the deadline and the checklist follow.
-  const situation = useDeferredValue(useMemo(() => situationOfDraft(draft, body.id, today()), [draft, body.id]));
+  const situation = situationOfDraft(draft, body.id, today());
   const reachable = connections?.connected.includes(body.id) ?? false;
   const [filesItself, setFilesItself] = useState(false);
   const connected = reachable && !filesItself;
