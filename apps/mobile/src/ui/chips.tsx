@@ -50,8 +50,7 @@ interface ChoicesProps<T> {
   scrolls?: boolean;
 }
 
-/** Chips of which one is chosen. */
-export function Choices<T>({ label, choices, value, onChange, scrolls }: ChoicesProps<T>): ReactNode {
+function ChoiceChips<T>({ label, choices, value, onChange, scrolls }: ChoicesProps<T>): ReactNode {
   const group = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls} style={styles.group}>
       {choices.map((choice) => (
@@ -78,6 +77,9 @@ export function Choices<T>({ label, choices, value, onChange, scrolls }: Choices
     </ScrollView>
   );
 }
+
+/** Chips of which one is chosen. */
+export const Choices = steady(ChoiceChips) as typeof ChoiceChips;
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', paddingVertical: 3, borderRadius: RADIUS.pill, maxWidth: '100%' },

@@ -3,7 +3,7 @@ import { readCode } from '@consumer-safety/core/check/read-code';
 import { CONTENT_TYPES, SCOPES, type Scope } from '@consumer-safety/core/content/vocabulary';
 import { removePersonal } from '@consumer-safety/core/values/personal-numbers';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLanguageTools } from '../../data/content/load-language-tools.ts';
 import { common } from '../../i18n/common.ts';
@@ -33,8 +33,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const [typing, setTyping] = useState(q === '');
   const [sort, setSort] = useState<'newest' | 'relevance'>('newest');
   const [scope, setScope] = useState<Scope>();
-  // A key shows in the box first, and its suggestions follow.
-  const suggestFor = useDeferredValue(text);
   const emergency = tools?.findEmergency(text);
 
   useEffect(() => {
@@ -94,7 +92,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
       return (
         <Page edgeToEdge>
           {card}
-          <Suggestions text={suggestFor} onChoose={submit} />
+          <Suggestions text={text} onChoose={submit} />
         </Page>
       );
     }

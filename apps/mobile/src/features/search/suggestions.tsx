@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useLanguageTools } from '../../data/content/load-language-tools.ts';
 import { useLanguage } from '../../i18n/strings.ts';
 import { Chip } from '../../ui/chips.tsx';
@@ -9,20 +9,21 @@ import { EmptyState } from '../../ui/states.tsx';
 import { steady } from '../../ui/steady.tsx';
 import { strings } from './strings.ts';
 
-/** From the lexicon on the device: nothing is sent while a person types. */
-export const Suggestions = steady(function Suggestions({
-  text,
-  onChoose,
-}: {
+interface SuggestionsProps {
   text: string;
   onChoose(text: string): void;
-}): ReactNode {
+}
+
+const SuggestionList = steady(function SuggestionList({ text, onChoose }: SuggestionsProps): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
   const tools = useLanguageTools();
   const typed = text.trim();
-  // The first suggestion builds their table, which must not wait for the first key.
-  useEffect(() => void tools?.suggest('ㄱ', language), [tools, language]);
+  // First use builds tables and compiles patterns, which must not wait for the first key.
+  useEffect(() => {
+    tools?.suggest('ㄱ', language);
+    tools?.findEmergency('가');
+  }, [tools, language]);
   if (typed === '') {
     return (
       <EmptyState glyph={Search} title={t('introTitle')} hint={t('introHint')}>
@@ -49,3 +50,8 @@ export const Suggestions = steady(function Suggestions({
     </Column>
   );
 });
+
+/** From the lexicon on the device: nothing is sent while a person types. A key shows in the box first, and these follow. */
+export function Suggestions({ text, onChoose }: SuggestionsProps): ReactNode {
+  return <SuggestionList text={useDeferredValue(text)} onChoose={onChoose} />;
+}
