@@ -84,9 +84,8 @@ export function LongList<Row>({
     heights[group] = height;
     follow();
   });
-  useEffect(() => {
-    if (rows.length > 0) follow();
-  }, [rows]);
+  // After every draw, since more rows can become available while these stay the same.
+  useEffect(() => follow());
   useEffect(() => {
     const box = scroller.current as HTMLDivElement;
     const onChange = (): void => follow();

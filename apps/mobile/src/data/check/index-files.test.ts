@@ -23,6 +23,9 @@ test('the newest come first, and amended names hide no others', async () => {
   await writeIndex(days.map((day) => entry(day, 'Voltmoth kettle', day)));
   expect(await idsNamed('voltmoth', 3)).toEqual(days.slice(-3).reverse());
 
+  await amendIndex(days.slice(0, 40).map((day) => entry(day, 'Voltmoth kettle, amended', day)));
+  expect(await idsNamed('voltmoth', 3)).toEqual(days.slice(-3).reverse());
+
   await amendIndex(days.slice(1).map((day) => entry(day, 'Quillby kettle', day)));
   expect(await idsNamed('voltmoth', 3)).toEqual([days[0]]);
   expect(await idsNamed('quillby', 1)).toEqual([days.at(-1)]);

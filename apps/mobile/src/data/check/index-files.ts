@@ -4,7 +4,7 @@ import { namesOf } from '@consumer-safety/core/check/names-of-recall';
 import { belongsInIndex, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { textFiles } from '../../platform/text-files';
 import { DamagedIndex } from './damaged-index.ts';
-import { prependToList, readList, writeList } from './index-lists.ts';
+import { addToList, readList, writeList } from './index-lists.ts';
 
 // A check reads the list of keys or of names, which it searches as text, and then parses only the parts that it names.
 const PARTS = 128;
@@ -29,7 +29,7 @@ async function readPart(part: number): Promise<RecallEntry[]> {
 }
 
 function keyLines(entries: RecallEntry[]): string[] {
-  return [...new Set(entries.flatMap((entry) => keysOfRecall(entry).map((key) => `\n${key} ${partOf(entry.id)};`)))];
+  return entries.flatMap((entry) => keysOfRecall(entry).map((key) => `${key} ${partOf(entry.id)};`));
 }
 
 export const newestFirst = (a: RecallEntry, b: RecallEntry): number => {
@@ -40,8 +40,7 @@ export const newestFirst = (a: RecallEntry, b: RecallEntry): number => {
 function nameLines(entries: RecallEntry[]): string[] {
   return entries
     .filter(belongsInIndex)
-    .sort(newestFirst)
-    .map((entry) => `\n${namesOf(entry)}\t${partOf(entry.id)}`);
+    .map((entry) => `${entry.publishedAt ?? ''}\t${namesOf(entry)}\t${partOf(entry.id)}`);
 }
 
 const LISTS = [
@@ -69,7 +68,7 @@ export async function writeIndex(entries: RecallEntry[]): Promise<void> {
 /** Applying the same changes twice does no harm. A line that no longer holds stays: the matcher looks at the entry itself. */
 export async function amendIndex(changed: RecallEntry[]): Promise<void> {
   if (changed.length === 0) return;
-  for (const [file, linesOf] of LISTS) await prependToList(file, linesOf(changed));
+  for (const [file, linesOf] of LISTS) await addToList(file, linesOf(changed));
   for (const [part, entries] of byPart(changed)) {
     const old = await readPart(part);
     const ids = new Set(entries.map(({ id }) => id));
@@ -91,13 +90,13 @@ export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
   return (await Promise.all([...parts].map(readPart))).flat();
 }
 
-/** The part of each line that matches, in the order of the list. */
+/** The part of each line that matches, newest first. */
 function* partsNaming(list: string, { hint, isNamed }: NameMatcher): Generator<number> {
   const next = new RegExp(hint, 'g');
   for (let found = next.exec(list); found; found = next.exec(list)) {
     const end = list.indexOf('\n', found.index + 1);
     if (end < 0) return;
-    const [names = '', part] = list.slice(list.lastIndexOf('\n', found.index) + 1, end).split('\t');
+    const [, names = '', part] = list.slice(list.lastIndexOf('\n', found.index) + 1, end).split('\t');
     if (isNamed(names)) yield Number(part);
     next.lastIndex = end;
   }

@@ -1,7 +1,7 @@
 import { textFiles } from '../../platform/text-files';
 import { DamagedIndex } from './damaged-index.ts';
 
-// A list is lines that each start with a line break. This last one shows that it is whole.
+// A list is distinct lines in falling order, each after a line break. This last one shows that it is whole.
 const END = '\nend';
 
 // Reading a list from storage takes longer than searching it.
@@ -20,14 +20,16 @@ export function readList(file: string): Promise<string> {
   return reading;
 }
 
-function changeList(file: string, change: (text: string | undefined) => string): Promise<void> {
-  return textFiles.update(file, change).finally(() => readings.delete(file));
+function changeList(file: string, linesFrom: (text: string | undefined) => string[]): Promise<void> {
+  return textFiles
+    .update(file, (text) => ['', ...[...new Set(linesFrom(text))].sort().reverse()].join('\n') + END)
+    .finally(() => readings.delete(file));
 }
 
 export function writeList(file: string, lines: string[]): Promise<void> {
-  return changeList(file, () => lines.join('') + END);
+  return changeList(file, () => lines);
 }
 
-export function prependToList(file: string, lines: string[]): Promise<void> {
-  return changeList(file, (text) => lines.join('') + whole(text));
+export function addToList(file: string, lines: string[]): Promise<void> {
+  return changeList(file, (text) => whole(text).split('\n').slice(1, -1).concat(lines));
 }

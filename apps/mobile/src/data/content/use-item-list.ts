@@ -68,7 +68,8 @@ export function useItemList(request: SearchRequest, enabled = true): ItemList {
   }
 
   function more(): ItemList['more'] {
-    if (shown.isFetchingNextPage) return 'loading';
+    // A next page cannot be asked for during a refresh.
+    if (shown.isFetching && shown.hasNextPage) return 'loading';
     if (shown.isFetchNextPageError) return 'failed';
     return shown.hasNextPage ? 'available' : 'none';
   }

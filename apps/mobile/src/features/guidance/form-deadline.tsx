@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { today } from '../../data/today.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
-import { steady } from '../../ui/steady.tsx';
 import { DeadlinePanel } from './deadline-panel.tsx';
 import { strings } from './strings.ts';
 
@@ -16,11 +15,7 @@ interface FormDeadlineProps {
 }
 
 /** The deadline inside a request or a letter, from the moment that a channel and a date give one. */
-export const FormDeadline = steady(function FormDeadline({
-  answers: typed,
-  onlyRunning,
-  onLetter,
-}: FormDeadlineProps): ReactNode {
+export function FormDeadline({ answers: typed, onlyRunning, onLetter }: FormDeadlineProps): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
   // Nothing arrives before it is bought, so counting from the purchase can only err on the early side.
@@ -40,4 +35,4 @@ export const FormDeadline = steady(function FormDeadline({
       />
     </DeadlinePanel>
   );
-});
+}
