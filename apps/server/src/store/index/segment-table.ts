@@ -28,8 +28,8 @@ export async function loadSegment(sql: Reads, { id, bytes }: StoredSegment): Pro
     if (!row) throw new Error('A part of the search index is missing.');
     new Uint8Array(buffer).set(row[0], start);
     start += row[0].length;
-    // Searches get their turn, and the part's memory is let go of.
-    await setImmediate();
+    // Searches get their turn.
+    if (start < bytes) await setImmediate();
   }
   return buffer;
 }

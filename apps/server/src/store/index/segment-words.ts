@@ -4,8 +4,8 @@ import { idAt, widthAt } from './coded-texts.ts';
 import type { LiveSegment } from './find.ts';
 import { TOKEN_TEXTS, WORDS } from './segment.ts';
 
-const WORDS_PER_TURN = 200;
-const GROWTH = 1.01;
+const WORDS_PER_TURN = 25;
+const GROWTH = 1.25;
 const FEW_RECORDS = 1000;
 
 /** A slice at a time, so that searches go on meanwhile. */
@@ -36,7 +36,7 @@ async function vocabularyOf(segments: LiveSegment[]): Promise<Vocabulary> {
 /**
  * The vocabulary of an index that changes. A new recall's words join it straight away, since that is the day on which
  * people type its brand in Hangul or with a slip. How common each word is only breaks ties, and is counted again once
- * the index has grown.
+ * the index has grown by a quarter.
  */
 export class SegmentWords {
   #segments: LiveSegment[] = [];
