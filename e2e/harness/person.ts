@@ -21,6 +21,11 @@ export async function skipOnboarding(page) {
 /** The texts of a list's rows, from the top. A recycling list does not keep them in that order in the page. */
 export async function rows(page) {
   await page.getByRole('link').first().waitFor();
+  // A list draws a few rows at a time.
+  for (let before = 0; before !== (await page.getByRole('link').count()); ) {
+    before = await page.getByRole('link').count();
+    await page.waitForTimeout(300);
+  }
   const found = await page
     .getByRole('link')
     .evaluateAll((links) => links.map((link) => [link.getBoundingClientRect().top, link.textContent]));
