@@ -2,6 +2,7 @@ import { FIELDS, type Field, type Match, type Phrase } from '@consumer-safety/co
 import { type CodedTexts, idAt, putId } from './coded-texts.ts';
 import { AllCursor, AnyCursor, type Cursor, TokenCursor } from './cursors.ts';
 import { ABSENT, withRoom } from './dictionary.ts';
+import { endOfRun } from './end-of-run.ts';
 import { beginAlike, FIELD_MASK } from './postings.ts';
 import { OPEN_MARK, type Segment, TOKEN_TEXTS } from './segment.ts';
 
@@ -25,18 +26,6 @@ function idOf({ dictionary }: CodedTexts, token: string): number {
     }
   }
   return dictionary.find(bytes, 0, length);
-}
-
-/** Where the run first ends in these units, or -1. */
-function endOfRun(units: Uint16Array, from: number, to: number, run: number[]): number {
-  const first = run[0]!;
-  for (let at = from, last = to - run.length; at <= last; at++) {
-    if (units[at] !== first) continue;
-    let same = 1;
-    while (same < run.length && units[at + same] === run[same]) same++;
-    if (same === run.length) return at + same;
-  }
-  return -1;
 }
 
 /** Postings say that a record has a phrase's tokens. Only its text can say that they stand in a row. */
