@@ -1,5 +1,4 @@
-import type { SearchRequest } from '@consumer-safety/core/api/search';
-import { type SearchIndex, search } from '@consumer-safety/core/search/search';
+import type { SearchResult } from '@consumer-safety/core/search/search';
 import { wantedModel } from '@consumer-safety/core/search/wanted-model';
 import type { StoredHit } from '../store/content-store.ts';
 import { Output } from '../store/index/output.ts';
@@ -9,8 +8,7 @@ const COMMA = 0x2c;
 const output = new Output();
 
 /** A `SearchReply` as JSON, put together from rows that are stored serialised. */
-export function searchReply(index: SearchIndex<StoredHit>, request: SearchRequest): Buffer {
-  const { hits, nextCursor, reading } = search(index, request);
+export function searchReply({ hits, nextCursor, reading }: SearchResult<StoredHit>): Buffer {
   const wanted = reading && wantedModel(reading);
   output.writeText('{"items":[');
   for (const hit of hits) {
