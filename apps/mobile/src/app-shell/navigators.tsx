@@ -1,16 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { usePreferences } from '../data/preferences.ts';
 import { HomeScreen } from '../features/home/home-screen.tsx';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen.tsx';
 import type { Routes, TabRoutes } from '../navigation/routes.ts';
+import { createStack, createTabs } from '../platform/navigators';
 import { FailureBoundary, LazyScreen } from './lazy-screen.tsx';
 import { STACK_SCREENS, TAB_SCREENS } from './screens.ts';
-import { TAB_BAR_PLACE, TabBar } from './tab-bar.tsx';
+import { TabBar } from './tab-bar.tsx';
 
-const Stack = createNativeStackNavigator<Routes>();
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createStack<Routes>();
+const Tab = createTabs<TabRoutes>();
 
 /** Onboarding takes only Home's place, so that a link opens its own screen even on first launch. */
 function FirstScreen(): ReactNode {
@@ -19,10 +18,7 @@ function FirstScreen(): ReactNode {
 
 function Tabs(): ReactNode {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_PLACE }}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={FirstScreen} />
       {Object.entries(TAB_SCREENS).map(([name, loader]) => (
         <Tab.Screen key={name} name={name as keyof TabRoutes}>

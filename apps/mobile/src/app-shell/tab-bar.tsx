@@ -4,7 +4,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '../data/preferences.ts';
 import { common } from '../i18n/common.ts';
 import { Icon } from '../ui/icon.tsx';
@@ -19,18 +20,15 @@ const TABS = [
   { name: 'Settings', label: 'settings', glyph: Settings },
 ] as const;
 
-// The Tab key would never get past an endless list. So on the web the bar comes first in the page, and is drawn last.
-export const TAB_BAR_PLACE = Platform.OS === 'web' ? 'top' : 'bottom';
-const DRAWN_LAST: object = Platform.OS === 'web' ? { order: 1 } : {};
-
 /** Our own, since the library's has a fixed height that large text outgrows. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
   const styles = useStyles(sheet);
   const t = common.useT();
+  const insets = useSafeAreaInsets();
   const current = state.routes[state.index]?.name;
   if (!usePreferences().onboarded && current === 'Home') return null;
   return (
-    <View role="navigation" style={[styles.bar, DRAWN_LAST, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, glyph }) => {
           const color = name === current ? 'accent' : 'muted';

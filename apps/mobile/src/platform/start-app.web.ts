@@ -1,15 +1,10 @@
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
-import { enableScreens } from 'react-native-screens';
 
 /**
  * react-native-web tries style rules that the browser refuses. If the bundle's own frame is in that error's stack, V8
  * may parse the whole bundle again to find its line, as it does under an inspector. So the app's modules load once that frame has returned.
  */
 export function startApp(root: () => ComponentType): void {
-  queueMicrotask(() => {
-    // Off by default on the web, where the tabs behind the open one would then stay within a keyboard's reach.
-    enableScreens();
-    registerRootComponent(root());
-  });
+  queueMicrotask(() => registerRootComponent(root()));
 }
