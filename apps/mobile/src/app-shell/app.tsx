@@ -5,16 +5,14 @@ import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'r
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/api/query-client.ts';
-import { feedOf } from '../data/content/feed.ts';
-import { prefetchItemList } from '../data/content/use-item-list.ts';
-import { preferences, usePreferences } from '../data/preferences.ts';
-import { refreshBackend } from '../data/sync.ts';
+import { prepareFeed } from '../data/content/feed.ts';
+import { usePreferences } from '../data/preferences.ts';
 import { common } from '../i18n/common.ts';
 import { i18n, LanguageProvider } from '../i18n/strings.ts';
 import { deviceLanguage } from '../platform/device-language.ts';
 import { announceLanguage } from '../platform/page-language';
 import { COLUMN_WIDTH, PALETTES, ThemeContext } from '../ui/theme.ts';
-import { ToastHost } from '../ui/toast.tsx';
+import { Toasts } from '../ui/toast.tsx';
 import { linking } from './linking.ts';
 import { RootNavigator } from './navigators.tsx';
 import { startUpkeep } from './upkeep.ts';
@@ -32,13 +30,8 @@ export function App(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void preferences
-      .read()
-      .then(({ interests }) => prefetchItemList(feedOf(interests)))
-      // If storage cannot be read, the app still opens, with its defaults.
-      .catch(() => undefined)
-      .then(() => setReady(true));
-    refreshBackend().catch(() => undefined);
+    // If storage cannot be read, the app still opens, with its defaults.
+    void prepareFeed().then(() => setReady(true));
   }, []);
   useEffect(() => (ready ? startUpkeep() : undefined), [ready]);
   useLayoutEffect(() => {
@@ -63,7 +56,7 @@ export function App(): ReactNode {
                 </NavigationContainer>
               )}
             </View>
-            <ToastHost />
+            <Toasts />
           </LanguageProvider>
         </ThemeContext>
       </QueryClientProvider>

@@ -1,5 +1,5 @@
 import { loadRedress } from '../data/redress/load-redress.ts';
-import { sync } from '../data/sync.ts';
+import { refreshBackend, sync } from '../data/sync.ts';
 import { scheduleBackgroundTask } from '../platform/background-task';
 import { onConnectionChange } from '../platform/connection.ts';
 import { onForegroundChange } from '../platform/foreground.ts';
@@ -17,6 +17,7 @@ export async function runBackgroundWork(): Promise<boolean> {
 /** Runs the work at launch and whenever the app or its connection comes back. Returns the function that stops that. */
 export function startUpkeep(): () => void {
   const runIf = (back: boolean): void => void (back && runBackgroundWork());
+  refreshBackend().catch(() => undefined);
   const first = setTimeout(() => {
     runIf(true);
     // Both are extras that a system may refuse.

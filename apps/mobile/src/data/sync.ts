@@ -2,6 +2,7 @@ import { queryClient } from './api/query-client.ts';
 import { loadCheckData } from './check/load-check-data.ts';
 import { askBackend, knownBackend } from './content/backend.ts';
 import { contentCache } from './content/cache.ts';
+import { lastFeed } from './content/feed.ts';
 import { syncContent } from './content/sync-content.ts';
 import { savedSources, syncSources } from './content/use-sources.ts';
 
@@ -39,6 +40,6 @@ export function sync(): Promise<void> {
 /** Removes only what can be fetched again. */
 export async function clearCache(): Promise<void> {
   await running?.catch(() => undefined);
-  await Promise.all([contentCache.clear(), savedSources.clear()]);
+  await Promise.all([contentCache.clear(), lastFeed.clear(), savedSources.clear()]);
   void queryClient.resetQueries({ queryKey: ['saved'] });
 }

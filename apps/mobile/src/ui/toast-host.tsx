@@ -1,23 +1,18 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { common } from '../i18n/common.ts';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, RADIUS, TARGET, themedStyles, useStyles } from './theme.ts';
 
-interface ToastAction {
+export interface ToastAction {
   label: string;
   run(): unknown;
 }
 
-export function toast(text: string, action?: ToastAction): void {
-  AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({ type: 'plain', text1: text, props: { action }, visibilityTime: action ? 8000 : 3500 });
-}
-
-export function toastFailure(retry: () => unknown, text: string = common.t('actionFailed')): void {
-  toast(text, { label: common.t('retry'), run: retry });
+export interface ToastMessage {
+  text: string;
+  action?: ToastAction;
 }
 
 function ToastBody({ text1, isVisible, props }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
@@ -50,7 +45,11 @@ function ToastBody({ text1, isVisible, props }: ToastConfigParams<{ action?: Toa
 
 const CONFIG = { plain: (params: ToastConfigParams<{ action?: ToastAction }>) => <ToastBody {...params} /> };
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ message }: { message: ToastMessage }): ReactNode {
+  useEffect(() => {
+    const { text, action } = message;
+    Toast.show({ type: 'plain', text1: text, props: { action }, visibilityTime: action ? 8000 : 3500 });
+  }, [message]);
   // High enough to clear the tab bar and a screen's main button.
   return <Toast type="plain" config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 88} />;
 }

@@ -7,10 +7,17 @@ import { remoteSearch } from './remote-search.ts';
 import { savedContent } from './saved-content.ts';
 import { useSlow } from './use-slow.ts';
 
+interface FetchedRows {
+  rows: ListRow[];
+  fetchedAt: number;
+}
+
 export interface ItemList {
   /** `failed` has no rows to show. It is never an empty result. */
   status: 'loading' | 'failed' | 'ready';
   rows: ListRow[];
+  /** Once the backend has answered. */
+  firstPage?: ListRow[];
   reading?: QueryReading;
   /** Set when the backend did not answer, so that the rows are only those on this device, as of this time. */
   offline?: { updatedAt: number | null };
@@ -36,12 +43,12 @@ export function prefetchItemList(request: SearchRequest): void {
   void queryClient.prefetchInfiniteQuery(remoteList(request));
 }
 
-/** The backend's answer, page by page, or else the same search of what is saved. */
-export function useItemList(request: SearchRequest, enabled = true): ItemList {
-  const remote = useInfiniteQuery({ ...remoteList(request), enabled });
+/** The backend's answer, page by page, or else the same search of what is saved. `meanwhile` shows until there is either. */
+export function useItemList(request: SearchRequest, meanwhile?: FetchedRows): ItemList {
+  const remote = useInfiniteQuery(remoteList(request));
   const unanswered = !remote.data && remote.errorUpdateCount > 0;
   // A search waits for the whole answer: a few saved hits that looked like all of them would mislead.
-  const fillsWait = useSlow(enabled && remote.isPending) && !request.q;
+  const fillsWait = useSlow(remote.isPending && !meanwhile) && !request.q;
   const saved = useInfiniteQuery({
     queryKey: ['saved', 'search', request],
     queryFn: async ({ pageParam }) => {
@@ -55,7 +62,8 @@ export function useItemList(request: SearchRequest, enabled = true): ItemList {
 
   const shown = remote.data ? remote : saved;
   const pages: SearchReply[] | undefined = shown.data?.pages;
-  const rows = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const listed = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const rows = pages || !meanwhile ? listed : meanwhile.rows;
 
   function status(): ItemList['status'] {
     if (remote.data || rows.length > 0 || (unanswered && saved.data)) return 'ready';
@@ -64,7 +72,9 @@ export function useItemList(request: SearchRequest, enabled = true): ItemList {
 
   function offline(): ItemList['offline'] {
     if (remote.isRefetchError) return { updatedAt: remote.dataUpdatedAt };
-    return unanswered && saved.data ? { updatedAt: saved.data.pages[0]?.syncedAt ?? null } : undefined;
+    if (!unanswered) return undefined;
+    if (saved.data) return { updatedAt: saved.data.pages[0]?.syncedAt ?? null };
+    return meanwhile && { updatedAt: meanwhile.fetchedAt };
   }
 
   function more(): ItemList['more'] {
@@ -77,6 +87,7 @@ export function useItemList(request: SearchRequest, enabled = true): ItemList {
   return {
     status: status(),
     rows,
+    firstPage: remote.data?.pages[0]?.items,
     reading: pages?.[0]?.reading,
     offline: offline(),
     more: more(),

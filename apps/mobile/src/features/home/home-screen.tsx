@@ -3,8 +3,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactNode } from 'react';
-import { feedOf } from '../../data/content/feed.ts';
-import { useItemList } from '../../data/content/use-item-list.ts';
+import { useFeed } from '../../data/content/feed.ts';
 import { usePreferences } from '../../data/preferences.ts';
 import { common } from '../../i18n/common.ts';
 import { useNavigator } from '../../navigation/routes.ts';
@@ -67,7 +66,7 @@ export function HomeScreen(): ReactNode {
   const t = strings.useT();
   const navigator = useNavigator();
   const { interests } = usePreferences();
-  const feed = useItemList(feedOf(interests));
+  const feed = useFeed(interests);
   return (
     <Screen
       tab
