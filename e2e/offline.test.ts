@@ -54,18 +54,36 @@ test('saved items say when they may be out of date, and a retry brings the real 
   await expect.poll(() => seen(page, 'Offline – last updated').count()).toBe(0);
 });
 
+test('a launch shows the last feed before the backend answers, but not after the interests change', async () => {
+  const page = await suite.phone(undefined, { serviceWorkers: 'block', viewport: { width: 390, height: 1600 } });
+  await skipOnboarding(page);
+  await expect.poll(async () => (await storedTexts(page))['last-feed.json']).toContain('구름아기 조제분유');
+  // With neither the backend's list nor the saved items to be had, only the last feed can show.
+  await page.route(/\/search\?|language-tools/, () => {});
+  await page.reload();
+  await see(page, '구름아기 조제분유');
+  await see(page, 'Offline – last updated');
+
+  await press(page, 'Settings', 'tab');
+  await press(page, 'Vehicles', 'checkbox');
+  await press(page, 'Home', 'tab');
+  await see(page, 'For you');
+  expect(await seen(page, '구름아기 조제분유').count()).toBe(0);
+});
+
 test('clearing the cache touches nothing else, and a bookmark still opens offline', async () => {
   const page = await suite.phone();
+  await skipOnboarding(page);
+  await untilSynced(page);
   await page.goto('/app/items/sample-overseas-2');
   await press(page, 'Save to bookmarks');
-  await untilSynced(page);
   await page.goto('/app/settings');
   await setOffline(page, true);
   const before = Object.keys(await storedTexts(page));
   await press(page, /Clear cache/);
   await see(page, 'Cache cleared');
   const after = await storedTexts(page);
-  expect(before.filter((name) => !(name in after))).toEqual(['content-cache.json', 'sources.json']);
+  expect(before.filter((name) => !(name in after))).toEqual(['content-cache.json', 'last-feed.json', 'sources.json']);
   await page.goto('/app/items/sample-overseas-2');
   await see(page, 'catch fire');
   await page.goto('/app/search');

@@ -149,6 +149,21 @@ test('a draft survives a reload without its passcode, and cancelling a queued re
   expect([await field(page, 'Seller').inputValue(), await casesOf('Cancelled order')]).toEqual(['Pipwick Shop', []]);
 });
 
+test('on a slow phone, keys typed faster than the form redraws are all filed, in their places', async () => {
+  const page = await openForm();
+  await fillRequest(page, { 'Product or service': '' });
+  await field(page, 'Passcode').fill(PASSCODE);
+  await field(page, 'Passcode again').fill(PASSCODE);
+  for (const box of await page.getByRole('checkbox', { name: /\[Required\]/ }).all()) await box.click();
+  await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await field(page, 'Product or service').pressSequentially('Quick kettle');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('새봄 ');
+  await control(page, 'button', 'Submit').dispatchEvent('click');
+  await caseNumberOn(page);
+  expect(await casesOf('새봄 Quick kettle')).toHaveLength(1);
+});
+
 test('for a body that is not connected there is its phone and site, the draft, and no way to queue', async () => {
   const page = await openForm();
   await fillRequest(page);

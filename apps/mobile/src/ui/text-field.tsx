@@ -4,6 +4,7 @@ import { Column } from './layout.tsx';
 import { steady } from './steady.tsx';
 import { Text, useTextStyle } from './text.tsx';
 import { RADIUS, themedStyles, useStyles, useTheme } from './theme.ts';
+import { useTypingFirst } from './typing-first.tsx';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -38,6 +39,7 @@ export const TextField = steady(function TextField({
         placeholderTextColor={useTheme().colors.muted}
         style={[styles.input, { fontSize, color }, multiline && styles.multiline, Boolean(error) && styles.invalid]}
         {...input}
+        {...useTypingFirst(input)}
       />
       {note ? <FieldNote id={noteId} text={note} error={Boolean(error)} /> : null}
     </Column>

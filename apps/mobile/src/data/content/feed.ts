@@ -1,7 +1,7 @@
 import type { SearchRequest } from '@consumer-safety/core/api/search';
-import { ListRowSchema } from '@consumer-safety/core/content/list-row';
+import { type ListRow, ListRowSchema } from '@consumer-safety/core/content/list-row';
 import { INTERESTS, type Interest } from '@consumer-safety/core/content/vocabulary';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 import { preferences } from '../preferences.ts';
 import { defineStored } from '../storage/stored.ts';
@@ -40,11 +40,12 @@ export function useFeed(interests: Interest[]): ItemList {
   const isOfThisFeed = last && last.storeId === storeId && last.interests.join() === interests.join();
   const list = useItemList(feedOf(interests), isOfThisFeed ? last : undefined);
 
-  const { firstPage } = list;
-  useEffect(() => {
-    if (!firstPage || !storeId) return;
+  const keep = useEffectEvent((rows: ListRow[]) => {
     // Without it the next launch only waits for the backend.
-    lastFeed.update(() => ({ storeId, interests, rows: firstPage, fetchedAt: Date.now() })).catch(() => undefined);
-  }, [firstPage, storeId, interests]);
+    if (storeId) lastFeed.update(() => ({ storeId, interests, rows, fetchedAt: Date.now() })).catch(() => undefined);
+  });
+  // Not again when the store changes, which would pass off the old store's rows as the new one's.
+  const fetched = storeId ? list.firstPage : undefined;
+  useEffect(() => fetched && keep(fetched), [fetched]);
   return list;
 }

@@ -23,6 +23,7 @@ import { ConfirmSheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
 import { toast } from '../../../ui/toast.tsx';
+import { TypingFirst } from '../../../ui/typing-first.tsx';
 import { EvidenceChecklist } from '../../guidance/evidence-checklist.tsx';
 import { FormDeadline } from '../../guidance/form-deadline.tsx';
 import { BodyContacts } from '../body-contacts.tsx';
@@ -112,7 +113,7 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
       autoComplete="off"
       autoCapitalize="none"
       value={passcodes[name]}
-      onChangeText={(text) => setPasscodes({ ...passcodes, [name]: text })}
+      onChangeText={(text) => setPasscodes((typed) => ({ ...typed, [name]: text }))}
       {...fields.of(name)}
     />
   );
@@ -130,63 +131,65 @@ export function RequestForm({ request, isNew }: { request: StoredRequest; isNew:
         </>
       }
     >
-      <Page>
-        {request.problem?.code === 'refused' && (
-          <Notice tone="danger" text={redress.t('refused', { message: request.problem.message ?? '' })} />
-        )}
-        {connections?.practice && connected && <Notice tone="caution" text={redress.t('practiceAhead')} />}
-        {connections !== undefined && !reachable && (
-          <Notice tone="caution" text={t(connections ? 'notConnected' : 'connectionUnknown')} />
-        )}
-        <DraftFields
-          draft={draft}
-          fields={fields}
-          asksAboutHealth={connected && !draft.hasHealthDetails && mayHoldHealthDetails(draft, body.id)}
-          onChange={(change) => editor.edit((value) => ({ draft: { ...value.draft, ...change } }))}
-          deadline={<FormDeadline answers={situation} onLetter={writeWithdrawal} />}
-          attachments={
-            <>
-              <EvidenceChecklist
-                answers={situation}
-                onChange={(gathered) =>
-                  editor.edit(({ draft: now }) => ({ draft: { ...now, answers: { ...now.answers, gathered } } }))
-                }
-              />
-              <Section title={t('attachments')}>
-                <Text variant="detail" color="muted">
-                  {t('attachmentsHint')}
-                </Text>
-                <AttachmentPicker
-                  attachments={attachments}
-                  limit={MAX_ATTACHMENTS}
-                  onBusy={setBusy}
-                  onChange={(change) => editor.edit((value) => ({ attachments: change(value.attachments) }))}
+      <TypingFirst>
+        <Page>
+          {request.problem?.code === 'refused' && (
+            <Notice tone="danger" text={redress.t('refused', { message: request.problem.message ?? '' })} />
+          )}
+          {connections?.practice && connected && <Notice tone="caution" text={redress.t('practiceAhead')} />}
+          {connections !== undefined && !reachable && (
+            <Notice tone="caution" text={t(connections ? 'notConnected' : 'connectionUnknown')} />
+          )}
+          <DraftFields
+            draft={draft}
+            fields={fields}
+            asksAboutHealth={connected && !draft.hasHealthDetails && mayHoldHealthDetails(draft, body.id)}
+            onChange={(change) => editor.edit((value) => ({ draft: { ...value.draft, ...change } }))}
+            deadline={<FormDeadline answers={situation} onLetter={writeWithdrawal} />}
+            attachments={
+              <>
+                <EvidenceChecklist
+                  answers={situation}
+                  onChange={(gathered) =>
+                    editor.edit(({ draft: now }) => ({ draft: { ...now, answers: { ...now.answers, gathered } } }))
+                  }
                 />
+                <Section title={t('attachments')}>
+                  <Text variant="detail" color="muted">
+                    {t('attachmentsHint')}
+                  </Text>
+                  <AttachmentPicker
+                    attachments={attachments}
+                    limit={MAX_ATTACHMENTS}
+                    onBusy={setBusy}
+                    onChange={(change) => editor.edit((value) => ({ attachments: change(value.attachments) }))}
+                  />
+                </Section>
+              </>
+            }
+          />
+          <BodyChoice body={body} onChange={(id) => editor.edit(() => ({ bodyId: id }))} />
+          {reachable && <Checkbox label={t('fileMyself')} checked={filesItself} onChange={setFilesItself} />}
+          {connected ? (
+            <>
+              <Section title={t('passcodeTitle')} gap={16}>
+                {passcodeField('passcode')}
+                {passcodeField('passcodeAgain')}
               </Section>
+              <Consents
+                body={body}
+                withHealth={draft.hasHealthDetails}
+                given={given}
+                fields={fields}
+                onChange={(next) => setConsented({ recipient, given: next })}
+              />
             </>
-          }
-        />
-        <BodyChoice body={body} onChange={(id) => editor.edit(() => ({ bodyId: id }))} />
-        {reachable && <Checkbox label={t('fileMyself')} checked={filesItself} onChange={setFilesItself} />}
-        {connected ? (
-          <>
-            <Section title={t('passcodeTitle')} gap={16}>
-              {passcodeField('passcode')}
-              {passcodeField('passcodeAgain')}
-            </Section>
-            <Consents
-              body={body}
-              withHealth={draft.hasHealthDetails}
-              given={given}
-              fields={fields}
-              onChange={(next) => setConsented({ recipient, given: next })}
-            />
-          </>
-        ) : (
-          <BodyContacts body={body} />
-        )}
-        {(!isNew || editor.saving === 'saved') && <DeleteRequest request={{ ...request, attachments }} />}
-      </Page>
+          ) : (
+            <BodyContacts body={body} />
+          )}
+          {(!isNew || editor.saving === 'saved') && <DeleteRequest request={{ ...request, attachments }} />}
+        </Page>
+      </TypingFirst>
       {warning && (
         <ConfirmSheet
           destructive

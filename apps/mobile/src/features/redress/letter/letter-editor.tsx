@@ -28,6 +28,7 @@ import { Page, Screen } from '../../../ui/screen.tsx';
 import { ConfirmSheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { toast } from '../../../ui/toast.tsx';
+import { TypingFirst } from '../../../ui/typing-first.tsx';
 import { strings as formStrings } from '../form/strings.ts';
 import { SavePdf } from '../save-pdf.tsx';
 import { SavedMark } from '../saved-mark.tsx';
@@ -42,7 +43,6 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
   const navigator = useNavigator();
   const editor = useLetter(opened);
   const letter = editor.value;
-  const composed = composeLetter(letter, today());
   const cautions = cautionsOf(letter, today());
   const stored = useStored(letters) ?? [];
   const isStored = stored.some(({ id }) => id === letter.id);
@@ -62,12 +62,12 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
 
   function paper(): Paper {
     keep();
-    return letterPaper(composed);
+    return letterPaper(composeLetter(letter, today()));
   }
 
   async function copy(language: Language): Promise<void> {
     keep();
-    await copyText(letterText(composed, language));
+    await copyText(letterText(composeLetter(letter, today()), language));
     toast(common.t('copied'));
   }
 
@@ -88,63 +88,65 @@ export function LetterEditor({ opened }: { opened: Letter }): ReactNode {
         </>
       }
     >
-      <Page>
-        {earlier && (
-          <LetterRow
-            letter={earlier}
-            label={t('continueSaved')}
-            onPress={() => navigator.replace('Letter', { id: earlier.id, kind: letter.kind })}
-          />
-        )}
-        <ChoiceField
-          label={t('kind')}
-          hint={t(`${letter.kind}Hint`)}
-          choices={LETTER_KINDS.map((value) => ({ value, label: t(value) }))}
-          value={letter.kind}
-          onChange={(kind) => {
-            editor.edit(() => ({ kind }));
-            navigator.setParams({ kind });
-          }}
-        />
-        <ChoiceField<Ground>
-          label={t('ground')}
-          choices={GROUNDS[letter.kind].map((value) => ({ value, label: t(value) }))}
-          value={groundOf(letter)}
-          onChange={(ground) => setFields({ ground })}
-        />
-        <LetterFields letter={letter} onChange={setFields} />
-        <Section title={t('preview')} gap={12}>
-          <Text variant="detail" color="muted">
-            {t('previewHint')}
-          </Text>
-          <LetterPreview letter={letter} composed={composed} onEdit={editParagraph} />
-          <Row wrap>
-            <Button
-              small
-              kind="tinted"
-              glyph={Copy}
-              label={t('copyText')}
-              style={{ flexGrow: 1 }}
-              onPress={() => copy('ko')}
+      <TypingFirst>
+        <Page>
+          {earlier && (
+            <LetterRow
+              letter={earlier}
+              label={t('continueSaved')}
+              onPress={() => navigator.replace('Letter', { id: earlier.id, kind: letter.kind })}
             />
-            {letter.fields.sellerKind === 'abroad' && (
+          )}
+          <ChoiceField
+            label={t('kind')}
+            hint={t(`${letter.kind}Hint`)}
+            choices={LETTER_KINDS.map((value) => ({ value, label: t(value) }))}
+            value={letter.kind}
+            onChange={(kind) => {
+              editor.edit(() => ({ kind }));
+              navigator.setParams({ kind });
+            }}
+          />
+          <ChoiceField<Ground>
+            label={t('ground')}
+            choices={GROUNDS[letter.kind].map((value) => ({ value, label: t(value) }))}
+            value={groundOf(letter)}
+            onChange={(ground) => setFields({ ground })}
+          />
+          <LetterFields letter={letter} onChange={setFields} />
+          <Section title={t('preview')} gap={12}>
+            <Text variant="detail" color="muted">
+              {t('previewHint')}
+            </Text>
+            <LetterPreview letter={letter} onEdit={editParagraph} />
+            <Row wrap>
               <Button
                 small
                 kind="tinted"
                 glyph={Copy}
-                label={t('copyEnglish')}
+                label={t('copyText')}
                 style={{ flexGrow: 1 }}
-                onPress={() => copy('en')}
+                onPress={() => copy('ko')}
               />
-            )}
-          </Row>
-          {cautions.map((caution) => (
-            <Notice key={caution} tone={caution === 'sensitive' ? 'danger' : 'caution'} text={t(caution)} />
-          ))}
-        </Section>
-        <HowToSend letter={letter} />
-        {isStored && <Button small kind="plain" label={t('delete')} onPress={() => setDeleting(true)} />}
-      </Page>
+              {letter.fields.sellerKind === 'abroad' && (
+                <Button
+                  small
+                  kind="tinted"
+                  glyph={Copy}
+                  label={t('copyEnglish')}
+                  style={{ flexGrow: 1 }}
+                  onPress={() => copy('en')}
+                />
+              )}
+            </Row>
+            {cautions.map((caution) => (
+              <Notice key={caution} tone={caution === 'sensitive' ? 'danger' : 'caution'} text={t(caution)} />
+            ))}
+          </Section>
+          <HowToSend letter={letter} />
+          {isStored && <Button small kind="plain" label={t('delete')} onPress={() => setDeleting(true)} />}
+        </Page>
+      </TypingFirst>
       {deleting && (
         <ConfirmSheet
           destructive

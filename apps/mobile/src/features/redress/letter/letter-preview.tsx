@@ -1,6 +1,7 @@
-import { BLANK, type ComposedLetter, type Line } from '@consumer-safety/core/letters/compose';
+import { BLANK, composeLetter, type Line } from '@consumer-safety/core/letters/compose';
 import type { Letter } from '@consumer-safety/core/letters/letter';
 import type { ReactNode } from 'react';
+import { today } from '../../../data/today.ts';
 import { useLanguage } from '../../../i18n/strings.ts';
 import { Column } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -23,14 +24,13 @@ function PreviewLine({ line: { label, value } }: { line: Line }): ReactNode {
 
 interface LetterPreviewProps {
   letter: Letter;
-  composed: ComposedLetter;
   onEdit(paragraphId: string, text: string | undefined): void;
 }
 
-export function LetterPreview({ letter, composed, onEdit }: LetterPreviewProps): ReactNode {
+export function LetterPreview({ letter, onEdit }: LetterPreviewProps): ReactNode {
   const styles = useStyles(sheet);
   const showsMeaning = useLanguage() === 'en';
-  const { title, groups, paragraphs, date, signature } = composed;
+  const { title, groups, paragraphs, date, signature } = composeLetter(letter, today());
   return (
     <Column gap={16} style={styles.paper}>
       <Column>
