@@ -40,10 +40,12 @@ test("a feed's picture comes through the backend, and a check says when the feed
   const check = '/app/check?code=4009999000019';
   await page.goto(check);
   await see(page, 'No recall found');
-  expect(await seen(page, 'not up to date').count()).toBe(0);
+  await see(page, 'Dodam County: not searched');
+  expect(await seen(page, 'not updated since').count()).toBe(0);
   await untilSynced(page);
   await setOffline(page, true);
   await page.clock.setSystemTime(Date.now() + 5 * 86_400_000);
   await page.goto(check);
   await see(page, 'Hanbyeol City: not updated since');
+  await see(page, 'Dodam County: not searched');
 });

@@ -5,6 +5,7 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { kept } from 'expo-secure-store';
 import { Linking, Platform, Share } from 'react-native';
 import { queryClient } from '../data/api/query-client.ts';
+import { syncRecallIndex } from '../data/check/recall-index.ts';
 import { products } from '../data/products/products.ts';
 import { alertFor } from '../data/products/watch-products.ts';
 import { requestStore } from '../data/redress/request-store.ts';
@@ -111,6 +112,51 @@ test('a denied camera leaves a note and manual entry', async () => {
   fireEvent.changeText(screen.getByLabelText('Barcode, certificate number or name'), '036000291452');
   await press('button', 'Check');
   expect(await find(/has a recall/)).toBeTruthy();
+});
+
+describe('a source that has never loaded is named as not searched', () => {
+  const source = (name, changes) => ({
+    id: name,
+    publisher: { ko: name, en: name },
+    licence: { ko: '-', en: '-' },
+    records: 0,
+    newestAt: null,
+    updatedAt: null,
+    ...changes,
+  });
+  const unloaded = source('Dodam County', { neverLoaded: true });
+  const sources = [source('Hanbyeol City', { records: 1, newestAt: '2030-01-05' }), unloaded];
+  const CHECK = 'consumersafety://app/check?code=036000291452';
+
+  async function expectWarning() {
+    await find('No recall found in these sources');
+    expect(screen.getByText(/Dodam County: not searched/)).toBeTruthy();
+    expect(screen.getByText(/Hanbyeol City: up to/)).not.toHaveTextContent(/Dodam/);
+  }
+
+  async function syncIndex(known) {
+    const page = { storeId: 's', revision: 1, more: false, sources: known, recalls: {} };
+    global.fetch = async () => ({ status: 200, text: async () => JSON.stringify(page), headers: new Map() });
+    await syncRecallIndex('s', { async onInstalled() {}, async onRecalls() {} });
+  }
+
+  test('by the backend', async () => {
+    const recalls = { outcome: 'none', items: [], sources };
+    open(CHECK, { ...REPLIES, '/check': { ...REPLIES['/check'], recalls } });
+    await expectWarning();
+  });
+
+  test('offline', async () => {
+    await syncIndex(sources);
+    open(CHECK, {});
+    await expectWarning();
+  });
+
+  test('and alone gives no answer', async () => {
+    await syncIndex([unloaded]);
+    open(CHECK, {});
+    expect(await find('Could not check for recalls')).toBeTruthy();
+  });
 });
 
 test('the camera has a torch, and takes a code on its second read', async () => {

@@ -1,10 +1,12 @@
 import { SourceFailure } from '@consumer-safety/connectors/kit/failure';
 import { HANG } from '@consumer-safety/connectors/testing/replay';
 import { SourceStatusSchema } from '@consumer-safety/core/api/sources';
+import { readCode } from '@consumer-safety/core/check/read-code';
 import { search } from '@consumer-safety/core/search/search';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
+import { check } from '../services/check.ts';
 import { recallSources } from '../services/source-statuses.ts';
 import { listSource, syncWorld } from '../testing/sync-world.ts';
 import { Aggregator } from './aggregator.ts';
@@ -264,6 +266,34 @@ describe('the schedule', () => {
       stale: false,
       sync: { failing: false, lastFailure: { kind: 'publisher' } },
     });
+  });
+
+  test('a product check names a source of recalls that is set up but has never loaded', async () => {
+    const sources = [
+      listSource('loaded'),
+      listSource('empty'),
+      listSource('down'),
+      listSource('keyed', { keys: { required: ['A_KEY'] } }),
+      listSource('keyless', { keys: { required: ['B_KEY'] } }),
+      { ...listSource('notes'), hasNoRecalls: true },
+    ];
+    const replies = { '/loaded': { json: rows(1) }, '/empty': { json: [] } };
+    const world = await syncWorld(sources, ({ url }) => replies[url.pathname] ?? { status: 500 }, {
+      env: { A_KEY: 'k' },
+    });
+    const answer = async () => {
+      const services = { registries: [], facts: [], roster: world.roster, now: world.roster.now };
+      const { outcome, sources } = (await check(world.store, readCode('8801234567893'), services)).recalls;
+      return [
+        outcome,
+        ...sources.map(({ id, neverLoaded, stale }) => (neverLoaded ? `${id}?` : stale ? `${id}!` : id)),
+      ];
+    };
+    expect(await answer()).toEqual(['unavailable', 'loaded?', 'empty?', 'down?', 'keyed?']);
+    await world.runDue();
+    expect(await answer()).toEqual(['none', 'loaded', 'empty', 'down?', 'keyed?']);
+    world.pass(48 * 60);
+    expect(await answer()).toEqual(['none', 'loaded!', 'empty!', 'down?', 'keyed?']);
   });
 
   test("keeps to a publisher's Retry-After", async () => {

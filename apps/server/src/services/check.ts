@@ -3,6 +3,7 @@ import type { CheckReply } from '@consumer-safety/core/api/check';
 import { keysOfCode, matchCodes, outcomeOf } from '@consumer-safety/core/check/match-code';
 import type { ProductFactsProvider } from '@consumer-safety/core/check/product-facts';
 import type { CodeReading } from '@consumer-safety/core/check/read-code';
+import { holdRecalls } from '@consumer-safety/core/check/source-coverage';
 import type { Recall } from '@consumer-safety/core/content/item';
 import { hasFacet } from '@consumer-safety/core/search/match';
 import { spanOf } from '@consumer-safety/core/search/position';
@@ -83,7 +84,7 @@ export async function check(store: ContentStore, code: CodeReading, services: Ch
       : [code];
   const items = await hitsFor(store, codes);
   return {
-    recalls: { outcome: outcomeOf(items, sources.length > 0), items, sources },
+    recalls: { outcome: outcomeOf(items, holdRecalls(sources)), items, sources },
     certification,
     product,
   };

@@ -52,19 +52,26 @@ function syncStatus(source: Source, { env }: Roster, state = NEVER_SYNCED): Sync
 
 async function statusesOf(store: ContentStore, roster: Roster, totals: SourceTotals[]): Promise<SourceStatus[]> {
   const states = await syncStatesOf(store);
-  const describe = ({ id, publisher, homepage, licence }: Description, live?: Live): SourceStatus => {
-    const { records = 0, newestAt = null, updatedAt = null } = totals.find(({ sourceId }) => sourceId === id) ?? {};
+  // The sample stands in for every source.
+  const isSample = totals.some(({ sourceId }) => sourceId === SAMPLE_SOURCE_ID);
+  const describe = (
+    { id, publisher, homepage, licence }: Description,
+    live?: Live,
+    sync?: SyncStatus,
+  ): SourceStatus => {
+    const own = totals.find(({ sourceId }) => sourceId === id);
+    const { records = 0, newestAt = null } = own ?? {};
+    // A source whose list was empty has no totals.
+    const updatedAt = own ? own.updatedAt : (sync?.lastSuccessAt ?? null);
     const fresh = freshness(live, { records, updatedAt }, roster.now());
-    return { id, records, newestAt, updatedAt, publisher, homepage, licence, ...fresh };
+    const neverLoaded = (!isSample && sync?.setup === 'ready' && records === 0 && updatedAt === null) || undefined;
+    return { id, records, newestAt, updatedAt, publisher, homepage, licence, ...fresh, neverLoaded, sync };
   };
   const others = totals
     .map(({ sourceId }) => sourceId)
     .filter((id) => id !== GUIDES_SOURCE_ID && !roster.sources.some((source) => source.id === id));
   return [
-    ...roster.sources.map((source) => ({
-      ...describe(source, source.live),
-      sync: syncStatus(source, roster, states.get(source.id)),
-    })),
+    ...roster.sources.map((source) => describe(source, source.live, syncStatus(source, roster, states.get(source.id)))),
     ...others.map((id) => describe(undeclared(id))),
   ];
 }
@@ -74,9 +81,14 @@ export async function sourceStatuses(store: ContentStore, roster: Roster): Promi
   return statusesOf(store, roster, await store.totals());
 }
 
-/** The sources that a product check searches. */
+/** The sources that a product check searches, and those that it should but that have never loaded. */
 export async function recallSources(store: ContentStore, roster: Roster): Promise<SourceStatus[]> {
-  const totals = (await store.totals()).filter(({ recalls }) => recalls > 0);
-  const sources = roster.sources.filter(({ id }) => totals.some(({ sourceId }) => sourceId === id));
-  return statusesOf(store, { ...roster, sources }, totals);
+  const totals = await store.totals();
+  const sources = roster.sources.filter((source) => {
+    const own = totals.find(({ sourceId }) => sourceId === source.id);
+    return own ? own.recalls > 0 : !source.hasNoRecalls && setupOf(source, roster.env).setup === 'ready';
+  });
+  const withRecalls = totals.filter(({ recalls }) => recalls > 0);
+  const statuses = await statusesOf(store, { ...roster, sources }, withRecalls);
+  return statuses.filter(({ records, updatedAt, neverLoaded }) => records > 0 || updatedAt !== null || neverLoaded);
 }

@@ -85,6 +85,7 @@ export function feedSource(id: string, feed: FeedSettings): Source {
     // The feed's own address may hold a key in its path.
     homepage: feed.homepage ?? origin,
     licence: feed.licence ?? UNSTATED_LICENCE,
+    hasNoRecalls: feed.type !== 'recall' && !feed.fields.type,
     async *read(bytes) {
       for await (const row of readAll(id, feed, bytes)) if (isWanted(row, feed)) yield row;
     },

@@ -39,6 +39,8 @@ export interface Source {
   homepage?: string;
   /** The terms of reuse, with any credit that they demand. */
   licence: Bilingual;
+  /** Marks a source of only cases, comparisons or notes, which a product check does not miss. */
+  hasNoRecalls?: boolean;
   /** Reads a file or reply in the publisher's shape. Throws `UnreadableInput`. */
   read(bytes: Bytes): AsyncIterable<RowResult>;
   /** Absent where the publisher only hands over files. */

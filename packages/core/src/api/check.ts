@@ -31,7 +31,7 @@ export const CheckReplySchema = v.object({
         reason: v.picklist(MATCH_REASONS),
       }),
     ),
-    /** The sources that were searched. */
+    /** The sources that were searched, and those that were not since they have `neverLoaded`. */
     sources: v.array(SourceStatusSchema),
   }),
   certification: CertificationSchema,

@@ -56,6 +56,8 @@ export const SourceStatusSchema = v.object({
   stale: v.optional(v.boolean()),
   /** When it turns stale unless it is updated, for a phone that keeps this reply. */
   staleAt: v.optional(InstantSchema),
+  /** It is set up but has yet to load, so nothing that it publishes can be found. */
+  neverLoaded: v.optional(v.boolean()),
   /** Absent for a source that comes only as files. */
   sync: v.optional(SyncStatusSchema),
 });

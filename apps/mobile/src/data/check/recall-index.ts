@@ -1,6 +1,7 @@
 import { fromColumns, type RecallChanges, RecallChangesSchema } from '@consumer-safety/core/api/recall-changes';
 import { type SourceStatus, SourceStatusSchema } from '@consumer-safety/core/api/sources';
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
+import { holdRecalls } from '@consumer-safety/core/check/source-coverage';
 import * as v from 'valibot';
 import { withLock } from '../../platform/lock';
 import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
@@ -43,7 +44,7 @@ async function noticingDamage<T>(work: () => Promise<T>): Promise<T> {
 /** The result of reading the index, with the sources that it covers. Undefined where there is no index to trust. */
 export async function readIndex<T>(read: () => Promise<T>): Promise<{ found: T; sources: SourceStatus[] } | undefined> {
   const { complete, storeId, sources } = await state.read();
-  if (!complete || sources.length === 0 || !(await isOfCurrentStore(storeId))) return undefined;
+  if (!complete || !holdRecalls(sources) || !(await isOfCurrentStore(storeId))) return undefined;
   return noticingDamage(read).then(
     (found) => ({ found, sources }),
     () => undefined,

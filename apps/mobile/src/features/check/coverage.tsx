@@ -1,5 +1,5 @@
 import type { SourceStatus } from '@consumer-safety/core/api/sources';
-import { isStale } from '@consumer-safety/core/check/stale-source';
+import { isStale } from '@consumer-safety/core/check/source-coverage';
 import { dayInSeoul } from '@consumer-safety/core/values/day';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ const strings = defineStrings('coverage', {
     '자료를 다 받지 못한 출처가 있어서 빠진 리콜이 있을 수 있어요.',
     'Some sources are not up to date, so a recall may be missing.',
   ],
+  neverLoaded: ['{{source}}: 아직 받지 못해 찾아보지 못함', '{{source}}: not searched, as it has not loaded yet'],
   since: ['{{source}}: {{day}} 이후 받지 못함', '{{source}}: not updated since {{day}}'],
   ageUnknown: ['{{source}}: 언제 받았는지 알 수 없음', '{{source}}: last update unknown'],
   loading: ['{{source}}: 지난 공고를 받는 중', '{{source}}: older notices still loading'],
@@ -23,11 +24,16 @@ const strings = defineStrings('coverage', {
   others: ['그 밖에 {{number}}곳', 'And {{number}} more'],
 });
 
-/** Warns of the searched sources that may lack a notice. */
+const searchedAmong = (sources: SourceStatus[]): SourceStatus[] => sources.filter(({ neverLoaded }) => !neverLoaded);
+
+/** Warns of the sources that were not searched, and then of those that may lack a notice. */
 export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const lines = sources.flatMap((status) => {
+  const unsearched = sources
+    .filter(({ neverLoaded }) => neverLoaded)
+    .map(({ publisher }) => t('neverLoaded', { source: publisher[language] }));
+  const behind = searchedAmong(sources).flatMap((status) => {
     const source = status.publisher[language];
     const day = status.updatedAt && formatDay(dayInSeoul(Date.parse(status.updatedAt)), language);
     if (day && isStale(status, Date.now())) return t('since', { source, day });
@@ -35,6 +41,7 @@ export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNod
     if (status.sync?.setup === 'ready' && status.sync.missingKeys.length > 0) return t('partial', { source });
     return status.stale ? t('ageUnknown', { source }) : [];
   });
+  const lines = [...unsearched, ...behind];
   if (lines.length === 0) return null;
   const others = lines.length > MAX_NAMED ? [t('others', { number: lines.length - MAX_NAMED })] : [];
   return (
@@ -50,7 +57,7 @@ export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNod
 export function Coverage({ sources }: { sources: SourceStatus[] }): ReactNode {
   const t = strings.useT();
   const language = useLanguage();
-  const lines = sources.map(({ publisher, newestAt }) =>
+  const lines = searchedAmong(sources).map(({ publisher, newestAt }) =>
     newestAt ? t('upTo', { source: publisher[language], day: formatDay(newestAt, language) }) : publisher[language],
   );
   return <LongText variant="caption" color="muted" text={lines.join('\n')} />;

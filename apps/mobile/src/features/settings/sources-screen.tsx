@@ -1,5 +1,5 @@
 import type { SourceStatus } from '@consumer-safety/core/api/sources';
-import { isStale } from '@consumer-safety/core/check/stale-source';
+import { isStale } from '@consumer-safety/core/check/source-coverage';
 import type { ReactNode } from 'react';
 import { useSources } from '../../data/content/use-sources.ts';
 import { formatDay, formatInstant, formatNumber } from '../../i18n/format.ts';

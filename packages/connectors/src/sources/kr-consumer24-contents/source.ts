@@ -73,6 +73,7 @@ export const krConsumer24Contents: Source = {
   publisher: { ko: '소비자24 안전·비교·피해예방 정보', en: 'Consumer24 safety, comparison and prevention notes' },
   homepage: 'https://www.consumer.go.kr',
   licence: KOREAN_API_TERMS,
+  hasNoRecalls: true,
   async *read(bytes) {
     yield* recordsOf((await readConsumer24(bytes)).rows, toContent);
   },

@@ -77,6 +77,7 @@ export const krKcaCases: Source = {
   publisher: { ko: '한국소비자원 상담·피해구제 사례', en: 'Korea Consumer Agency, counselling and redress cases' },
   homepage: 'https://www.kca.go.kr',
   licence: KOREAN_OPEN_DATA,
+  hasNoRecalls: true,
   read: (bytes) => recordsOf(caseRows(bytes)),
   live: odcloudLive({ id: '15098335', keyName: 'DATA_GO_KR_KEY_CASES', recordsOf }),
 };

@@ -92,6 +92,7 @@ export const krKcaPrices: Source = {
   publisher: { ko: '참가격 (한국소비자원)', en: 'Korea Consumer Agency price survey' },
   homepage: 'https://www.price.go.kr',
   licence: { ko: '공공누리 제1유형 (출처 표시)', en: 'Korea Open Government License, type 1 (attribution)' },
+  hasNoRecalls: true,
   read: (bytes) => comparisonsOf(csvRows(bytes, COLUMNS)),
   live,
 };
