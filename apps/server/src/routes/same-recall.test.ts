@@ -55,6 +55,17 @@ test('a notice that was expanded much later is the one listed', async () => {
   expect(await (await serve([US, { ...CANADA, publishedAt: '2026-06-01' }])).ids({ type: 'recall' })).toEqual(['ca']);
 });
 
+test.each([
+  ['of the same days', [US, CANADA], { us: ['ca'], ca: ['us'] }],
+  ['not one from much later', [US, { ...CANADA, publishedAt: '2026-06-01' }], {}],
+  ['not one with no date', [US, { ...CANADA, publishedAt: null }], {}],
+  ['not a withdrawn one', [{ ...US, withdrawn: true }, CANADA], {}],
+])("the news of a recall names another body's notice: %s", async (_, records, named) => {
+  const news = fromColumns((await (await serve(records)).get('/recalls/changes', { since: '0' })).recalls);
+  expect(news).toHaveLength(2);
+  expect(Object.fromEntries(news.map(({ id, sameNews }) => [id, sameNews]))).toEqual(named);
+});
+
 test('a certificate, model and day that two sources give are one hit, on the phone too', async () => {
   const notice = (id, changes) =>
     recall(id, {

@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { type RecallChanges, toColumns } from '@consumer-safety/core/api/recall-changes';
 import { belongsInIndex, type RecallEntry, toEntry } from '@consumer-safety/core/check/recall-entry';
+import type { Recall } from '@consumer-safety/core/content/item';
+import { sameNewsAs } from '@consumer-safety/core/content/same-recall';
 import type { Roster } from '../aggregator/roster.ts';
 import type { ContentStore } from '../store/content-store.ts';
 import { recallSources } from './source-statuses.ts';
@@ -9,6 +11,11 @@ import { recallSources } from './source-statuses.ts';
 const RECORDS_PER_PAGE = 4000;
 // Other requests get their turn between reads.
 const RECORDS_PER_READ = 200;
+
+async function newsOf(store: ContentStore, recall: Recall): Promise<RecallEntry> {
+  const sameNews = sameNewsAs(recall, await store.noticesOf(recall));
+  return { ...toEntry(recall, 'news'), sameNews: sameNews.length > 0 ? sameNews : undefined };
+}
 
 export async function recallChanges(
   store: ContentStore,
@@ -24,8 +31,9 @@ export async function recallChanges(
     if (read > 0) await setImmediate();
     const changes = await store.changesSince(revision, RECORDS_PER_READ);
     for (const { item } of changes) {
-      if (item.type === 'recall' && (!onlyIndex || belongsInIndex(item)))
-        entries.push(toEntry(item, onlyIndex ? 'index' : 'news'));
+      if (item.type !== 'recall') continue;
+      if (!onlyIndex) entries.push(await newsOf(store, item));
+      else if (belongsInIndex(item)) entries.push(toEntry(item, 'index'));
     }
     revision = changes.at(-1)?.revision ?? revision;
     more = changes.length === RECORDS_PER_READ;

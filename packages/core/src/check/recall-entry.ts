@@ -3,23 +3,27 @@ import { type Recall, RecallSchema } from '../content/item.ts';
 import { shorten } from '../content/shorten.ts';
 
 /** What the product check knows of a recall, on the phone and on the server alike. */
-export const RecallEntrySchema = v.pick(RecallSchema, [
-  'id',
-  'sourceId',
-  'title',
-  'category',
-  'scope',
-  'sourceBody',
-  'publishedAt',
-  'maker',
-  'modelOrLot',
-  'hazard',
-  'noticeKind',
-  'withdrawn',
-  'barcodes',
-  'possibleBarcodes',
-  'certNumbers',
-]);
+export const RecallEntrySchema = v.object({
+  ...v.pick(RecallSchema, [
+    'id',
+    'sourceId',
+    'title',
+    'category',
+    'scope',
+    'sourceBody',
+    'publishedAt',
+    'maker',
+    'modelOrLot',
+    'hazard',
+    'noticeKind',
+    'withdrawn',
+    'barcodes',
+    'possibleBarcodes',
+    'certNumbers',
+  ]).entries,
+  /** The ids of other bodies' notices that tell the same news. A first load of the index leaves it out. */
+  sameNews: v.optional(v.array(v.string())),
+});
 
 export type RecallEntry = v.InferOutput<typeof RecallEntrySchema>;
 

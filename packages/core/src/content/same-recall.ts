@@ -89,6 +89,15 @@ export function inListingOrder(group: Recall[]): Recall[] {
   );
 }
 
+/** The ids of those among a recall's `copies` that tell the same news. One from weeks apart may be an expansion. */
+export function sameNewsAs(recall: Notice, copies: Notice[]): string[] {
+  const { id, publishedAt } = recall;
+  const isOfItsDays = (copy: Notice): boolean =>
+    Boolean(publishedAt && copy.publishedAt && Math.abs(daysBetween(publishedAt, copy.publishedAt)) <= SAME_NEWS_DAYS);
+  const together = shownTogether(copies).find((group) => group.some((copy) => copy.id === id)) ?? [];
+  return together.filter((copy) => copy.id !== id && isOfItsDays(copy)).map((copy) => copy.id);
+}
+
 /** A product check's hits, best first, with each recall once. The bodies may cover different lots, so all are kept. */
 export function onceEach<T extends Notice>(hits: T[]): T[] {
   const distinct = (texts: (string | undefined)[]): string[] => [...new Set(texts.flatMap((text) => text ?? []))];

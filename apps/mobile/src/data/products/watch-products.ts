@@ -32,7 +32,18 @@ async function finderFor({ name, code }: Product): Promise<Finder> {
   };
 }
 
-/** Records the hits, and resolves to those that are news. An amended notice replaces its old copy, and is none. */
+type Match = Product['matches'][number];
+
+/** Whether the person knows of this hit from another body's notice, which still stands and was as certain. */
+function tellsOf(hit: Hit<RecallEntry>, known: Match): boolean {
+  const isSameNews = Boolean(hit.sameNews?.includes(known.id) || known.sameNews?.includes(hit.id));
+  return isSameNews && !known.withdrawn && (known.reason === 'code' || hit.reason !== 'code');
+}
+
+/**
+ * Records the hits, and resolves to those that are news. An amended notice replaces its old copy, and is none. Nor is
+ * another body's notice of a known recall, which is kept for its lots.
+ */
 async function record(
   productId: string,
   hits: Hit<RecallEntry>[],
@@ -42,15 +53,20 @@ async function record(
   await products.update((all) =>
     all.map((product) => {
       if (product.id !== productId) return product;
-      news = hits.filter((hit) => !hit.withdrawn && !product.matches.some(({ id }) => id === hit.id));
       const amended = product.matches.map((match) => ({
         ...(hits.find(({ id }) => id === match.id) ?? match),
         seen: match.seen,
       }));
+      const added = hits.filter((hit) => !hit.withdrawn && !amended.some(({ id }) => id === hit.id));
+      const repeats = added.flatMap((hit) => {
+        const known = amended.find((match) => tellsOf(hit, match));
+        return known ? [{ ...hit, seen: known.seen }] : [];
+      });
+      news = added.filter((hit) => !repeats.some(({ id }) => id === hit.id));
       return {
         ...product,
         checked: options.checked ?? product.checked,
-        matches: [...news.map((hit) => ({ ...hit, seen: options.seen })), ...amended],
+        matches: [...news.map((hit) => ({ ...hit, seen: options.seen })), ...amended, ...repeats],
       };
     }),
   );

@@ -1,0 +1,47 @@
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { markSeen, products } from './products.ts';
+import { alertFor } from './watch-products.ts';
+
+const notice = (id, changes) => ({
+  id,
+  sourceId: id,
+  sourceBody: id,
+  title: 'Pipwick stroller',
+  category: 'goods',
+  scope: 'overseas',
+  publishedAt: '2030-01-05',
+  ...changes,
+});
+const US = notice('us');
+const CANADA = notice('ca', { sameNews: ['us'], modelOrLot: 'Lot 7' });
+
+/** Each notice comes in a sync of its own, and the person looks after each but the last. */
+async function afterSyncs(...notices) {
+  await products.update(() => [{ id: 'p', name: 'Pipwick 유모차', code: '036000291452', matches: [], checked: true }]);
+  scheduleNotificationAsync.mockClear();
+  for (const each of notices) {
+    await markSeen('p');
+    await alertFor([each]);
+  }
+  const [{ matches }] = await products.read();
+  return { alerts: scheduleNotificationAsync.mock.calls.length, matches };
+}
+
+test("another body's notice of a known recall is listed with its lots, and raises nothing", async () => {
+  expect(await afterSyncs(US, CANADA)).toMatchObject({
+    alerts: 1,
+    matches: [
+      { id: 'us', seen: true },
+      { id: 'ca', seen: true, modelOrLot: 'Lot 7' },
+    ],
+  });
+  expect((await afterSyncs(CANADA, US)).alerts).toBe(1);
+});
+
+test.each([
+  ['is of another recall', [US, notice('ca')]],
+  ['follows one that was withdrawn', [US, { ...US, withdrawn: true }, CANADA]],
+  ['has the code, where the first had only the name', [US, { ...CANADA, barcodes: ['00036000291452'] }]],
+])('a second notice alerts if it %s', async (_, notices) => {
+  expect(await afterSyncs(...notices)).toMatchObject({ alerts: 2, matches: [{ id: 'ca', seen: false }, { id: 'us' }] });
+});
