@@ -9,6 +9,8 @@ test.each([
   ['Voltmoth 보조배터리 10000mAh', { title: 'Voltmoth Power Banks recalled' }, true],
   ['voltmoth VM20K', { title: 'Battery', maker: 'Voltmoth', modelOrLot: 'VM-20K' }, true],
   ['현대 아반떼 2021년식', { title: 'Passenger car – Elantra', maker: 'Hyundai' }, true],
+  ['현대 아반떼 21년식', { title: '아반떼 (CN7)', maker: '현대자동차(주)' }, true],
+  ['현대 아반떼 (2021년형)', { title: '아반떼 (CN7)', maker: '현대자동차(주)' }, true],
   ['볼트모트 보조배터리', { title: 'Voltmot Power Banks recalled' }, true],
   ['Voltmoth 번쩍이', { title: 'Voltmoth Sparkler' }, true],
   ['볼트모', { title: 'Voltmo desk lamp' }, false],
