@@ -30,6 +30,12 @@ describe('kr-consumer24', () => {
     expect((await recall({ shrtcomCn: '', injryCauseResult: '' })).hazard).toBeUndefined();
   });
 
+  test('gives the years of production only for a vehicle', async () => {
+    const mnfcturPd = '20270623~20280814';
+    expect((await recall({ cntntsId: '0301', mnfcturPd })).vehicleYears).toEqual([2027, 2028]);
+    expect((await recall({ cntntsId: '0101', mnfcturPd })).vehicleYears).toBeUndefined();
+  });
+
   test('keeps a recall whose date is zeros, or whose campaign starts in free text', async () => {
     expect(
       await itemOf('kr-consumer24', { recallPublictBgnde: '00000000', recallBgnde: '부품 입고 후' }),

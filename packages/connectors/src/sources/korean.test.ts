@@ -19,6 +19,14 @@ describe('kr-kotsa', () => {
     expect((await read('kr-kotsa', csv(HEADER, row('E5')))).items[0].id).toBe(items[0].id);
   });
 
+  test('gives the years of production only if every model has both its days', async () => {
+    const yearsWith = async (from, to) =>
+      (await read('kr-kotsa', csv(HEADER, row('E5'), row('E7').replace('2029-01-01,2029-02-01', `${from},${to}`))))
+        .items[0].vehicleYears;
+    expect(await yearsWith('2026-05-01', '2026-05-01')).toEqual([2026, 2029]);
+    expect(await yearsWith('', '2026-05-01')).toBeUndefined();
+  });
+
   test('reads the syllables that CP949 adds to EUC-KR', async () => {
     const header = Buffer.from(
       'c1a6c0dbc0da2cc2f7b8ed2cbbfdbbeab1e2b0a328bacec5cd292cbbfdbbeab1e2b0a328b1eec1f6292cb8aec4ddb0b3bdc3c0cf2cb8aec4ddbbe7c0af',

@@ -302,6 +302,15 @@ describe('us-nhtsa', () => {
     ]);
   });
 
+  test.each([
+    ['26V001000', ['2026', '2023'], [2023, 2026]],
+    ['26V001000', ['2026', '9999'], undefined],
+    ['26E001000', ['2026'], undefined],
+  ])('the years of %s with %j are %j', async (number, years, spanned) => {
+    const lines = years.map((year) => `${line(number, 'GLIDER', year)}\n`);
+    expect((await only('us-nhtsa', lines.join(''))).vehicleYears).toEqual(spanned);
+  });
+
   test('the flat file gives the same records after a trip through Excel', async () => {
     const lines = [line('26V001000', 'GLIDER', '2026'), line('26V002000', 'MOTH', '2025')];
     const saved = toCsv(

@@ -4,6 +4,7 @@ import { CONCEPTS } from '../lexicon/lexicon.ts';
 import { confirmReads } from './confirm-reads.ts';
 import { ownedMatcher } from './match-owned.ts';
 import { FAMILIES } from './owned/families.ts';
+import { otherYearsTest } from './owned/model-year.ts';
 
 test.each([
   ['Voltmoth 보조배터리 10000mAh', { title: 'Voltmoth Power Banks recalled' }, true],
@@ -56,6 +57,29 @@ test.each([
   ['삼성 냉장고', { title: 'Samsung washing machines' }, false],
   ['현대 아반떼', { title: '쏘나타', maker: '현대자동차(주)' }, false],
 ])('%s', (name, recall, matched) => expect(ownedMatcher(name)(recall)).toBe(matched));
+
+test.each([
+  ['현대 볼트모스 2015', [2021, 2022], false],
+  ['현대 볼트모스 15년식', [2021, 2022], false],
+  ['2019 Hyundai Voltmoth', [2021, 2022], false],
+  ['현대 볼트모스 (2025년형)', [2021, 2022], false],
+  ['현대 볼트모스 2020', [2021, 2022], true],
+  ['현대 볼트모스 24년식', [2021, 2022], true],
+  ['현대 볼트모스 98년식', [1997, 1999], true],
+  ['현대 볼트모스', [2021, 2022], true],
+  ['현대 볼트모스 2015', undefined, true],
+  ['현대 볼트모스 2021 2026', [2021, 2022], true],
+  ['Hyundai Voltmoth 2008', [2021, 2022], true],
+])("a car's year rules out only a notice that is clearly of others: %s, %j", (name, vehicleYears, matched) => {
+  const recall = { title: '볼트모스 Voltmoth, 2008', maker: '현대', category: 'vehicles' };
+  expect(ownedMatcher(name)(recall)).toBe(true);
+  expect(ownedMatcher(name)({ ...recall, vehicleYears })).toBe(matched);
+});
+
+test.each(['현대 볼트모스 2026년 중고', 'Hyundai Voltmoth, bought 2026', 'Hyundai Voltmoth X-2026', '볼트모스 2000cc'])(
+  '%s gives no model year',
+  (name) => expect(otherYearsTest(name)({ title: '볼트모스', vehicleYears: [2011, 2012] })).toBe(false),
+);
 
 test('every member of a family is the label of a kind', () => {
   expect(FAMILIES.flat().filter((name) => !CONCEPTS.some(({ label }) => label.en === name))).toEqual([]);

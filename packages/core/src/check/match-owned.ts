@@ -3,6 +3,7 @@ import { isHangul } from '../search/tokens.ts';
 import type { Term } from '../search/understand.ts';
 import { modelsOf, type Named } from './names-of-recall.ts';
 import { compareKinds, type KindAgreement } from './owned/compare-kinds.ts';
+import { otherYearsTest } from './owned/model-year.ts';
 import { finderOf, SPELLED, wordsOfNotice } from './owned/notice-words.ts';
 import { type OwnedName, readOwnedName } from './owned/owned-name.ts';
 
@@ -105,5 +106,7 @@ function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
  */
 export function ownedMatcher(name: string): Matcher | undefined {
   const matchers = readOwnedName(name).map(matcherOf);
-  return matchers.length > 0 ? (recall) => matchers.some((matches) => matches(recall)) : undefined;
+  if (matchers.length === 0) return undefined;
+  const isOfOtherYears = otherYearsTest(name);
+  return (recall) => !isOfOtherYears(recall) && matchers.some((matches) => matches(recall));
 }

@@ -1,7 +1,7 @@
 import { fold } from '../search/tokens.ts';
 import type { RecallEntry } from './recall-entry.ts';
 
-export type Named = Pick<RecallEntry, 'title' | 'maker' | 'modelOrLot' | 'category'>;
+export type Named = Pick<RecallEntry, 'title' | 'maker' | 'modelOrLot' | 'category' | 'vehicleYears'>;
 
 // Past this a notice lists lots and serial numbers, not models. A Korean vehicle notice can list ninety models, though.
 const MODELS_LENGTH = { abroad: 400, korean: 6000 };

@@ -43,6 +43,8 @@ export const RecallSchema = v.object({
   country: OptionalText,
   /** When the firm began the recall, where the publisher dates that apart from its notice. */
   startedAt: v.optional(DaySchema),
+  /** The first and last year in which the recalled vehicles were built, or their model years, where all are stated. */
+  vehicleYears: v.optional(v.tuple([v.number(), v.number()])),
   /** Whole codes, as GTIN-14. */
   barcodes: OptionalTexts,
   /** GTIN-14 readings of incomplete or doubtful codes, which can only ever give a possible match. */

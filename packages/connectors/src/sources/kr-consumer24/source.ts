@@ -6,6 +6,7 @@ import type { Live } from '../../kit/live.ts';
 import { joinPresent, labelled, recordId, unlessEmpty } from '../../kit/record.ts';
 import type { Row } from '../../kit/row.ts';
 import type { Source } from '../../kit/source.ts';
+import { vehicleYears } from '../../kit/vehicle-years.ts';
 import { CONSUMER24_HOST, consumer24Pages, type ListsProgress, readConsumer24 } from '../../portals/consumer24.ts';
 import { countryNamed, countryOfAddress } from '../../portals/countries.ts';
 import { recordsOf } from '../../portals/listing.ts';
@@ -75,6 +76,7 @@ function toRecall(row: Row): Recall {
       labelled('제조 기간', row.text('mnfcturPd')),
       row.text('distbTmlmtDe'),
     ),
+    vehicleYears: list === '0301' ? vehicleYears([row.text('mnfcturPd')]) : undefined,
     hazard,
     // etcInfo is the remedy only for vehicles.
     remedy: joinPresent('\n', list === '0301' && row.text('etcInfo'), row.text('cnsmrGhvrTips')),

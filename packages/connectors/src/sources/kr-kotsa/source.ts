@@ -4,6 +4,7 @@ import { KOREAN_OPEN_DATA } from '../../kit/licences.ts';
 import { contentKey, joinPresent, recordId } from '../../kit/record.ts';
 import type { Row } from '../../kit/row.ts';
 import type { RowResult, Source } from '../../kit/source.ts';
+import { vehicleYears } from '../../kit/vehicle-years.ts';
 import { type Group, groupedRecalls } from '../../portals/grouped-recalls.ts';
 import type { Rows } from '../../portals/listing.ts';
 import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
@@ -11,11 +12,12 @@ import { odcloudLive, type TableLines } from '../../portals/odcloud.ts';
 const ID = 'kr-kotsa';
 const COLUMNS = ['제작자', '차명', '생산기간(부터)', '생산기간(까지)', '리콜개시일', '리콜사유'];
 
+function productionDays(row: Row): (string | undefined)[] {
+  return ['생산기간(부터)', '생산기간(까지)'].map((column) => row.day(column) ?? undefined);
+}
+
 function modelLine(row: Row): string {
-  const built = joinPresent(
-    ' ~ ',
-    ...['생산기간(부터)', '생산기간(까지)'].map((column) => row.day(column) ?? undefined),
-  );
+  const built = joinPresent(' ~ ', ...productionDays(row));
   return built ? `${row.required('차명')} (${built})` : row.required('차명');
 }
 
@@ -40,6 +42,7 @@ function toRecall(rows: Group): Recall {
     productName: models.join(', '),
     maker,
     modelOrLot: joinPresent('\n', ...rows.map(modelLine).sort()),
+    vehicleYears: vehicleYears(rows.map((row) => productionDays(row).join('~'))),
     hazard: reason,
     noticeKind: 'recall',
   };

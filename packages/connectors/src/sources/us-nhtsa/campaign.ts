@@ -16,6 +16,7 @@ export interface Campaign {
   component?: string;
   makes?: string;
   models?: string;
+  modelYears?: Recall['vehicleYears'];
   affected?: string;
   defect?: string;
   consequence?: string;
@@ -63,6 +64,7 @@ export function toRecall(campaign: Campaign): Recall {
     productName: productsIn(campaign.defect) ?? joinPresent(' ', campaign.makes ?? maker, kind) ?? maker,
     maker,
     modelOrLot: campaign.models,
+    vehicleYears: kind === KINDS.V ? campaign.modelYears : undefined,
     hazard: joinPresent('\n', campaign.consequence, campaign.defect),
     remedy: joinPresent('\n', urgent, campaign.remedy),
     severity: urgent ? 'high' : undefined,

@@ -4,6 +4,7 @@ import { joinPresent, toResult } from '../../kit/record.ts';
 import { Row } from '../../kit/row.ts';
 import { type Bytes, MAX_ROW_LENGTH, type RowResult, UnreadableInput } from '../../kit/source.ts';
 import { utf8Text } from '../../kit/utf8.ts';
+import { vehicleYears } from '../../kit/vehicle-years.ts';
 import { toRecall } from './campaign.ts';
 
 /** The file has no header. New columns are added on the right. */
@@ -55,7 +56,10 @@ async function* lines(bytes: Bytes): AsyncGenerator<{ record: string[]; info: In
 }
 
 function recordOf({ position, first, rows, makes, yearsByModel }: Group): RowResult {
-  const models = [...yearsByModel].map(([model, years]) => joinPresent(' ', model, ...[...years].sort()));
+  const models = [...yearsByModel].map(([model, years]) =>
+    joinPresent(' ', model, ...[...years].filter((year) => year !== UNKNOWN_YEAR).sort()),
+  );
+  const periods = [...yearsByModel.values()].flatMap((years) => [...years].map((year) => `${year}-${year}`));
   return toResult(
     position,
     () =>
@@ -67,6 +71,7 @@ function recordOf({ position, first, rows, makes, yearsByModel }: Group): RowRes
         component: first.text('COMPNAME')?.replace(/\s*:\s*/g, ', '),
         makes: joinPresent(', ', ...makes),
         models: joinPresent(', ', ...models),
+        modelYears: vehicleYears(periods),
         // Every row repeats the count of the whole campaign.
         affected: first.text('POTAFF'),
         defect: first.text('DESC_DEFECT'),
@@ -101,7 +106,7 @@ export async function* readFlatFile(bytes: Bytes): AsyncGenerator<RowResult> {
     const model = joinPresent(' ', make, row.text('MODELTXT')) ?? '';
     const years = group.yearsByModel.get(model) ?? new Set<string>();
     if (make) group.makes.add(make);
-    if (year && year !== UNKNOWN_YEAR) years.add(year);
+    years.add(year ?? UNKNOWN_YEAR);
     group.yearsByModel.set(model, years);
   }
   for (const group of groups.values()) yield recordOf(group);
