@@ -32,7 +32,7 @@ export function keysOfCode(code: CodeReading): string[] {
 
 function reasonFor(code: CodeReading, recall: Coded): MatchReason | undefined {
   const keys = keysOfCode(code);
-  if (!keysOfRecall(recall).some((key) => keys.includes(key))) return undefined;
+  if (keys.length === 0 || !keysOfRecall(recall).some((key) => keys.includes(key))) return undefined;
   if (code.kind === 'certificate') {
     return recall.certNumbers?.some((number) => certKey(number) === certKey(code.number))
       ? 'code'

@@ -39,20 +39,22 @@ function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
   const isNamedCar = isVehicleMake && (models.length > 1 || models.some(({ term }) => isName(term)));
   // Two syllables alone are the start of many longer names: 테라 is not 테라젠.
   const needsWholeWord = !wellKnown && own.length + kinds.length === 1 && /^[가-힣]{2}$/.test(brand.term.text);
-  const hasCode = models.some(({ term }) => isModelCode(term));
+  const code = models.find(({ term }) => isModelCode(term));
 
   return (recall) => {
     const { title, maker = '' } = recall;
-    const { makerWords, headWords, names, all } = wordsOfNotice(recall);
     const isForeign = !/[가-힣]/.test(maker + title);
+    // A notice may name only the importer or the parent company.
+    const mayLackMake = isNamedCar && !isForeign && recall.category === 'vehicles';
+    if (!mayLackMake && !brand.mayBeIn(recall) && !code?.mayBeIn(recall)) return false;
+
+    const { makerWords, headWords, names, all } = wordsOfNotice(recall);
     if (needsWholeWord) return names.includes(brand.term.text);
     // Models are often given in prose, which has a word for nearly every sound.
     const sureness = !isShort && brand.isSpelledIn(all) ? SPELLED : brand.findIn(names);
     if (!sureness) {
-      // A notice may name only the importer or the parent company.
-      if (isNamedCar && !isForeign && recall.category === 'vehicles')
-        return models.every(({ findIn }) => findIn(all) >= SURE_ENOUGH.withItsKind);
-      const coded = hasCode && models.every(({ findIn }) => findIn(all));
+      if (mayLackMake) return models.every(({ findIn }) => findIn(all) >= SURE_ENOUGH.withItsKind);
+      const coded = code !== undefined && models.every(({ findIn }) => findIn(all));
       return coded && (kinds.length === 0 || compareKinds(kinds, recall) !== 'other');
     }
     // A drug is known by its ingredient, whatever form and strength follow.

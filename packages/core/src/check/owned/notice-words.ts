@@ -5,6 +5,7 @@ import { fold, isHangul, stem, wordsOf } from '../../search/tokens.ts';
 import { transliterates } from '../../search/transliteration.ts';
 import type { Term } from '../../search/understand.ts';
 import { modelsOf, type Named } from '../names-of-recall.ts';
+import { spellingHint, startHint } from './hints.ts';
 
 const FEWEST_SOUNDS = { letterForLetter: 3, alike: 4 };
 const MOST_WORDS_AS_ONE = 3;
@@ -15,6 +16,9 @@ const LONG_WORD = 6;
 export type Sureness = number;
 export const SPELLED: Sureness = Number.POSITIVE_INFINITY;
 
+const isLongWord = (key: string): boolean => key.length >= LONG_WORD && !/\d/.test(key);
+const allowsSlip = (key: string): boolean => isLongWord(key) && key.length > LONG_WORD;
+
 /** Whether some words in a row make this key, however they are spaced: "C.A.M.P.", "hair clips" and "Hairclips". */
 function hasKey(words: string[], key: string): boolean {
   // Korean runs its words together, so one may start or end anywhere.
@@ -22,8 +26,7 @@ function hasKey(words: string[], key: string): boolean {
   const stemmed = stem(key);
   return words.some((first, start) => {
     if (first[0] !== key[0]) return false;
-    const isLongWord = key.length >= LONG_WORD && !/\d/.test(key);
-    if (isLongWord && (first.startsWith(key) || (key.length > LONG_WORD && slipsBetween(first, key) <= 1))) return true;
+    if ((isLongWord(key) && first.startsWith(key)) || (allowsSlip(key) && slipsBetween(first, key) <= 1)) return true;
     let run = '';
     for (let at = start; at < words.length && run.length < key.length; at++) {
       run += words[at];
@@ -42,10 +45,10 @@ function heard(word: string): string[] {
 }
 
 /** How well words in the other script have this sound: 디펜더 is Defender. Korean writes a name of two words as one. */
-function soundIn(words: string[], sound: string, inHangul: boolean): Sureness {
+function soundIn(words: string[], sound: string, mayStart: RegExp): Sureness {
   let best = 0;
   for (const [at, word] of words.entries()) {
-    if (isHangul(word) !== inHangul) continue;
+    if (!mayStart.test(word)) continue;
     for (const first of heard(word).filter((each) => startOf(each) === startOf(sound))) {
       const pairs = heard(words[at + 1] ?? '').map((second) => first + second);
       best = Math.max(
@@ -60,10 +63,10 @@ function soundIn(words: string[], sound: string, inHangul: boolean): Sureness {
 }
 
 /** Whether one to three words in a row are this one in the other script. */
-function hasTransliteration(words: string[], typed: string, sound: string): boolean {
+function hasTransliteration(words: string[], typed: string, sound: string, mayStart: RegExp): boolean {
   const inHangul = isHangul(typed);
   return words.some((word, start) => {
-    if (isHangul(word) === inHangul || !heard(word).some((each) => startOf(each) === startOf(sound))) return false;
+    if (!mayStart.test(word) || !heard(word).some((each) => startOf(each) === startOf(sound))) return false;
     let [run, runSound] = ['', ''];
     return words.slice(start, start + MOST_WORDS_AS_ONE).some((next) => {
       run += next;
@@ -77,36 +80,48 @@ function hasTransliteration(words: string[], typed: string, sound: string): bool
 }
 
 /** A capital inside a word starts another, as in EKXBike. */
+function spacedAndFolded(text: string): string {
+  return fold(text.replace(/([a-z])(?=[A-Z])|([A-Z])(?=[A-Z][a-z]{2})/g, '$1$2 '));
+}
+
 export function wordsIn(text: string): string[] {
-  return wordsOf(fold(text.replace(/([a-z])(?=[A-Z])|([A-Z])(?=[A-Z][a-z]{2})/g, '$1$2 ')));
+  return wordsOf(spacedAndFolded(text));
 }
 
 // A notice gives the brand as its maker, within the first words of its title, or after these.
 const HEAD_WORDS = 3;
 const BEFORE_A_BRAND = /\b(?:recalls|warns(?: consumers)? that)\b/i;
 
+/** Works a value out once for each notice, since one notice is compared with every product in turn. */
+function perNotice<T>(workOut: (recall: Named) => T): (recall: Named) => T {
+  const known = new WeakMap<Named, T>();
+  return (recall) => {
+    const value = known.get(recall) ?? workOut(recall);
+    known.set(recall, value);
+    return value;
+  };
+}
+
+const textsOf = perNotice((recall) => {
+  const names = spacedAndFolded(`${recall.maker ?? ''} ${recall.title}`);
+  return { names, all: `${names} ${fold(modelsOf(recall))}` };
+});
+
 type NoticeWords = Record<'makerWords' | 'headWords' | 'names' | 'all', string[]>;
 
-// One notice is compared with every product in turn.
-const wordsByNotice = new WeakMap<Named, NoticeWords>();
-
-export function wordsOfNotice(recall: Named): NoticeWords {
-  let words = wordsByNotice.get(recall);
-  if (!words) {
-    const [makerWords, titleWords] = [wordsIn(recall.maker ?? ''), wordsIn(recall.title)];
-    const headWords = recall.title.split(BEFORE_A_BRAND).flatMap((part) => wordsIn(part).slice(0, HEAD_WORDS));
-    const names = [...makerWords, ...titleWords];
-    words = { makerWords, headWords, names, all: [...names, ...wordsIn(modelsOf(recall))] };
-    wordsByNotice.set(recall, words);
-  }
-  return words;
-}
+export const wordsOfNotice = perNotice((recall): NoticeWords => {
+  const headWords = recall.title.split(BEFORE_A_BRAND).flatMap((part) => wordsIn(part).slice(0, HEAD_WORDS));
+  const names = wordsOf(textsOf(recall).names);
+  return { makerWords: wordsIn(recall.maker ?? ''), headWords, names, all: [...names, ...wordsIn(modelsOf(recall))] };
+});
 
 export function hasName(words: string[], name: string): boolean {
   return hasKey(words, wordsIn(name).join(''));
 }
 
 interface Finder {
+  /** A quick look, which is false only if the notice neither spells the term nor has its sound in its maker or title. */
+  mayBeIn(recall: Named): boolean;
   isSpelledIn(words: string[]): boolean;
   findIn(words: string[]): Sureness;
 }
@@ -133,10 +148,18 @@ export function finderOf(terms: Term[], at: number): Finder {
     for (const key of keys) if (hasKey(words, key)) return true;
     return false;
   }
-  function findIn(words: string[]): Sureness {
-    if (isSpelledIn(words)) return SPELLED;
-    if (sound.length >= FEWEST_SOUNDS.letterForLetter && hasTransliteration(words, spoken, sound)) return sound.length;
-    return Math.max(0, ...sounds.map((each) => soundIn(words, each, !isHangul(typed))));
+  const mayStart = startHint(sounds, !isHangul(typed));
+  function soundedIn(words: string[]): Sureness {
+    if (sound.length >= FEWEST_SOUNDS.letterForLetter && hasTransliteration(words, spoken, sound, mayStart))
+      return sound.length;
+    return Math.max(0, ...sounds.map((each) => soundIn(words, each, mayStart)));
   }
-  return { isSpelledIn, findIn };
+  const hint = spellingHint([...keys], allowsSlip);
+  function mayBeIn(recall: Named): boolean {
+    const texts = textsOf(recall);
+    return (
+      hint.test(texts.all) || (sounds.length > 0 && mayStart.test(texts.names) && soundedIn(wordsOf(texts.names)) > 0)
+    );
+  }
+  return { mayBeIn, isSpelledIn, findIn: (words) => (isSpelledIn(words) ? SPELLED : soundedIn(words)) };
 }
