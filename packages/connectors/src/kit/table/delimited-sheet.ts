@@ -3,6 +3,7 @@ import { CsvError, type Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
 import { MAX_ROW_LENGTH, UnreadableInput } from '../source.ts';
+import { countCells } from './count-cells.ts';
 import { MAX_CELLS, MAX_LINES_ABOVE_HEADER, type Sheet } from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -16,7 +17,7 @@ const LENIENT: Options = {
 };
 
 /** Counting marks is fooled by titles and prose. The right delimiter is the one that gives the expected header. */
-function delimiterOf(text: string, headerScore: (cells: string[]) => number): string | undefined {
+function delimiterOf(text: string, headerScore: (cells: string[]) => number): string {
   const head = text.slice(0, HEAD_LENGTH);
   const scores = DELIMITERS.map((delimiter) => {
     const lines = parse(head, {
@@ -24,10 +25,11 @@ function delimiterOf(text: string, headerScore: (cells: string[]) => number): st
       delimiter,
       skip_records_with_error: true,
       skip_records_with_empty_values: true,
+      to: MAX_LINES_ABOVE_HEADER + 1,
     });
-    return Math.max(0, ...lines.slice(0, MAX_LINES_ABOVE_HEADER + 1).map(headerScore));
+    return Math.max(0, ...lines.map(headerScore));
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] as string;
 }
 
 /** CSV and its kin, in what Excel writes in Korea: CP949, UTF-8, or UTF-16 with its byte-order mark. */
@@ -45,15 +47,15 @@ export function delimitedSheet(file: Buffer, headerScore: (cells: string[]) => n
   }
 
   const lines: Sheet['lines'] = [];
-  let count = 0;
   let lineBefore = 0;
   try {
+    const delimiter = delimiterOf(text, headerScore);
+    if (countCells(text, delimiter) > MAX_CELLS)
+      throw new UnreadableInput(`it has more than the limit of ${MAX_CELLS} cells`);
     parse(text, {
       ...LENIENT,
-      delimiter: delimiterOf(text, headerScore),
+      delimiter,
       on_record: (cells, info) => {
-        count += cells.length;
-        if (count > MAX_CELLS) throw new UnreadableInput(`it has more than the limit of ${MAX_CELLS} cells`);
         lines.push({ position: `line ${lineBefore + info.empty_lines + 1}`, cells });
         // A cell can span lines, and the parser's own count is of a record's end.
         lineBefore += cells.join().split(/\r\n?|\n/).length;
