@@ -4,7 +4,7 @@ import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS } from '@consumer-safety/core/red
 import multipart, { type Multipart } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { badParameter } from './bad-parameter.ts';
-import { type Fields, fieldsTooLarge, MAX_FIELDS_BYTES, readFields } from './fields.ts';
+import { type Fields, fieldsTooLarge, MAX_FIELDS_BYTES, MAX_WRITTEN_BYTES, readFields } from './fields.ts';
 
 // The fields and every file at its largest, with room for the parts' own headers.
 const MAX_UPLOAD_BYTES = MAX_ATTACHMENTS * MAX_ATTACHMENT_BYTES + 2 * MAX_FIELDS_BYTES;
@@ -33,7 +33,7 @@ const tooLarge = (): Refusal =>
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if ((error as NodeJS.ErrnoException).code === 'FST_INVALID_JSON_FIELD_ERROR')
-    return badParameter('request', `must be JSON of ${MAX_FIELDS_BYTES / 1024} KB or less`);
+    return badParameter('request', `must be JSON of ${MAX_WRITTEN_BYTES / 1024} KB or less`);
   return badParameter('body', 'is not complete multipart/form-data');
 }
 

@@ -103,6 +103,19 @@ describe.each(['server', 'intake'])('the %s', (part) => {
     });
   });
 
+  test.each([
+    ['JSON', (text) => ({ headers: JSON_TYPE, body: text })],
+    ['an upload', (text) => ({ headers: MULTIPART, body: field('request', text) + END })],
+  ])('files fields of exactly 64 KB as %s, and not a byte more', async (_, callWith) => {
+    const outcomeAt = (bytes) => {
+      const request = { ...testRequest(), bodyId: undefined, practice: undefined };
+      request.description += ' '.repeat(bytes - Buffer.byteLength(JSON.stringify(request)));
+      return refusalOf(`${site[part]}/requests`, callWith(JSON.stringify(request)));
+    };
+    expect(await outcomeAt(65_536)).toMatch(/^200/);
+    expect(await outcomeAt(65_537)).toMatch(/^413 .*64 KB/);
+  });
+
   test('takes fields that start with a byte order mark', async () => {
     expect(await refusalOf(`${site[part]}/requests`, { headers: JSON_TYPE, body: `\uFEFF${fields()}` })).toMatch(
       /^200/,
