@@ -1,19 +1,32 @@
+import { anyOf } from './any-of.ts';
 import type { FIRST_STEPS } from './first-steps.ts';
+import { HOT_LIQUID, LIFE_IN_DANGER, NO_RESPONSE, ONTO_A_BODY } from './life-signs.ts';
 
 /** An emergency, and the signs of it, all of which must be found. Korean is matched with its spaces removed. */
 export type EmergencySign = [id: keyof typeof FIRST_STEPS, ...signs: RegExp[]];
 
-const anyOf = (...signs: RegExp[]): RegExp => new RegExp(signs.map(({ source }) => source).join('|'));
-
 /** Said of things and businesses, in words that mean harm when said of a person. They are taken out before matching. */
-export const FIGURES_OF_SPEECH =
-  /(?:전기|[배베밧][터데]리|데이터|기름)[를을가]?(?:너무)?(?:많이|빨리|엄청)(?:잡아)?먹|(?:카드|돈)[를을]?(?:삼[켰킨]|먹[었은])|안터[졌지져]|cleaning (?:company|service|fee|firm|lady)|dry clean\w*|smoking (?:pipe|area|room|cessation)|(?:non|quit|stop).?smoking|(?:eats?|eating|burning) (?:through |up )?(?:the |my |its )?(?:battery|data|oil|fuel)\b(?= (?:so|too|really|very|fast|life))/g;
+export const FIGURES_OF_SPEECH = new RegExp(
+  anyOf(
+    /(?:전기|[배베밧][터데]리|데이터|기름)[를을가]?(?:너무)?(?:많이|빨리|엄청)(?:잡아)?먹|(?:카드|돈)[를을]?(?:삼[켰킨]|먹[었은])|안터[졌지져]|cleaning (?:company|service|fee|firm|lady)|dry clean\w*|smoking (?:pipe|area|room|cessation)|(?:non|quit|stop).?smoking|(?:eats?|eating|burning) (?:through |up )?(?:the |my |its )?(?:battery|data|oil|fuel)\b(?= (?:so|too|really|very|fast|life))/,
+    /(?:swallowed|ate) (?:my|our|the) (?:\w+ )?(?:card|money|cash|deposit|ticket)/,
+    /(?:laptop|phone|tablet|computer|pc|monitor|screen|tv|app|printer) (?:is |s )?(?:won ?t wake|not waking|doesn ?t wake|unresponsive)|(?:노트북|컴퓨터|모니터|화면|터치|리모컨|버튼)[이가은는]?.{0,6}(?:안깨|반응이?없)/,
+    // Not where it may have come down on someone.
+    /(?:shelf|table|desk|company|business|airline|agency|deal) collapsed(?!.*\b(?:on|onto|under|with|while|hit|hurt)\b)/,
+    /bleeding (?:me|us) dry|bleeding (?:dye|colou?r)|(?:got|been|was) burn(?:ed|t) by (?:an?|the|this) (?:\w+ )?(?:seller|shop|store|company|site|scam)/,
+  ),
+  'g',
+);
 
 const CHILD =
   /애[가기한는]|아[기가]|아이[가는도]|아들|딸[이아내]|조카|손[주자녀]|신생아|돌쟁이|[첫둘막][째내]|\d(?:개월|살)(?:된|짜리|아|애)|\b(?:baby|toddler|infant|son|daughter|kid|child|niece|nephew|(?:year|month).?old|\dyo)\b/;
+const PERSON = anyOf(
+  CHILD,
+  /남편|아내|와이프|엄마|아빠|어머[니님]|아버[지님]|할머니|할아버지|동생|언니|오빠|누나|친구|식구|가족|\b(?:he|she|wife|husband|m[ou]m|mother|dad|father|grand(?:ma|pa|mother|father)|brother|sister|friend)\b/,
+);
 // What has happened, or may have. 삼키면 and "if swallowed" only ask about a danger.
 const TAKEN_IN =
-  /삼[켰켯켜킨킴켓]|먹[었엇은어고음는네더]|깨물|머[겄것]|드[셨셧신]|마[셨셧신셔]|꿀꺽|넘[겼긴]|들이[켰켜]|핥|빨[았고아]|씹[었고어]|입에[넣물서댔대]|[코귀](?:구멍|속)?에|목에|swal+ow?|\bate\b|\beaten\b|\beating\b|\bdrank\b|\bdrunk\b|ingest|gulp|\blick|chew|\bbit\b|\bsip(?:ped)?\b|got hold of|\bsuck|in (?:his|her|their|the|my \w+) (?:mouth|throat|nose|ear)|up (?:his|her|their) nose|got into/;
+  /삼[켰켯켜킨킴켓]|먹[었엇은어고음는네더]|깨물|머[겄것]|드[셨셧신]|마[셨셧신셔]|꿀꺽|넘[겼긴]|들이[켰켜]|핥|빨[았고아]|씹[었고어]|입에[넣물서댔대]|[코귀](?:구멍|속)?에|목에|swal+ow?|\bate\b|\beaten\b|\beating\b|\bdrank\b|\bdrunk\b|ingest|gulp|\blick|chew|\bbit\b|\bsip(?:ped)?\b|got hold of|\bsuck|in (?:his|her|their|the|my \w+) (?:mouth|throat|nose|ear)|up (?:his|her|their) nose|got into|(?:주워|집어)먹|들이[마킨]|(?<![구가수])입(?:[안속]에|으로)|\bdowned\b|\bbit(?:ten|ing)\b|\bdrinking (?:the|some|from)|\b(?:swig|mouthful)\b|inhaled|breathed in/;
 const GONE = /없어[졌진져]|사라[졌진]|안보[여이]|모자[라란]|빠져있|missing|can ?t find|\bgone\b/;
 const SMALL_BATTERY =
   /(?:동전|단추|코인|수은|리튬|알약|버튼)형?(?:건?전지|[배베밧][터데]리)|(?:coin|button) cell|cr20\d\d|(?:coin|button|round|little|small|watch|tiny) batter/;
@@ -28,7 +41,7 @@ const POWERED = anyOf(
 );
 const MAGNET_OR_BEAD = /자석|네오디뮴|수정토|워터비즈|개구리알|물구슬|magnet|water ?bead|orbeez|gel (?:bead|ball)/;
 const CHEMICAL =
-  /세제|세정제|락스|표백제|유연제|살충제|농약|부동액|워셔액|소독[제약]|방향제|디퓨저|[제방]습제|실리카|아세톤|니코틴|액상|쥐약|좀약|나프탈렌|모기[약향]|바퀴약|접착제|본드|담배|염색약|화학|detergent|bleach|laundry pod|tide pod|dishwasher (?:tab|pod)|cleaner|cleaning|pesticide|antifreeze|chemical|poison(?!ing)|sanitizer|silica|mothball|diffuser|glue|nail polish|essential oil|vape (?:juice|liquid)/;
+  /세제|(?:세탁|세척기)용?(?:캡슐|볼|태블릿)|세척제|제거제|뚫어뻥|빙초산|휘발유|등유를|시너|손소독|향수|매니큐어|살균제|제초제|세정제|락스|표백제|유연제|살충제|농약|부동액|워셔액|소독[제약]|방향제|디퓨저|[제방]습제|실리카|아세톤|니코틴|액상|쥐약|좀약|나프탈렌|모기[약향]|바퀴약|접착제|본드|담배|염색약|화학|detergent|bleach|(?:laundry|tide|washing|dishwasher|dish) (?:pod|tab|capsule|liquid|soap)|softener|descaler|disinfectant|insecticide|weed ?killer|(?:ant|roach|rat) (?:bait|killer)|(?:lamp|lighter|washer) (?:oil|fluid)|gasoline|petrol|kerosene|thinner|perfume|mouthwash|nicotine|cleaner|cleaning|pesticide|antifreeze|chemical|poison(?!ing)|sanitizer|silica|mothball|diffuser|glue|nail polish|essential oil|vape (?:juice|liquid)/;
 const TOO_MUCH_MEDICINE =
   /(?:약|[면열통분양]제|타이레놀|비타민).{0,8}(?:한통|한병|한꺼번|많이|잔뜩|여러|몽땅|과다|\d\d알)|(?:할머니|할아버지|엄마|아빠|어른|내|제)[가-힣]{0,3}약(?![관정속])|(?:too many|bottle of|bunch of|handful of|grand\w+ ?s?) .{0,14}(?:pills|tablets|tylenol|meds|vitamins|gummies)/;
 const UNWELL =
@@ -64,31 +77,43 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
     'allergy',
     /(?:입술|목|혀|얼굴|눈).{0,8}(?:붓|부[어었엇풀]|퉁퉁)|아나필|(?:lips?|throat|tongue|face|eyes).{0,24}(?:swell|swollen|closing|puff|tight)|swollen (?:lips?|throat|tongue|face)|anaphyla/,
   ],
-  ['allergy', /두드러기|hives/, /숨|쌕쌕|wheez|breath/],
   [
-    'gas',
-    /[가까개]스.{0,3}(?:냄새|[새샌샘]|누출)|smells? (?:of |like )?gas|gas (?:smell|leak|is leak)|(?:일산화탄소|\bco|monoxide).{0,16}(?:울[려리]|going off|beep)/,
+    'allergy',
+    /두드러기|발진|알[레러]르?기|알러지|hives|welts|\brash\b|allergic/,
+    /숨|쌕쌕|목(?:구멍)?이.{0,3}(?:조[여이]|막|답답)|wheez|breath|throat/,
+  ],
+  [
+    'allergy',
+    /(?:에피펜|젝스트).{0,4}(?:맞|놨|놓|썼|찔)|(?:used|gave|injected|needs) (?:\w+ ){0,2}epi.?pen|(?:having|has) an? (?:\w+ )?allergic reaction/,
   ],
   [
     'gas',
-    /보일러|난로|히터|연탄|번개탄|숯|boiler|heater|stove|charcoal/,
-    /어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토[할해하했]|졸[려리]|dizzy|headache|nause|drowsy|vomit|light ?headed|feel(?:ing)? sick/,
+    /[가까개]스.{0,3}(?:냄새|[새샌샘샜]|누[출설])|(?:smell|reek|stink|stench|whiff|odou?r)\w* (?:\w+ )?(?:of |like )?(?:gas|propane|butane)\b|(?:gas|propane|butane) (?:smell|odou?r|leak|is (?:leak|escap|hiss))|leaking gas|(?:일산화탄소|가스(?:경보|감지)|\bco\b|monoxide|gas (?:alarm|detector)).{0,16}(?:울[려리렸]|(?:going|went|gone) off|beep|sounding)|(?:연탄가스|일산화탄소)[를에]?(?:마[셨신]|중독[됐된인])/,
+  ],
+  [
+    'gas',
+    /(?:계란|달걀)썩|썩은(?:계란|달걀)|rotten egg|sulfur|sulphur/,
+    /가스|보일러|레인지|부엌|주방|stove|boiler|heater|kitchen|pipe/,
+  ],
+  [
+    'gas',
+    /보일러|난로|히터|연탄|번개탄|숯|화로|버너|boiler|heater|stove|charcoal|furnace|generator/,
+    /안일어[나난]|어지[럽러]|머리가?아[파프]|두통|메스[껍꺼]|울렁|구토|토[할해하했]|졸[려리]|dizzy|headache|nause|drowsy|vomit|light ?headed|feel(?:ing)? sick/,
   ],
   ['poison', CHEMICAL, TAKEN_IN],
   ['poison', TOO_MUCH_MEDICINE, anyOf(TAKEN_IN, /\btook\b/)],
   ['poison', CHILD, /\bmy .{0,14}(?:pills?|tablets?|meds|medic\w+)/, anyOf(TAKEN_IN, /\btook\b/)],
   ['formula-illness', /분유|formula/, anyOf(UNWELL, PAIN)],
-  [
-    'life',
-    /숨을?이?(?:잘)?(?:안|못)[쉬셔쉼]|숨쉬기.{0,3}(?:힘|어려)|숨이?[막차가]|쌕쌕|호흡.{0,3}(?:곤란|없|안|멈)|의식.{0,2}(?:없|잃)|기절|쓰러[졌져지]|경련|발작|경기를|목에.{0,6}걸[려렸린]|기도가?막|켁켁|캑캑|컥컥|먹다가.{0,16}(?:소리|말)[를을]?못|파래[졌져]|새파[래랗]|반응이?없|안깨|깨워도|감전[됐되당돼]|피가?.{0,3}안멈|과다복용|데[였었여어](?:요|어|는|서|다)|화상을?입[었어]|깔[렸려]|목[이에].{0,4}(?:감[겼겨]|졸[렸려])|물에빠[졌져]|손가락.{0,4}(?:잘[렸려]|절단)|피[가를](?:많이|철철)|가슴이?.{0,3}(?:아[파프]|답답|조[여이])|삼[켰켯켓]|삼킨[거것]|(?:애|아이|아기)가.{0,12}삼킴|scalded|badly burn|(?:fell|tipped(?: over)?) on(?:to)? (?:my|our|the|him|her)|trapped under|bleeding (?:badly|a lot|heavily)|strangl(?:ed|ing)|around (?:his|her|their) neck|drowning|chok(?:ing|ed|es)(?! hazard| risk)|gagging|wheezing|(?:not|stopped|isn ?t|can ?t|cannot|trouble|difficulty|struggling to|hard to) breath|unconscious|unresponsive|passed out|fainted|collapsed|won ?t wake|seizure|convuls|turn(?:ing|ed) blue|overdos|electrocuted|(?:got|gave \w+) (?:an? )?(?:electric )?shock|chest (?:pain|hurts)|won ?t stop bleeding|swal+owed/,
-  ],
+  ['life', LIFE_IN_DANGER],
+  ['life', PERSON, NO_RESPONSE],
+  ['life', HOT_LIQUID, ONTO_A_BODY],
   [
     'car',
     /(?:브레이크|핸들).{0,5}(?:안[들듣먹밟잡돼되돌]|먹통|밀[려리])|(?:차|본넷|보닛|엔진룸?)에?서.{0,4}(?:연기|불)|급발진.{0,3}(?:중|해요)|brakes? (?:are |is |just |have )?(?:not work|aren ?t work|don ?t work|won ?t|fail(?:ed|ing)|gone|stopped)|no brakes|(?:car|engine|hood|bonnet).{0,16}(?:smoking|on fire)|smoke.{0,24}(?:car|engine|hood|bonnet)/,
   ],
   [
     'fire',
-    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|smoking|smoke (?:is |s )?(?:coming|pouring|from|everywhere)|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
+    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|불길이|(?<![환지선후])불이야|연기[가로].{0,4}(?:가득|꽉|새어|솟|뿜|모락)|화재가?(?:났|발생)|smoking|smoke (?:is |s |started |keeps )?(?:com|pour|billow|ris|fill|from|everywhere)|(?:full of|filled with|filling with|smell|see) smoke\b(?! (?:detector|alarm))|(?:there s|there is|started|have) a fire\b(?! (?:risk|hazard|tv|alarm|extinguisher))|ablaze|blew up|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
   ],
   [
     'fire',
@@ -116,6 +141,10 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
     anyOf(UNWELL, FELL, /[코귀](?:구멍|속)?에.{0,8}(?:넣|들어[갔가])|(?:up|in) (?:his|her|their) (?:nose|ear)/),
   ],
   ['hurt', BODY_PART, SYMPTOM],
+  [
+    'hurt',
+    /살려[줘주]|구급차|119[를에]?(?:불|부[르를]|전화)|응급실[에을]?(?:가야|갈까|가는)|ambulance|(?:call|ring) (?:119|911|999)|(?:go|take \w+|rush \w+) to (?:the )?(?:er|a&e|emergency|hospital)\b/,
+  ],
   [
     'hurt',
     CHILD,
