@@ -53,6 +53,14 @@ test('the day of an online order is not taken for its delivery, nor a monthly fe
   expect(answerTo('헬스장 월 5만원에 1년 계약하고 30일 다녔는데 해지').text).not.toContain('예상');
 });
 
+test.each([
+  ['온라인으로 산 옷 지난주 금요일에 받았는데 반품돼요?', '2027-01-01'],
+  ['온라인으로 산 옷 이번 주 월요일에 받았는데 반품돼요?', '2027-01-04'],
+  ['my online order arrived last Friday, can I return it', '2027-01-01'],
+  ['온라인으로 지난주 금요일에 주문한 옷 취소', undefined],
+  ['온라인으로 산 옷 이번 주 금요일까지 반품돼요?', undefined],
+])('the day of delivery in "%s" is %s', (text, day) => expect(answerTo(text).situation.received).toBe(day));
+
 test('a short reply completes the last answer', () => {
   const asked = answerTo('환불받고 싶어요');
   expect(asked.text).toContain('어떻게 사셨나요');

@@ -7,11 +7,14 @@ import { readSpan } from '../values/typed-span.ts';
 import { readWon } from '../values/won.ts';
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\b';
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const DATES = new RegExp(
   [
     '(?:\\d{2,4}년 ?|작년 ?|올해 ?)?\\d\\d?월 ?\\d\\d?일',
     '\\b(?:\\d{4}|\\d\\d)[-.] ?\\d\\d?[-.] ?\\d\\d?\\b|\\b(?:\\d{4}/)?\\d\\d?/\\d\\d?(?:/\\d{2,4})?\\b',
     `\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH},?(?: \\d{4})?|\\b${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?:,? \\d{4})?`,
+    '(?:(?:지?지난|저?저번) ?주?|\\d ?주 ?전) ?[월화수목금토일]요일|이번 ?주 ?[월화수목금토일]요일(?=에? ?(?:받았|도착했|왔|샀|계약했))',
+    `last (?:week,? (?:on )?)?${WEEKDAY}|${WEEKDAY},? (?:(?:of )?last week|\\d weeks? ago)`,
     '어제|그저께|그제|yesterday|오늘(?= ?(?:받|도착|왔|샀|계약))|(?<=(?:arrived|delivered|it|came|signed) )today',
     '(?:\\d+ ?[일주]|이틀|사흘|나흘|닷새|열흘|일주일|보름) ?(?:전|됐)|(?:\\d+ (?:days?|weeks?)|a week) ago',
   ].join('|'),

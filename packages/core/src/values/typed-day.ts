@@ -1,5 +1,6 @@
 import { addDays, type Day, dayFromParts } from './day.ts';
 import { REFUSED, type Reading, readingOf } from './reading.ts';
+import { readWeekday } from './typed-weekday.ts';
 
 const DAYS_AGO: Record<string, number> = {
   오늘: 0,
@@ -57,9 +58,11 @@ function readNamedMonth(text: string, today: Day): Reading<Day> {
 /** A date as people in Korea type it, in Korean or English. */
 export function readDay(typed: string, today: Day): Reading<Day> {
   const thisYear = Number(today.slice(0, 4));
-  const text = typed
-    .normalize('NFKC')
-    .toLowerCase()
+  const folded = typed.normalize('NFKC').toLowerCase();
+  const byWeekday = readWeekday(folded.replace(/\s/g, ''), today);
+  if (byWeekday) return byWeekday;
+
+  const text = folded
     .replace(/\(\D{1,9}\)|[월화수목금토일]요일/g, '')
     .replace(/^\s*(작년|올해)(?=\s*\d+\s*월\s*\d)/, (_, word) => `${word === '올해' ? thisYear : thisYear - 1}년`)
     .trim();

@@ -27,6 +27,36 @@ describe('dates', () => {
     }),
   )('%s is %i days back', (text, days) => expect(readDay(text, today)).toEqual(read(addDays(today, -days))));
 
+  // Today is a Tuesday.
+  test.each(
+    Object.entries({
+      '지난주 금요일': '2026-03-06',
+      '저번 주 월요일': '2026-03-02',
+      '지지난주 금요일': '2026-02-27',
+      '2주 전 금요일': '2026-02-27',
+      '이번 주 월요일': '2026-03-09',
+      '다음 주 수요일': '2026-03-18',
+      '지난 월요일': '2026-03-09',
+      '지난 화요일': '2026-03-03',
+      'Last Friday': '2026-03-06',
+      'last tues': '2026-03-03',
+      'Monday of last week': '2026-03-02',
+      'last week on Thursday': '2026-03-05',
+      '3월 6일 금요일': '2026-03-06',
+      'Fri, Mar 6': '2026-03-06',
+    }),
+  )('%s is %s', (text, day) => expect(readDay(text, today)).toEqual(read(day)));
+
+  test.each([
+    ['last Monday', today, ['2026-03-02', '2026-03-09']],
+    ['지난주 일요일', today, ['2026-03-01', '2026-03-08']],
+    ['지난주 금요일', '2026-03-15', ['2026-03-06', '2026-03-13']],
+    ['last month', today, []],
+  ])('%s, said on %s, is asked about', (text, day, choices) => {
+    const reading = readDay(text, day);
+    expect([reading.kind, [...reading.choices].sort()]).toEqual(['ask', choices]);
+  });
+
   test('a date with no year is never in the future', () => {
     expect([readDay('12월 25일', today), readDay('2/29', today)]).toEqual([read('2025-12-25'), read('2024-02-29')]);
   });
