@@ -2,7 +2,7 @@ import { onceEach } from '../content/same-recall.ts';
 import { type Gtin, isInStoreCode } from '../values/barcode.ts';
 import { certFamily, certKey } from '../values/cert-number.ts';
 import type { CodeReading } from './read-code.ts';
-import type { RecallEntry } from './recall-entry.ts';
+import { newestFirst, type RecallEntry } from './recall-entry.ts';
 
 /** `code` is the only certain one. */
 export const MATCH_REASONS = ['code', 'doubtful-code', 'in-store-code', 'sibling-certificate', 'name'] as const;
@@ -53,7 +53,7 @@ export function matchCodes<Entry extends RecallEntry>(codes: CodeReading[], cand
     return reason ? [{ ...entry, reason }] : [];
   });
   const rank = (hit: Hit<Entry>): number => (hit.withdrawn ? 2 : 0) + (hit.reason === 'code' ? 0 : 1);
-  return onceEach(hits.sort((a, b) => rank(a) - rank(b) || (b.publishedAt ?? '').localeCompare(a.publishedAt ?? '')));
+  return onceEach(hits.sort((a, b) => rank(a) - rank(b) || newestFirst(a, b)));
 }
 
 /** With no recalls to search, finding none says nothing. */

@@ -63,3 +63,9 @@ export function toEntry(recall: Recall, use: keyof typeof TITLE_LENGTH): RecallE
     certNumbers,
   };
 }
+
+/** An undated notice comes last. */
+export function newestFirst(a: RecallEntry, b: RecallEntry): number {
+  const [first, second] = [a.publishedAt ?? '', b.publishedAt ?? ''];
+  return Number(first < second) - Number(first > second);
+}

@@ -1,7 +1,7 @@
 import { keysOfRecall } from '@consumer-safety/core/check/match-code';
 import type { NameMatcher } from '@consumer-safety/core/check/match-name';
 import { namesOf } from '@consumer-safety/core/check/names-of-recall';
-import { belongsInIndex, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
+import { belongsInIndex, newestFirst, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { textFiles } from '../../platform/text-files';
 import { DamagedIndex } from './damaged-index.ts';
 import { addToList, readList, writeList } from './index-lists.ts';
@@ -31,11 +31,6 @@ async function readPart(part: number): Promise<RecallEntry[]> {
 function keyLines(entries: RecallEntry[]): string[] {
   return entries.flatMap((entry) => keysOfRecall(entry).map((key) => `${key} ${partOf(entry.id)};`));
 }
-
-export const newestFirst = (a: RecallEntry, b: RecallEntry): number => {
-  const [first, second] = [a.publishedAt ?? '', b.publishedAt ?? ''];
-  return Number(first < second) - Number(first > second);
-};
 
 function nameLines(entries: RecallEntry[]): string[] {
   return entries

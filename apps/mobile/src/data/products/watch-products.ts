@@ -1,9 +1,9 @@
 import { type Hit, matchCodes } from '@consumer-safety/core/check/match-code';
 import { readCode } from '@consumer-safety/core/check/read-code';
-import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
+import { newestFirst, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { defineStrings } from '../../i18n/strings.ts';
 import { notifications } from '../../platform/notifications';
-import { newestFirst, visitAllEntries } from '../check/index-files.ts';
+import { visitAllEntries } from '../check/index-files.ts';
 import { readIndex } from '../check/recall-index.ts';
 import { loadLanguageTools } from '../content/load-language-tools.ts';
 import { type Product, products } from './products.ts';
