@@ -16,3 +16,7 @@ test('a word that only sounds near is another word', () => {
     pairs('신라면=cinnamon 스팸=sbm 참이슬=sammys 챔프=jamp 메로나=melon 하림=harm 바다=bad').filter(fits),
   ).toEqual([]);
 });
+
+test('either script may come first', () => {
+  expect([transliterates('volt', '볼트'), transliterates('moth', '볼트')]).toEqual([true, false]);
+});

@@ -1,4 +1,5 @@
 import { disassembleCompleteCharacter } from 'es-hangul';
+import { isHangul } from './tokens.ts';
 
 /** The Latin letters that each jamo may stand for. A dash is no letter at all. */
 function table(lines: Record<string, string>): Record<string, string[]> {
@@ -108,8 +109,9 @@ function vowelsOf({ first, vowel, last }: Syllable, endsWord: boolean): string[]
   return [...(VOWEL[vowel] ?? []), ...(plain ?? []), ...faint, ...short];
 }
 
-/** Whether Korean may write this Latin word so, letter for letter. Far stricter than comparing sounds, and slower. */
-export function transliterates(hangul: string, latinWord: string): boolean {
+/** Whether one word is the other as Korean may write it, letter for letter. Far stricter than comparing sounds, and slower. */
+export function transliterates(word: string, other: string): boolean {
+  const [hangul, latinWord] = isHangul(word) ? [word, other] : [other, word];
   const latin = latinWord.replace(/(?!^)x+/g, 'ks');
   const syllables = syllablesOf(hangul);
   // Before each syllable, how much of the Latin word may have been used.

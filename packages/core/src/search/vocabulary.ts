@@ -57,7 +57,7 @@ export class Vocabulary {
     }
     return near
       .sort((a, b) => a.apart - b.apart || this.#commonestFirst(a.word, b.word))
-      .find(({ word }) => (isHangul(text) ? transliterates(text, word) : transliterates(word, text)))?.word;
+      .find(({ word }) => transliterates(text, word))?.word;
   }
 
   readonly #commonestFirst = (a: string, b: string): number =>

@@ -64,7 +64,6 @@ function soundIn(words: string[], sound: string, mayStart: RegExp): Sureness {
 
 /** Whether one to three words in a row are this one in the other script. */
 function hasTransliteration(words: string[], typed: string, sound: string, mayStart: RegExp): boolean {
-  const inHangul = isHangul(typed);
   return words.some((word, start) => {
     if (!mayStart.test(word) || !heard(word).some((each) => startOf(each) === startOf(sound))) return false;
     let [run, runSound] = ['', ''];
@@ -74,7 +73,7 @@ function hasTransliteration(words: string[], typed: string, sound: string, maySt
       // Rules out nearly every word at a small part of the cost.
       if (Math.abs(runSound.length - sound.length) > 3 || distance(skeletonOf(runSound), skeletonOf(sound)) > 1)
         return false;
-      return inHangul ? transliterates(typed, run) : transliterates(run, typed);
+      return transliterates(typed, run);
     });
   });
 }
