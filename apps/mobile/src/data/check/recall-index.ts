@@ -1,3 +1,4 @@
+import type { HealthReply } from '@consumer-safety/core/api/health';
 import { fromColumns, type RecallChanges, RecallChangesSchema } from '@consumer-safety/core/api/recall-changes';
 import { type SourceStatus, SourceStatusSchema } from '@consumer-safety/core/api/sources';
 import type { RecallEntry } from '@consumer-safety/core/check/recall-entry';
@@ -6,7 +7,7 @@ import * as v from 'valibot';
 import { withLock } from '../../platform/lock';
 import { BULK_TIMEOUT_MS, callApi } from '../api/client.ts';
 import { queryClient } from '../api/query-client.ts';
-import { isOfCurrentStore, useBackend } from '../content/backend.ts';
+import { isOfCurrentStore, isOfStoreOf, knownBackend, useBackend } from '../content/backend.ts';
 import { defineStored, useStored } from '../storage/stored.ts';
 import { DamagedIndex } from './damaged-index.ts';
 import { amendIndex, writeIndex } from './index-files.ts';
@@ -17,15 +18,17 @@ const LOCK = 'recall-index';
 export const ProgressSchema = v.object({ storeId: v.string(), revision: v.number() });
 type Progress = v.InferOutput<typeof ProgressSchema>;
 
+const StateSchema = v.object({
+  ...ProgressSchema.entries,
+  /** False until every file is written, and again once one is found damaged. */
+  complete: v.boolean(),
+  sources: v.array(SourceStatusSchema),
+});
+
 const state = defineStored({
   name: 'recall-index.json',
   version: 1,
-  schema: v.object({
-    ...ProgressSchema.entries,
-    /** False until every file is written, and again once one is found damaged. */
-    complete: v.boolean(),
-    sources: v.array(SourceStatusSchema),
-  }),
+  schema: StateSchema,
   empty: { storeId: '', revision: 0, complete: false, sources: [] },
 });
 
@@ -41,12 +44,17 @@ async function noticingDamage<T>(work: () => Promise<T>): Promise<T> {
   }
 }
 
+/** Whether finding nothing in the index would mean anything. */
+function isTrusted(index: v.InferOutput<typeof StateSchema>, backend: HealthReply | null | undefined): boolean {
+  return index.complete && holdRecalls(index.sources) && isOfStoreOf(backend, index.storeId);
+}
+
 /** The result of reading the index, with the sources that it covers. Undefined where there is no index to trust. */
 export async function readIndex<T>(read: () => Promise<T>): Promise<{ found: T; sources: SourceStatus[] } | undefined> {
-  const { complete, storeId, sources } = await state.read();
-  if (!complete || !holdRecalls(sources) || !(await isOfCurrentStore(storeId))) return undefined;
+  const index = await state.read();
+  if (!isTrusted(index, await knownBackend.read())) return undefined;
   return noticingDamage(read).then(
-    (found) => ({ found, sources }),
+    (found) => ({ found, sources: index.sources }),
     () => undefined,
   );
 }
@@ -54,7 +62,7 @@ export async function readIndex<T>(read: () => Promise<T>): Promise<{ found: T; 
 /** The sources that the index covers. None where there is no index to trust. */
 export function useIndexSources(): SourceStatus[] {
   const [index, backend] = [useStored(state), useBackend()];
-  return index?.complete && (!backend || backend.storeId === index.storeId) ? index.sources : [];
+  return index && isTrusted(index, backend) ? index.sources : [];
 }
 
 export async function readProgress(): Promise<Progress> {

@@ -22,7 +22,10 @@ export async function askBackend(): Promise<HealthReply> {
 }
 
 /** Cached and bundled data belong to one store, so that sample records never linger beside real ones. */
-export async function isOfCurrentStore(storeId: string): Promise<boolean> {
-  const backend = await knownBackend.read();
+export function isOfStoreOf(backend: HealthReply | null | undefined, storeId: string): boolean {
   return !backend || backend.storeId === storeId;
+}
+
+export async function isOfCurrentStore(storeId: string): Promise<boolean> {
+  return isOfStoreOf(await knownBackend.read(), storeId);
 }
