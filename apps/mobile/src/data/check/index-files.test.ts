@@ -1,4 +1,5 @@
 import { nameMatcher } from '@consumer-safety/core/check/match-name';
+import { textFiles } from '../../platform/text-files';
 import { amendIndex, entriesNamed, writeIndex } from './index-files.ts';
 
 jest.mock('../../platform/text-files', () => {
@@ -29,4 +30,19 @@ test('the newest come first, and amended names hide no others', async () => {
   await amendIndex(days.slice(1).map((day) => entry(day, 'Quillby kettle', day)));
   expect(await idsNamed('voltmoth', 3)).toEqual([days[0]]);
   expect(await idsNamed('quillby', 1)).toEqual([days.at(-1)]);
+});
+
+test('a list is rewritten only for a line that it lacks', async () => {
+  const kettle = { ...entry('a', 'Voltmoth kettle'), barcodes: ['08809999000013'] };
+  await writeIndex([kettle]);
+  const update = jest.spyOn(textFiles, 'update');
+  async function listsWrittenFor(changed) {
+    update.mockClear();
+    await amendIndex([changed]);
+    return update.mock.calls.flatMap(([file]) => /keys|names/.exec(file)?.[0] ?? []);
+  }
+  expect(await listsWrittenFor({ ...entry('b', 'Pipwick lamp'), scope: 'overseas' })).toEqual([]);
+  expect(await listsWrittenFor({ ...kettle, withdrawn: true })).toEqual([]);
+  expect(await listsWrittenFor({ ...kettle, title: 'Quillby kettle' })).toEqual(['names']);
+  expect(await listsWrittenFor({ ...kettle, barcodes: ['08809999000020'] })).toEqual(['keys']);
 });

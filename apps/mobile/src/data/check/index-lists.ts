@@ -30,6 +30,12 @@ export function writeList(file: string, lines: string[]): Promise<void> {
   return changeList(file, () => lines);
 }
 
-export function addToList(file: string, lines: string[]): Promise<void> {
-  return changeList(file, (text) => whole(text).split('\n').slice(1, -1).concat(lines));
+const linesOf = (list: string): string[] => list.split('\n').slice(1, -1);
+
+/** Most news is not for the index, or amends a recall without changing its line. */
+export async function addToList(file: string, lines: string[]): Promise<void> {
+  if (lines.length === 0) return;
+  const listed = new Set(linesOf(await readList(file)));
+  if (lines.every((line) => listed.has(line))) return;
+  await changeList(file, (text) => linesOf(whole(text)).concat(lines));
 }
