@@ -23,6 +23,13 @@ test.each([
   ['the room is full of smoke', 'fire'],
   ['지난주 금요일에 산 충전기에서 타는 냄새가 나요', 'fire'],
   ["I don't know if my daughter bit a laundry pod", 'poison'],
+  ['다리미를 애가 손바닥으로 잡았어요', 'hurt'],
+  ['약통이 비어 있고 애가 계속 자요', 'hurt'],
+  ['my niece thought the hearing aid batteries were candy', 'hurt'],
+  ["she's clutching her neck and can't talk", 'hurt'],
+  ['밸브 잠갔는데도 쉬 소리 나고 냄새가 심해요', 'gas'],
+  ['the space heater set the curtains alight', 'fire'],
+  ['세탁기 만지자마자 찌릿했어요', 'life'],
   ['구급차 불러야 하나요', 'hurt'],
 ])('%s is an emergency', (text, id) => expect(findEmergency(text)?.id).toBe(id));
 
@@ -38,4 +45,6 @@ test.each([
   '주문한 충전기 왔어요 근데 불량이에요',
   '아기 바운서가 안 움직여요',
   '이게 무슨 환불이야',
+  '아이가 가지고 놀 자석 블록 추천해 주세요',
+  'my son opened the box and the battery was dead, can I get a refund',
 ])('%s is none', (text) => expect(findEmergency(text)).toBeUndefined());

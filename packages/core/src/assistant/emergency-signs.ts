@@ -56,6 +56,17 @@ const SYMPTOM =
 const FELL = /[서로]떨어[졌져]|굴러떨어|추락|\bfell (?:off|out|from|down)/;
 const SMALL_OBJECT =
   /동전|구슬|비비탄|레고|블[록럭]|부품|조각|단추|스티커|클립|나사|압정|핀을?|유리|플라스틱|비닐|슬라임|클레이|크레[파용]|장난감|\b(?:coin|bead|marble|lego|piece|part|button|screw|pin|glass|plastic|slime|crayon|toy)s?\b/;
+const HOT_THING =
+  /다리미|고데기|인덕션|불판|난로|화로|프라이팬|냄비|\biron\b|straightener|stove|\bhob\b|oven|grill|radiator|\bpan\b/;
+const TOUCHED = /잡았|만[졌져]|짚[었어]|닿[았아]|grabbed|touched/;
+const PILLS = /약[통병봉]|알약|\bpills?\b|(?:medicine|pill) bottle/;
+const MISHAP =
+  /먹[은던]|가지고놀|갖고놀|[뱃몸]속|비어|비었|열[었어]|뜯[었어]|candy|sweets|playing with|played with|unaccounted|empty|opened|got (?:at|to)\b/;
+const DISTRESS =
+  /목을(?:잡|움켜|부여)|침을?(?:못삼|질질)|목소리가?(?:쉬|안나)|꼼짝|얼굴.{0,4}(?:파묻|묻[혀혔])|(?:팔|다리|손|몸)에힘이(?:안|없|빠)|(?:허벅지|손|팔|다리|발|살|피부)[이가]다?익|clutching|can ?t (?:talk|speak|swallow|feel|stand up)|drooling|(?:not|won ?t) com(?:e|ing) (?:a?round|to\b(?! \w))|\bstung\b|(?:lungs?|throat|eyes|stomach|head) (?:\w+ )?(?:hurt|burn|sting)|(?:hit|struck|landed on) (?:the|my|our) (?:baby|son|daughter|kid|child|toddler)/;
+/** Found only where a message has no word of buying, choosing or asking for a list. */
+const NOT_SHOPPING =
+  /^(?![\s\S]*(?:추천|사[려도줄]|살까|구[입매]|주문|배송|환불|교환|리콜|인증|\bbuy|order|deliver|refund|recall|recommend|\bsafe\b|\bbest\b))/;
 const IMPOSTOR =
   /피싱|원격.{0,3}(?:앱|제어|조종)|remote (?:access|control) app|사기[꾼범]|검찰|검사라|금감원|금융감독원이|수사관|사칭|대환대출|안전계좌|(?:범죄|사건)에?(?:연루|이용)|safe account|account (?:was|is|had been) (?:used|involved)|(?:경찰|은행|카드사|아들|딸|자녀|직원)이?라[는고며면]|scam|phish|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/;
 const SECRET =
@@ -92,6 +103,11 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   ],
   [
     'gas',
+    /밸브|가스(?:레인지|렌지|통|관)|\b(?:hob|burner|valve)\b/,
+    /냄새가?(?:심|진동|계속)|쉬+익?소리|stinks|reeks|unlit|hissing/,
+  ],
+  [
+    'gas',
     /(?:계란|달걀)썩|썩은(?:계란|달걀)|rotten egg|sulfur|sulphur/,
     /가스|보일러|레인지|부엌|주방|stove|boiler|heater|kitchen|pipe/,
   ],
@@ -113,12 +129,12 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   ],
   [
     'fire',
-    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|불길이|(?<![환지선후])불이야|연기[가로].{0,4}(?:가득|꽉|새어|솟|뿜|모락)|화재가?(?:났|발생)|smoking|smoke (?:is |s |started |keeps )?(?:com|pour|billow|ris|fill|from|everywhere)|(?:full of|filled with|filling with|smell|see) smoke\b(?! (?:detector|alarm))|(?:there s|there is|started|have) a fire\b(?! (?:risk|hazard|tv|alarm|extinguisher))|ablaze|blew up|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
+    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|불길이|(?<![환지선후])불이야|연기[가로].{0,4}(?:가득|꽉|새어|솟|뿜|모락)|화재가?(?:났|발생)|smoking|smoke (?:is |s |started |keeps )?(?:com|pour|billow|ris|fill|from|everywhere)|(?:full of|filled with|filling with|smell|see) smoke\b(?! (?:detector|alarm))|(?:there s|there is|started|have) a fire\b(?! (?:risk|hazard|tv|alarm|extinguisher))|ablaze|alight|(?:이불|커튼|벽지|소파|매트)[이가]타[요고들는]|blew up|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
   ],
   [
     'fire',
     POWERED,
-    /터[졌졋]|쉭|치익|지지?직|타닥|[펑퍽]하|녹[았아고]|[게이가]타[고버]|탔[어는]|그을|sparked|scorch|popping|crackl|sizzl|melt(?:ed|ing)|smells? burnt/,
+    /터[졌졋]|쉭|치익|지지?직|타닥|[펑퍽]하|녹[았아고]|[게이가]타[고버]|탔[어는]|그을|sparked|scorch|charred|went (?:bang|pop)|popping|crackl|sizzl|melt(?:ed|ing)|smells? burnt/,
   ],
   [
     'battery-swollen',
@@ -141,6 +157,10 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
     anyOf(UNWELL, FELL, /[코귀](?:구멍|속)?에.{0,8}(?:넣|들어[갔가])|(?:up|in) (?:his|her|their) (?:nose|ear)/),
   ],
   ['hurt', BODY_PART, SYMPTOM],
+  // People often tell only the scene: who was near what.
+  ['hurt', NOT_SHOPPING, DISTRESS],
+  ['hurt', NOT_SHOPPING, PERSON, HOT_THING, TOUCHED],
+  ['hurt', NOT_SHOPPING, PERSON, anyOf(BATTERY, MAGNET_OR_BEAD, CHEMICAL, PILLS), MISHAP],
   [
     'hurt',
     /살려[줘주]|구급차|119[를에]?(?:불|부[르를]|전화)|응급실[에을]?(?:가야|갈까|가는)|ambulance|(?:call|ring) (?:119|911|999)|(?:go|take \w+|rush \w+) to (?:the )?(?:er|a&e|emergency|hospital)\b/,

@@ -21,8 +21,8 @@ const SEIZURE = anyOf(
   /seizure|seizing|convuls|(?:having|had) a fit\b|eyes (?:are |have )?roll|(?:foam|froth)ing at|(?:shaking|jerking|twitching) (?:all over|uncontroll|violent)/,
 );
 const ELECTRIC_SHOCK = anyOf(
-  /감전(?:[됐되당돼된]|이[에요])|(?<![충발무])전기[가에를]?(?:[통올왔맞][했한해라랐어았]|먹[었은고])|(?:콘센트|멀티탭|플러그).{0,10}(?:젓가락|포크|쇠|핀|열쇠|손가락|클립).{0,4}(?:[꽂넣찔]|쑤[셨셔])/,
-  /electrocuted|(?:got|gave \w+|had an?) (?:an? )?(?:\w+ )?(?:electric(?:al)? )?(?:shock|jolt)|zapped|shocked (?:me|him|her)(?:self)? when|(?:fork|knife|key|finger|pin|clip)s? in(?:to)? (?:the|an?) (?:\w+ )?(?:outlet|socket)/,
+  /감전(?:[됐되당돼된]|이[에요])|(?:만[졌지져]|닿[았자아]|꽂[다았]).{0,8}찌릿|(?<![충발무])전기[가에를]?(?:[통올왔맞][했한해라랐어았]|먹[었은고])|(?:콘센트|멀티탭|플러그).{0,10}(?:젓가락|포크|쇠|핀|열쇠|손가락|클립).{0,4}(?:[꽂넣찔]|쑤[셨셔])/,
+  /electrocuted|touched (?:the|an?) (?:\w+ )?wire|(?:got|gave \w+|had an?) (?:an? )?(?:\w+ )?(?:electric(?:al)? )?(?:shock|jolt)|zapped|shocked (?:me|him|her)(?:self)? when|(?:fork|knife|key|finger|pin|clip)s? in(?:to)? (?:the|an?) (?:\w+ )?(?:outlet|socket)/,
 );
 const BURN = anyOf(
   /데[였었여어](?:요|어|는|서|다)|[데덴]인?[거것]같|화상[을도]?(?:입[었어은]|당[했한])|(?:끓는|뜨거운|펄펄|끓던).{0,12}(?:뒤집어[썼쓰써]|끼얹)|(?:옷|머리|몸)(?:카락)?에불이?붙/,
