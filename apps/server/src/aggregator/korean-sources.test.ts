@@ -7,7 +7,7 @@ import * as portal from '@consumer-safety/connectors/testing/korean-portals';
 import { KEY, KOREAN_SOURCES } from '@consumer-safety/connectors/testing/korean-sources';
 import { NO_REAL_DATA, shared } from '@consumer-safety/connectors/testing/real-data';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { importFile } from '../services/import-file.ts';
+import { importFile } from '../services/import-files.ts';
 import { openMemoryStore } from '../store/open-store.ts';
 import { syncWorld } from '../testing/sync-world.ts';
 
@@ -24,7 +24,7 @@ async function recordsIn(store, id) {
 async function imported(id, files) {
   const store = await openMemoryStore('import');
   onTestFinished(() => store.close());
-  for (const file of files) await importFile(store, sourceOf(id), bytesOf(file), NOW);
+  for (const file of files) await store.write((writer) => importFile(writer, sourceOf(id), bytesOf(file), NOW));
   return recordsIn(store, id);
 }
 

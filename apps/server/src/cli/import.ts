@@ -3,8 +3,8 @@ import { type Bytes, UnreadableInput } from '@consumer-safety/connectors/kit/sou
 import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
 import { loadRoster } from '../aggregator/roster.ts';
-import { importFile } from '../services/import-file.ts';
-import { type ImportPlan, planFiles, planFolder } from '../services/import-plan.ts';
+import { type FileOutcome, importFiles } from '../services/import-files.ts';
+import { type ImportPlan, type PlannedFile, planFiles, planFolder } from '../services/import-plan.ts';
 import { type Counts, compactAfter } from '../services/store-rows.ts';
 import type { ContentStore } from '../store/content-store.ts';
 import { openStore } from '../store/open-store.ts';
@@ -20,20 +20,44 @@ interface Report {
   failures: { file: string; reason: string }[];
 }
 
-async function importAll(store: ContentStore, { files, strays }: ImportPlan): Promise<Report> {
+function reportOf(outcomes: FileOutcome[], strays: string[]): Report {
   const failures = strays.map((file) => ({ file, reason: 'its name is not a source id' }));
   const report: Report = { sources: [], refusals: [], failures };
-  const bar = new SingleBar({ format: '{bar} {percentage}% {source}', clearOnComplete: true, barsize: 30 });
-  bar.start(
-    files.reduce((sum, { size }) => sum + size, 0),
-    0,
-    { source: '' },
-  );
+  for (const outcome of outcomes) {
+    const { source, path } = outcome.file;
+    const totals = report.sources.find(({ id }) => id === source.id) ?? {
+      id: source.id,
+      added: 0,
+      changed: 0,
+      unchanged: 0,
+      refused: 0,
+    };
+    if (!report.sources.includes(totals)) report.sources.push(totals);
+    if ('failure' in outcome) {
+      failures.push({ file: path, reason: outcome.failure });
+      continue;
+    }
+    for (const count of COUNTS) totals[count] += outcome.report[count];
+    report.refusals.push(...outcome.report.refusals.map((refusal) => ({ file: path, ...refusal })));
+  }
+  return report;
+}
 
-  async function* read(path: string, source: string): Bytes {
+async function importAll(store: ContentStore, { files, strays }: ImportPlan): Promise<Report> {
+  const bytesBefore = new Map<PlannedFile, number>();
+  let total = 0;
+  for (const file of files) {
+    bytesBefore.set(file, total);
+    total += file.size;
+  }
+  const bar = new SingleBar({ format: '{bar} {percentage}% {source}', clearOnComplete: true, barsize: 30 });
+  bar.start(total, 0, { source: '' });
+
+  async function* read(file: PlannedFile): Bytes {
+    bar.update(bytesBefore.get(file) ?? 0, { source: file.source.id });
     try {
-      for await (const chunk of createReadStream(path)) {
-        bar.increment(chunk.length, { source });
+      for await (const chunk of createReadStream(file.path)) {
+        bar.increment(chunk.length);
         yield chunk;
       }
     } catch (error) {
@@ -42,29 +66,12 @@ async function importAll(store: ContentStore, { files, strays }: ImportPlan): Pr
   }
 
   try {
-    for (const { source, path } of files) {
-      const totals = report.sources.find(({ id }) => id === source.id) ?? {
-        id: source.id,
-        added: 0,
-        changed: 0,
-        unchanged: 0,
-        refused: 0,
-      };
-      if (!report.sources.includes(totals)) report.sources.push(totals);
-      try {
-        const result = await importFile(store, source, read(path, source.id), new Date().toISOString());
-        for (const count of COUNTS) totals[count] += result[count];
-        report.refusals.push(...result.refusals.map((refusal) => ({ file: path, ...refusal })));
-      } catch (error) {
-        if (!(error instanceof UnreadableInput)) throw error;
-        failures.push({ file: path, reason: error.message });
-      }
-    }
+    const report = reportOf(await importFiles(store, files, read), strays);
     await compactAfter(store, report.sources);
+    return report;
   } finally {
     bar.stop();
   }
-  return report;
 }
 
 function printReport({ sources, refusals }: Report): void {

@@ -2,7 +2,7 @@ import { SOURCES } from '@consumer-safety/connectors/sources/catalogue';
 import { fdaRow, opssNotice } from '@consumer-safety/connectors/testing/overseas/invented';
 import { expect, onTestFinished, test } from 'vitest';
 import { openMemoryStore } from '../store/open-store.ts';
-import { importFile } from './import-file.ts';
+import { importFile } from './import-files.ts';
 
 const DAY = '2030-01-02';
 
@@ -14,7 +14,7 @@ async function storeOf(sourceId) {
     async function* bytes() {
       yield Buffer.from(JSON.stringify(document));
     }
-    await importFile(store, source, bytes(), `${DAY}T00:00:00.000Z`);
+    await store.write((writer) => importFile(writer, source, bytes(), `${DAY}T00:00:00.000Z`));
     const items = [];
     await store.forEach((item) => void items.push(item));
     return items;

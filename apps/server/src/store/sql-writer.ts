@@ -4,8 +4,7 @@ import { indexVersion } from '@consumer-safety/core/search/document';
 import { positionOfItem } from '@consumer-safety/core/search/position';
 import type { Sql } from '@consumer-safety/service/database';
 import type { Notes, WriteOutcome, Writer } from './content-store.ts';
-import { entryOf } from './index/entry.ts';
-import { SegmentBuilder } from './index/segment-builder.ts';
+import { IndexChanges } from './index/index-changes.ts';
 import { addSegment, dropSegments, listSegments, mergeSegments } from './index/segment-table.ts';
 import { writeMeta } from './meta.ts';
 import { notesIn } from './notes.ts';
@@ -18,7 +17,7 @@ const positionOfRecord = ({ arrival, item }: StoredRecord): number => positionOf
 export class SqlWriter implements Writer {
   readonly notes: Notes;
   readonly #sql: Sql;
-  readonly #segment = new SegmentBuilder();
+  readonly #index = new IndexChanges();
   readonly #changedSources = new Set<string>();
   readonly #changedRepeats = new Set<string>();
   readonly #recallKeys = new Set<string>();
@@ -90,11 +89,11 @@ export class SqlWriter implements Writer {
     for (const key of await sharedKeys(this.#sql, [...this.#recallKeys])) this.#changedRepeats.add(key);
     for (const key of this.#changedRepeats) {
       const copies = await copiesOf(this.#sql, key);
-      for (const copy of copies) this.#segment.remove(positionOfRecord(copy));
+      for (const copy of copies) this.#index.remove(positionOfRecord(copy));
       for (const { listed, others } of listedCopies(copies))
-        this.#segment.add(positionOfRecord(listed), entryOf(listed.item, others));
+        this.#index.add(positionOfRecord(listed), listed.item, others);
     }
-    await addSegment(this.#sql, this.#segment);
+    await addSegment(this.#sql, this.#index.builder());
     for (const sourceId of this.#changedSources) {
       await this.#sql.run('DELETE FROM totals WHERE source_id = ?', sourceId);
       await this.#sql.run(
@@ -119,14 +118,14 @@ export class SqlWriter implements Writer {
     const key = storedRepeatKey(record.item);
     const isCase = record.item.type === 'case';
     if (key) (isCase ? this.#changedRepeats : this.#recallKeys).add(key);
-    if (!key || !isCase) this.#segment.add(positionOfRecord(record), entryOf(record.item));
+    if (!key || !isCase) this.#index.add(positionOfRecord(record), record.item);
     this.#changedSources.add(record.item.sourceId);
     return key;
   }
 
   async #delete(record: StoredRecord): Promise<void> {
     await this.#sql.run('DELETE FROM items WHERE arrival = ?', record.arrival);
-    this.#segment.remove(positionOfRecord(record));
+    this.#index.remove(positionOfRecord(record));
     const key = storedRepeatKey(record.item);
     if (key) this.#changedRepeats.add(key);
     this.#changedSources.add(record.item.sourceId);
