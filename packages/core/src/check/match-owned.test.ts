@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { CONCEPTS } from '../lexicon/lexicon.ts';
 import { confirmReads } from './confirm-reads.ts';
 import { ownedMatcher } from './match-owned.ts';
+import { namesOf } from './names-of-recall.ts';
 import { FAMILIES } from './owned/families.ts';
 import { otherYearsTest } from './owned/model-year.ts';
 
@@ -56,7 +57,11 @@ test.each([
   ['들녘허브 박하', { title: '들녘허브천마', maker: '(주)들녘허브' }, false],
   ['삼성 냉장고', { title: 'Samsung washing machines' }, false],
   ['현대 아반떼', { title: '쏘나타', maker: '현대자동차(주)' }, false],
-])('%s', (name, recall, matched) => expect(ownedMatcher(name)(recall)).toBe(matched));
+])('%s', (name, recall, matched) => {
+  const matches = ownedMatcher(name);
+  expect(matches(recall)).toBe(matched);
+  if (matched && matches.hint) expect(namesOf(recall)).toMatch(matches.hint);
+});
 
 test.each([
   ['현대 볼트모스 2015', [2021, 2022], false],

@@ -7,7 +7,11 @@ import { otherYearsTest } from './owned/model-year.ts';
 import { finderOf, SPELLED, wordsOfNotice } from './owned/notice-words.ts';
 import { type OwnedName, readOwnedName } from './owned/owned-name.ts';
 
-type Matcher = (recall: Named) => boolean;
+export interface OwnedMatcher {
+  (recall: Named): boolean;
+  /** Is found in `namesOf` every recall that matches. A name that may match by its sound has none. */
+  hint?: RegExp;
+}
 
 // A short sound is shared by many words, so it counts only beside something else that agrees.
 const SURE_ENOUGH = { withBoth: 3, withItsKind: 4, atTheHead: 6, alone: 7, withItsModel: 9 };
@@ -30,7 +34,13 @@ function surenessNeeded(kind: KindAgreement | undefined, atTheHead: boolean, has
   return atTheHead && hasMoreWords ? SURE_ENOUGH.atTheHead : SURE_ENOUGH.alone;
 }
 
-function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
+function eitherOf(hints: (RegExp | undefined)[]): RegExp | undefined {
+  return hints.every((hint) => hint !== undefined)
+    ? new RegExp(hints.map(({ source }) => source).join('|'))
+    : undefined;
+}
+
+function matcherOf({ own, kinds, doubt }: OwnedName): OwnedMatcher {
   const [brand, ...models] = own.map((term, at) => ({ term, ...finderOf(own, at) }));
   if (!brand) return () => false;
   const wellKnown = brand.term.concepts.length > 0;
@@ -41,7 +51,7 @@ function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
   const needsWholeWord = !wellKnown && own.length + kinds.length === 1 && /^[가-힣]{2}$/.test(brand.term.text);
   const code = models.find(({ term }) => isModelCode(term));
 
-  return (recall) => {
+  const matches: OwnedMatcher = (recall) => {
     const { title, maker = '' } = recall;
     const isForeign = !/[가-힣]/.test(maker + title);
     // A notice may name only the importer or the parent company.
@@ -100,15 +110,21 @@ function matcherOf({ own, kinds, doubt }: OwnedName): Matcher {
     const endsAlike = ({ text }: Term): boolean => title.includes(text.slice(-2));
     return kind !== undefined || !brand.findIn(makerWords) || unexplained.every(endsAlike);
   };
+  // A match without the brand has every model, so any one of their hints will do.
+  const withoutBrand = isNamedCar || code ? [(code ?? models.find(({ hint }) => hint))?.hint] : [];
+  matches.hint = eitherOf([brand.hint, ...withoutBrand]);
+  return matches;
 }
 
 /**
  * Whether a recall may be of this very product. Undefined for a name that says only what kind of thing it is, such as
  * "milk": every recall of anyone's milk would raise an alert, and people would learn to ignore them.
  */
-export function ownedMatcher(name: string): Matcher | undefined {
+export function ownedMatcher(name: string): OwnedMatcher | undefined {
   const matchers = readOwnedName(name).map(matcherOf);
   if (matchers.length === 0) return undefined;
   const isOfOtherYears = otherYearsTest(name);
-  return (recall) => !isOfOtherYears(recall) && matchers.some((matches) => matches(recall));
+  const isOwned: OwnedMatcher = (recall) => !isOfOtherYears(recall) && matchers.some((matches) => matches(recall));
+  isOwned.hint = eitherOf(matchers.map(({ hint }) => hint));
+  return isOwned;
 }

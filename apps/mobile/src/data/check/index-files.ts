@@ -73,7 +73,7 @@ export async function amendIndex(changed: RecallEntry[]): Promise<void> {
   }
 }
 
-export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
+async function partsUnder(keys: string[]): Promise<number[]> {
   const text = await readList(KEYS_FILE);
   const parts = new Set<number>();
   for (const key of keys) {
@@ -82,7 +82,11 @@ export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
       parts.add(Number(text.slice(at + needle.length, text.indexOf(';', at))));
     }
   }
-  return (await Promise.all([...parts].map(readPart))).flat();
+  return [...parts];
+}
+
+export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
+  return (await Promise.all((await partsUnder(keys)).map(readPart))).flat();
 }
 
 /** The part of each line that matches, newest first. */
@@ -116,7 +120,16 @@ export async function entriesNamed(matcher: NameMatcher, most: number): Promise<
   return named.sort(newestFirst).slice(0, most);
 }
 
-/** One part at a time, so that the screen stays alive. */
-export async function visitAllEntries(visit: (entries: RecallEntry[]) => void): Promise<void> {
-  for (const part of ALL_PARTS) visit(await readPart(part));
+/**
+ * Visits at least the entries that have one of the keys or the hint in their names, and with no hint all. One part at a
+ * time, so that the screen stays alive.
+ */
+export async function visitEntries(
+  keys: string[],
+  hint: RegExp | undefined,
+  visit: (entries: RecallEntry[]) => void,
+): Promise<void> {
+  const named = hint ? partsNaming(await readList(NAMES_FILE), { hint, isNamed: () => true }) : ALL_PARTS;
+  const wanted = new Set([...named, ...(await partsUnder(keys))]);
+  for (const part of ALL_PARTS) if (wanted.has(part)) visit(await readPart(part));
 }

@@ -1,9 +1,9 @@
-import { type Hit, matchCodes } from '@consumer-safety/core/check/match-code';
+import { type Hit, keysOfCode, matchCodes } from '@consumer-safety/core/check/match-code';
 import { readCode } from '@consumer-safety/core/check/read-code';
 import { newestFirst, type RecallEntry } from '@consumer-safety/core/check/recall-entry';
 import { defineStrings } from '../../i18n/strings.ts';
 import { notifications } from '../../platform/notifications';
-import { visitAllEntries } from '../check/index-files.ts';
+import { visitEntries } from '../check/index-files.ts';
 import { readIndex } from '../check/recall-index.ts';
 import { loadLanguageTools } from '../content/load-language-tools.ts';
 import { type Product, products } from './products.ts';
@@ -17,19 +17,27 @@ const strings = defineStrings('productAlert', {
 // A broad name can match hundreds of old notices, of which only the newest are worth keeping.
 const MAX_FOUND_AT_ONCE = 20;
 
-type Finder = (recalls: RecallEntry[]) => Hit<RecallEntry>[];
+const NO_NAME = /(?!)/;
+
+interface Finder {
+  /** With the `hint`, these tell where in the index a hit can be. */
+  keys: string[];
+  hint?: RegExp;
+  find(recalls: RecallEntry[]): Hit<RecallEntry>[];
+}
 
 async function finderFor({ name, code }: Product): Promise<Finder> {
   const isOwned = (await loadLanguageTools()).ownedMatcher(name);
   // A code may be all that was typed as the name.
   const codes = [code ?? '', name].map(readCode);
-  return (recalls) => {
+  function find(recalls: RecallEntry[]): Hit<RecallEntry>[] {
     const byCode = matchCodes(codes, recalls);
     const byName = isOwned
       ? recalls.filter((recall) => isOwned(recall) && !byCode.some(({ id }) => id === recall.id))
       : [];
     return [...byCode, ...byName.map((recall) => ({ ...recall, reason: 'name' as const }))];
-  };
+  }
+  return { keys: codes.flatMap(keysOfCode), hint: isOwned ? isOwned.hint : NO_NAME, find };
 }
 
 type Match = Product['matches'][number];
@@ -89,16 +97,16 @@ async function notify(product: Product, news: Hit<RecallEntry>[]): Promise<void>
 
 export async function alertFor(recalls: RecallEntry[]): Promise<void> {
   for (const product of recalls.length > 0 ? await products.read() : []) {
-    const hits = (await finderFor(product))(recalls);
+    const hits = (await finderFor(product)).find(recalls);
     if (hits.length > 0) await notify(product, await record(product.id, hits, { seen: false }));
   }
 }
 
 /** Compares a product with the whole index. `seen` is for when the person is looking at the result. */
 export async function checkProduct(product: Product, seen: boolean): Promise<Hit<RecallEntry>[]> {
-  const find = await finderFor(product);
+  const { keys, hint, find } = await finderFor(product);
   const hits: Hit<RecallEntry>[] = [];
-  if (!(await readIndex(() => visitAllEntries((entries) => hits.push(...find(entries)))))) return [];
+  if (!(await readIndex(() => visitEntries(keys, hint, (entries) => hits.push(...find(entries)))))) return [];
   hits.sort((a, b) => Number(b.reason === 'code') - Number(a.reason === 'code') || newestFirst(a, b));
   return record(product.id, hits.slice(0, MAX_FOUND_AT_ONCE), { seen, checked: true });
 }

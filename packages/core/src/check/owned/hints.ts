@@ -5,20 +5,24 @@ import { isHangul, stem } from '../../search/tokens.ts';
 
 const BETWEEN_WORDS = '[^a-z0-9가-힣]*';
 
-/** Runs of a key's letters, one of which is in every form of it that is recognised. */
-function runsOf(key: string, allowsSlip: boolean): string[] {
-  if (isHangul(key)) return [key];
-  // The stem "fry" is not in "fries", nor "knife" in "knives".
-  const start = stem(key).replace(/(?<=.)(?:y|fe?)$/, '');
-  const half = Math.floor(key.length / 2);
-  // One slip leaves a half whole. The letter between them is left out, since it may be swapped with a neighbour.
-  return allowsSlip ? [start, key.slice(0, half), key.slice(half + 1)] : [start];
+/** The letters that every form of a key starts with: the stem "fry" is not in "fries", nor "knife" in "knives". */
+function spacedAnyhow(key: string): string {
+  const letters = isHangul(key) ? key : stem(key).replace(/(?<=.)(?:y|fe?)$/, '');
+  return [...letters].join(BETWEEN_WORDS);
 }
 
-/** For any of the keys, however it is spaced. A key is only letters and digits, so none needs escaping. */
+/** A slip changes at most two letters in a row, and never the first. */
+function withASlip(key: string): string[] {
+  return Array.from({ length: key.length - 2 }, (_, at) => `${key.slice(0, at + 1)}.{1,3}${key.slice(at + 3)}`);
+}
+
+/** For any of the keys. A key is only letters and digits, so none needs escaping. */
 export function spellingHint(keys: string[], allowsSlip: (key: string) => boolean): RegExp {
-  const runs = keys.flatMap((key) => runsOf(key, allowsSlip(key)));
-  return new RegExp(runs.map((run) => [...run].join(BETWEEN_WORDS)).join('|'));
+  return new RegExp(
+    [...keys.map(spacedAnyhow), ...keys.filter((key) => !isHangul(key) && allowsSlip(key)).flatMap(withASlip)].join(
+      '|',
+    ),
+  );
 }
 
 /** How a word may be spelled at its start, for each sound that it may start with. */

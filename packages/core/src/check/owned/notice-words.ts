@@ -119,6 +119,8 @@ export function hasName(words: string[], name: string): boolean {
 }
 
 interface Finder {
+  /** Is found in the folded text of every notice that has the term. A term that may be found by its sound has none. */
+  hint?: RegExp;
   /** A quick look, which is false only if the notice neither spells the term nor has its sound in its maker or title. */
   mayBeIn(recall: Named): boolean;
   isSpelledIn(words: string[]): boolean;
@@ -160,5 +162,10 @@ export function finderOf(terms: Term[], at: number): Finder {
       hint.test(texts.all) || (sounds.length > 0 && mayStart.test(texts.names) && soundedIn(wordsOf(texts.names)) > 0)
     );
   }
-  return { mayBeIn, isSpelledIn, findIn: (words) => (isSpelledIn(words) ? SPELLED : soundedIn(words)) };
+  return {
+    hint: sounds.length === 0 ? hint : undefined,
+    mayBeIn,
+    isSpelledIn,
+    findIn: (words) => (isSpelledIn(words) ? SPELLED : soundedIn(words)),
+  };
 }
