@@ -89,35 +89,40 @@ export async function entriesUnder(keys: string[]): Promise<RecallEntry[]> {
   return (await Promise.all((await partsUnder(keys)).map(readPart))).flat();
 }
 
-/** The part of each line that matches, newest first. */
-function* partsNaming(list: string, { hint, isNamed }: NameMatcher): Generator<number> {
+interface NameLine {
+  day: string;
+  part: number;
+}
+
+/** The lines that match, newest first. */
+function* linesNaming(list: string, { hint, isNamed }: NameMatcher): Generator<NameLine> {
   const next = new RegExp(hint, 'g');
   for (let found = next.exec(list); found; found = next.exec(list)) {
     const end = list.indexOf('\n', found.index + 1);
     if (end < 0) return;
-    const [, names = '', part] = list.slice(list.lastIndexOf('\n', found.index) + 1, end).split('\t');
-    if (isNamed(names)) yield Number(part);
+    const [day = '', names = '', part] = list.slice(list.lastIndexOf('\n', found.index) + 1, end).split('\t');
+    if (isNamed(names)) yield { day, part: Number(part) };
     next.lastIndex = end;
   }
 }
 
 /** The latest entries that have a name. */
 export async function entriesNamed(matcher: NameMatcher, most: number): Promise<RecallEntry[]> {
-  const parts = partsNaming(await readList(NAMES_FILE), matcher);
-  const read = new Set<number>();
-  const named: RecallEntry[] = [];
+  const lines = linesNaming(await readList(NAMES_FILE), matcher);
+  const named = new Map<string, RecallEntry>();
   // Outdated lines lead to nothing, so one round may not be enough.
-  while (named.length < most) {
-    const round: number[] = [];
-    for (let next = parts.next(); !next.done; next = parts.next()) {
-      if (read.has(next.value)) continue;
-      read.add(next.value);
-      if (round.push(next.value) === most) break;
-    }
+  while (named.size < most) {
+    const round: NameLine[] = [];
+    for (let next = lines.next(); !next.done; next = lines.next()) if (round.push(next.value) === most) break;
     if (round.length === 0) break;
-    named.push(...(await Promise.all(round.map(readPart))).flat().filter((entry) => matcher.isNamed(namesOf(entry))));
+    const days = new Set(round.map(({ day }) => day));
+    const parts = await Promise.all([...new Set(round.map(({ part }) => part))].map(readPart));
+    for (const entry of parts.flat()) {
+      // The day rules out nearly all of a part, at far less cost than the names.
+      if (days.has(entry.publishedAt ?? '') && matcher.isNamed(namesOf(entry))) named.set(entry.id, entry);
+    }
   }
-  return named.sort(newestFirst).slice(0, most);
+  return [...named.values()].sort(newestFirst).slice(0, most);
 }
 
 /**
@@ -129,7 +134,9 @@ export async function visitEntries(
   hint: RegExp | undefined,
   visit: (entries: RecallEntry[]) => void,
 ): Promise<void> {
-  const named = hint ? partsNaming(await readList(NAMES_FILE), { hint, isNamed: () => true }) : ALL_PARTS;
+  const named = hint
+    ? Array.from(linesNaming(await readList(NAMES_FILE), { hint, isNamed: () => true }), ({ part }) => part)
+    : ALL_PARTS;
   const wanted = new Set([...named, ...(await partsUnder(keys))]);
   for (const part of ALL_PARTS) if (wanted.has(part)) visit(await readPart(part));
 }
