@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Reads } from '@consumer-safety/service/database';
 import type { SourceTotals } from './content-store.ts';
 import { type LiveSegment, liveSegments } from './index/find.ts';
@@ -6,10 +5,10 @@ import { arraysIn, Segment } from './index/segment.ts';
 import type { SegmentCache } from './index/segment-cache.ts';
 import { listSegments } from './index/segment-table.ts';
 import { readMeta, requireOwnIndex } from './meta.ts';
+import { sharedRead } from './shared-read.ts';
 
 // Shorter than it takes anyone to learn that a write has ended.
 const TRUSTED_MS = 10;
-const PATIENCE_MS = 1000;
 
 /** The index and the totals. The totals are read first, so that no answer names a source as fresher than it was searched. */
 export interface View {
@@ -38,7 +37,7 @@ export class CurrentView {
   #view?: View;
   #readAt = Number.NEGATIVE_INFINITY;
   #writtenAt = 0;
-  #refreshing?: Promise<View>;
+  readonly #refresh = sharedRead(() => this.#catchUp());
 
   constructor(sql: Reads, cache: SegmentCache) {
     this.#sql = sql;
@@ -47,22 +46,12 @@ export class CurrentView {
 
   get(): View | Promise<View> {
     const trusted = this.#readAt > this.#writtenAt && performance.now() < this.#readAt + TRUSTED_MS;
-    if (this.#view && trusted) return this.#view;
-    this.#refreshing ??= this.#refresh();
-    return this.#refreshing;
+    return this.#view && trusted ? this.#view : this.#refresh();
   }
 
   /** A write of our own shows at once. */
   noteWrite(): void {
     this.#writtenAt = performance.now();
-  }
-
-  #refresh(): Promise<View> {
-    const last = this.#view;
-    const fresh = this.#catchUp().finally(() => {
-      this.#refreshing = undefined;
-    });
-    return last ? Promise.race([fresh.catch(() => last), setTimeout(PATIENCE_MS, last, { ref: false })]) : fresh;
   }
 
   async #catchUp(): Promise<View> {
