@@ -48,6 +48,22 @@ test('counts added, changed, unchanged and refused rows, and names the refused',
   ]);
 });
 
+test('files give the same counts and records together as one at a time, with or without a bad one among them', async () => {
+  const good = {
+    '1.jsonl': [recall('a'), recall('b')],
+    '3.jsonl': [recall('a', { hazard: 'Fall' }), recall('b'), recall('c')],
+    '4.jsonl': [recall('a', { hazard: 'Burns', publishedAt: '2020-02-02' })],
+  };
+  const apart = tempDir();
+  for (const records of Object.values(good)) await importRecords(apart, records);
+  for (const files of [good, { ...good, '2.jsonl': [{ id: 'bad' }] }]) {
+    const data = tempDir();
+    const result = await cli('import', '--source', 'content', folderWith(files), '--data', data, '--json');
+    expect(result.json().sources).toEqual([{ id: 'content', added: 3, changed: 2, unchanged: 1, refused: 0 }]);
+    expect(await exported(data)).toBe(await exported(apart));
+  }
+});
+
 test('a file that fails midway leaves nothing, the others go in, and the command fails with the cause', async () => {
   const data = tempDir();
   const row = { NID: '1', Title: 'Pipwick' };
