@@ -58,6 +58,11 @@ test.each([
   ['온라인으로 산 옷 이번 주 월요일에 받았는데 반품돼요?', '2027-01-04'],
   ['my online order arrived last Friday, can I return it', '2027-01-01'],
   ['온라인으로 지난주 금요일에 주문한 옷 취소', undefined],
+  ['온라인으로 산 청소기가 지난 금요일에 고장났어요 환불 되나요', undefined],
+  ['온라인으로 산 청소기가 어제부터 이상한 소리를 내요 환불 되나요', undefined],
+  ['the kettle I bought online broke yesterday, can I get a refund', undefined],
+  ['방문판매로 1월 4일에 계약했는데 지난 금요일에 전화했어요 취소돼요?', '2027-01-04'],
+  ['온라인으로 산 옷 지지난 금요일에 받았는데 반품돼요?', undefined],
   ['온라인으로 산 옷 이번 주 금요일까지 반품돼요?', undefined],
 ])('the day of delivery in "%s" is %s', (text, day) => expect(answerTo(text).situation.received).toBe(day));
 

@@ -31,6 +31,13 @@ test.each([
   ['the space heater set the curtains alight', 'fire'],
   ['세탁기 만지자마자 찌릿했어요', 'life'],
   ['구급차 불러야 하나요', 'hurt'],
+  ['my son swallowed the birthday card battery', 'battery-swallowed'],
+  ['baby swallowed my card', 'life'],
+  ['아기가 돈을 삼켰어요', 'life'],
+  ['the shelf collapsed and my baby is crying', 'life'],
+  ['co2 alarm going off in my bedroom', 'gas'],
+  ['the kitchen smells gassy', 'gas'],
+  ['할머니가 실신했어요', 'life'],
 ])('%s is an emergency', (text, id) => expect(findEmergency(text)?.id).toBe(id));
 
 test.each([
@@ -45,6 +52,16 @@ test.each([
   '주문한 충전기 왔어요 근데 불량이에요',
   '아기 바운서가 안 움직여요',
   '이게 무슨 환불이야',
+  '화장실 신발 환불하고 싶어요',
+  '이혼 절차 상담비 환불하고 싶어요',
+  '판매자가 반응도 없어요 환불 받고 싶어요',
+  '세제 거품이 물에 안 녹아요 환불되나요',
+  '축구 경기 해외 티켓 환불 어떻게 해요',
+  '휴대폰이 물에 빠졌어요',
+  '몸이 뻣뻣해서 필라테스 등록했는데 환불하고 싶어요',
+  '질식할 수 있는 장난감 알려줘',
+  'the parcel landed on the porch broken',
+  'I paid for a CPR course and want a refund',
   '아이가 가지고 놀 자석 블록 추천해 주세요',
   'my son opened the box and the battery was dead, can I get a refund',
 ])('%s is none', (text) => expect(findEmergency(text)).toBeUndefined());

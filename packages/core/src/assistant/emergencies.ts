@@ -1,5 +1,5 @@
 import { compactOf } from './compact.ts';
-import { EMERGENCY_SIGNS, FIGURES_OF_SPEECH } from './emergency-signs.ts';
+import { EMERGENCY_SIGNS, FIGURES_OF_SPEECH, PERSON, SAID_OF_THINGS } from './emergency-signs.ts';
 import { FIRST_STEPS, type FirstSteps } from './first-steps.ts';
 import { TOLD } from './situation-signs.ts';
 
@@ -21,9 +21,10 @@ const OF_A_PERSON =
 /** In the others, nothing may draw the eye from the call. */
 const LEAVES_TIME: Emergency['id'][] = ['hurt', 'formula-illness', 'fire', 'battery-swollen'];
 
-/** Checked before anything else, on the device. A needless card costs a second, and a missed one can cost a life. */
+/** Checked before anything else, on the device. A needless card costs an answer at worst, and a missed one can cost a life. */
 export function findEmergency(typed: string): Emergency | undefined {
-  const text = compactOf(typed).replace(FIGURES_OF_SPEECH, ' ');
+  const literal = compactOf(typed).replace(FIGURES_OF_SPEECH, ' ');
+  const text = PERSON.test(literal) ? literal : literal.replace(SAID_OF_THINGS, ' ');
   const [id] = EMERGENCY_SIGNS.find(([, ...signs]) => signs.every((sign) => sign.test(text))) ?? [];
   if (!id) return undefined;
   const asksMore = ASKS_MORE.test(text);

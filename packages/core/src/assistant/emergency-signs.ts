@@ -1,6 +1,6 @@
 import { anyOf } from './any-of.ts';
 import type { FIRST_STEPS } from './first-steps.ts';
-import { HOT_LIQUID, LIFE_IN_DANGER, NO_RESPONSE, ONTO_A_BODY } from './life-signs.ts';
+import { HOT_LIQUID, LIFE_IN_DANGER, OF_SOMEONE_IN_DANGER, ONTO_A_BODY } from './life-signs.ts';
 
 /** An emergency, and the signs of it, all of which must be found. Korean is matched with its spaces removed. */
 export type EmergencySign = [id: keyof typeof FIRST_STEPS, ...signs: RegExp[]];
@@ -8,19 +8,20 @@ export type EmergencySign = [id: keyof typeof FIRST_STEPS, ...signs: RegExp[]];
 /** Said of things and businesses, in words that mean harm when said of a person. They are taken out before matching. */
 export const FIGURES_OF_SPEECH = new RegExp(
   anyOf(
-    /(?:전기|[배베밧][터데]리|데이터|기름)[를을가]?(?:너무)?(?:많이|빨리|엄청)(?:잡아)?먹|(?:카드|돈)[를을]?(?:삼[켰킨]|먹[었은])|안터[졌지져]|cleaning (?:company|service|fee|firm|lady)|dry clean\w*|smoking (?:pipe|area|room|cessation)|(?:non|quit|stop).?smoking|(?:eats?|eating|burning) (?:through |up )?(?:the |my |its )?(?:battery|data|oil|fuel)\b(?= (?:so|too|really|very|fast|life))/,
-    /(?:swallowed|ate) (?:my|our|the) (?:\w+ )?(?:card|money|cash|deposit|ticket)/,
+    /(?:전기|[배베밧][터데]리|데이터|기름)[를을가]?(?:너무)?(?:많이|빨리|엄청)(?:잡아)?먹|안터[졌지져]|cleaning (?:company|service|fee|firm|lady)|dry clean\w*|smoking (?:pipe|area|room|cessation)|(?:non|quit|stop).?smoking|(?:eats?|eating|burning) (?:through |up )?(?:the |my |its )?(?:battery|data|oil|fuel)\b(?= (?:so|too|really|very|fast|life))/,
     /(?:laptop|phone|tablet|computer|pc|monitor|screen|tv|app|printer) (?:is |s )?(?:won ?t wake|not waking|doesn ?t wake|unresponsive)|(?:노트북|컴퓨터|모니터|화면|터치|리모컨|버튼)[이가은는]?.{0,6}(?:안깨|반응이?없)/,
-    // Not where it may have come down on someone.
-    /(?:shelf|table|desk|company|business|airline|agency|deal) collapsed(?!.*\b(?:on|onto|under|with|while|hit|hurt)\b)/,
     /bleeding (?:me|us) dry|bleeding (?:dye|colou?r)|(?:got|been|was) burn(?:ed|t) by (?:an?|the|this) (?:\w+ )?(?:seller|shop|store|company|site|scam)/,
   ),
   'g',
 );
 
+/** The same, but only in a message that tells of no one. */
+export const SAID_OF_THINGS =
+  /(?:카드|돈)[를을]?(?:삼[켰킨]|먹[었은])|(?:swallowed|ate) (?:my|our|the) (?:\w+ )?(?:card|money|cash|deposit|ticket)(?! s| batter)|(?:shelf|table|desk|company|business|airline|agency|deal) collapsed(?!.*\b(?:on|onto|under|with|while|hit|hurt)\b)|(?:폰|노트북|이어팟|에어팟|워치|시계|카메라)[이가을를]?물에빠|(?:판매자|업체|고객센터)[가는]?반응이?없/g;
+
 const CHILD =
   /애[가기한는]|아[기가]|아이[가는도]|아들|딸[이아내]|조카|손[주자녀]|신생아|돌쟁이|[첫둘막][째내]|\d(?:개월|살)(?:된|짜리|아|애)|\b(?:baby|toddler|infant|son|daughter|kid|child|niece|nephew|(?:year|month).?old|\dyo)\b/;
-const PERSON = anyOf(
+export const PERSON = anyOf(
   CHILD,
   /남편|아내|와이프|엄마|아빠|어머[니님]|아버[지님]|할머니|할아버지|동생|언니|오빠|누나|친구|식구|가족|\b(?:he|she|wife|husband|m[ou]m|mother|dad|father|grand(?:ma|pa|mother|father)|brother|sister|friend)\b/,
 );
@@ -66,7 +67,7 @@ const DISTRESS =
   /목을(?:잡|움켜|부여)|침을?(?:못삼|질질)|목소리가?(?:쉬|안나)|꼼짝|얼굴.{0,4}(?:파묻|묻[혀혔])|(?:팔|다리|손|몸)에힘이(?:안|없|빠)|(?:허벅지|손|팔|다리|발|살|피부)[이가]다?익|clutching|can ?t (?:talk|speak|swallow|feel|stand up)|drooling|(?:not|won ?t) com(?:e|ing) (?:a?round|to\b(?! \w))|\bstung\b|(?:lungs?|throat|eyes|stomach|head) (?:\w+ )?(?:hurt|burn|sting)|(?:hit|struck|landed on) (?:the|my|our) (?:baby|son|daughter|kid|child|toddler)/;
 /** Found only where a message has no word of buying, choosing or asking for a list. */
 const NOT_SHOPPING =
-  /^(?![\s\S]*(?:추천|사[려도줄]|살까|구[입매]|주문|배송|환불|교환|리콜|인증|\bbuy|order|deliver|refund|recall|recommend|\bsafe\b|\bbest\b))/;
+  /^(?![\s\S]*(?:추천|사[려도줄]|살까|구[입매]|주문|배송|환불|교환|리콜|인증|안전한|\bbuy|order|deliver|refund|recall|recommend|\bsafe\b|\bbest\b))/;
 const IMPOSTOR =
   /피싱|원격.{0,3}(?:앱|제어|조종)|remote (?:access|control) app|사기[꾼범]|검찰|검사라|금감원|금융감독원이|수사관|사칭|대환대출|안전계좌|(?:범죄|사건)에?(?:연루|이용)|safe account|account (?:was|is|had been) (?:used|involved)|(?:경찰|은행|카드사|아들|딸|자녀|직원)이?라[는고며면]|scam|phish|prosecutor|pretend|claim(?:ed|ing) to be|fake (?:police|bank)|said (?:he|she|they) (?:was|were)/;
 const SECRET =
@@ -99,12 +100,12 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   ],
   [
     'gas',
-    /[가까개]스.{0,3}(?:냄새|[새샌샘샜]|누[출설])|(?:smell|reek|stink|stench|whiff|odou?r)\w* (?:\w+ )?(?:of |like )?(?:gas|propane|butane)\b|(?:gas|propane|butane) (?:smell|odou?r|leak|is (?:leak|escap|hiss))|leaking gas|(?:일산화탄소|가스(?:경보|감지)|\bco\b|monoxide|gas (?:alarm|detector)).{0,16}(?:울[려리렸]|(?:going|went|gone) off|beep|sounding)|(?:연탄가스|일산화탄소)[를에]?(?:마[셨신]|중독[됐된인])/,
+    /[가까개]스.{0,3}(?:냄새|[새샌샘샜]|누[출설])|(?:smell|reek|stink|stench|whiff|odou?r)\w* (?:\w+ )?(?:of |like )?(?:gas|propane|butane)|(?:gas|propane|butane) (?:smell|odou?r|leak|is (?:leak|escap|hiss))|leaking gas|(?:일산화탄소|가스(?:경보|감지)|\bco2?\b|monoxide|gas (?:alarm|detector)).{0,16}(?:울[려리렸]|(?:going|went|gone) off|beep|sounding)|(?:연탄가스|일산화탄소)[를에]?(?:마[셨신]|중독[됐된인])/,
   ],
   [
     'gas',
     /밸브|가스(?:레인지|렌지|통|관)|\b(?:hob|burner|valve)\b/,
-    /냄새가?(?:심|진동|계속)|쉬+익?소리|stinks|reeks|unlit|hissing/,
+    /냄새가?(?:진동|계속)|쉬+익?소리|stinks|reeks|unlit|hissing/,
   ],
   [
     'gas',
@@ -121,7 +122,7 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   ['poison', CHILD, /\bmy .{0,14}(?:pills?|tablets?|meds|medic\w+)/, anyOf(TAKEN_IN, /\btook\b/)],
   ['formula-illness', /분유|formula/, anyOf(UNWELL, PAIN)],
   ['life', LIFE_IN_DANGER],
-  ['life', PERSON, NO_RESPONSE],
+  ['life', PERSON, OF_SOMEONE_IN_DANGER],
   ['life', HOT_LIQUID, ONTO_A_BODY],
   [
     'car',
@@ -129,7 +130,7 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   ],
   [
     'fire',
-    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|불길이|(?<![환지선후])불이야|연기[가로].{0,4}(?:가득|꽉|새어|솟|뿜|모락)|화재가?(?:났|발생)|smoking|smoke (?:is |s |started |keeps )?(?:com|pour|billow|ris|fill|from|everywhere)|(?:full of|filled with|filling with|smell|see) smoke\b(?! (?:detector|alarm))|(?:there s|there is|started|have) a fire\b(?! (?:risk|hazard|tv|alarm|extinguisher))|ablaze|alight|(?:이불|커튼|벽지|소파|매트)[이가]타[요고들는]|blew up|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
+    /연기.{0,3}(?:나[요고는와]|나$|남|났|납|올라|피어|자욱)|(?<!환)불이?(?:났|낫|붙|나요|나고|나는데|남|번[져지])|불꽃.{0,2}[튀나]|타는냄새|탄내|(?:[이가]|활활|불에)타고있|스파크|폭발[했함]|불길이|(?<![환지선후])불이야|연기[가로].{0,4}(?:가득|꽉|새어|솟|뿜|모락)|화재가?(?:났|발생했어)|smoking|smoke (?:is |s |started |keeps )?(?:com(?:es|ing)|pour|billow|ris|fill|from|everywhere)|(?:full of|filled with|filling with|smell|see) smoke\b(?! (?:detector|alarm))|(?:there s|there is|started|have) a fire\b(?! (?:risk|hazard|tv|alarm|extinguisher))|ablaze|alight|(?:이불|커튼|벽지|소파|매트)[이가]타[요고들는]|blew up|on fire|caught fire|catching fire|flames|hissing|sparking|sparks|burning|exploded/,
   ],
   [
     'fire',
@@ -160,10 +161,10 @@ export const EMERGENCY_SIGNS: EmergencySign[] = [
   // People often tell only the scene: who was near what.
   ['hurt', NOT_SHOPPING, DISTRESS],
   ['hurt', NOT_SHOPPING, PERSON, HOT_THING, TOUCHED],
-  ['hurt', NOT_SHOPPING, PERSON, anyOf(BATTERY, MAGNET_OR_BEAD, CHEMICAL, PILLS), MISHAP],
+  ['hurt', NOT_SHOPPING, CHILD, anyOf(BATTERY, MAGNET_OR_BEAD, CHEMICAL, PILLS), MISHAP],
   [
     'hurt',
-    /살려[줘주]|구급차|119[를에]?(?:불|부[르를]|전화)|응급실[에을]?(?:가야|갈까|가는)|ambulance|(?:call|ring) (?:119|911|999)|(?:go|take \w+|rush \w+) to (?:the )?(?:er|a&e|emergency|hospital)\b/,
+    /살려[줘주]|구급차[를가]?(?:불|부[르를]|필요)|119[를에]?(?:불|부[르를]|전화)|응급실[에을]?(?:가야|갈까|가는)|(?:call|need|get)\w* (?:an|the) ambulance|(?:call|ring) (?:119|911|999)|(?:go|take \w+|rush \w+) to (?:the )?(?:er|a&e|emergency|hospital)\b/,
   ],
   [
     'hurt',

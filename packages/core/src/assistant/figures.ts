@@ -13,7 +13,7 @@ const DATES = new RegExp(
     '(?:\\d{2,4}년 ?|작년 ?|올해 ?)?\\d\\d?월 ?\\d\\d?일',
     '\\b(?:\\d{4}|\\d\\d)[-.] ?\\d\\d?[-.] ?\\d\\d?\\b|\\b(?:\\d{4}/)?\\d\\d?/\\d\\d?(?:/\\d{2,4})?\\b',
     `\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH},?(?: \\d{4})?|\\b${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?:,? \\d{4})?`,
-    '(?:(?:지?지난|저?저번) ?주?|\\d ?주 ?전) ?[월화수목금토일]요일|이번 ?주 ?[월화수목금토일]요일(?=에? ?(?:받았|도착했|왔|샀|계약했))',
+    '(?<![지저])(?:지난|저번|(?:지?지난|저?저번) ?주|\\d ?주 ?전) ?[월화수목금토일]요일|이번 ?주 ?[월화수목금토일]요일(?=에? ?(?:받았|도착했|왔|샀|계약했))',
     `last (?:week,? (?:on )?)?${WEEKDAY}|${WEEKDAY},? (?:(?:of )?last week|\\d weeks? ago)`,
     '어제|그저께|그제|yesterday|오늘(?= ?(?:받|도착|왔|샀|계약))|(?<=(?:arrived|delivered|it|came|signed) )today',
     '(?:\\d+ ?[일주]|이틀|사흘|나흘|닷새|열흘|일주일|보름) ?(?:전|됐)|(?:\\d+ (?:days?|weeks?)|a week) ago',
@@ -25,21 +25,29 @@ const ARRIVED = {
   after: /^\D{0,8}(?:받|도착|수령|배송|왔)/,
 };
 const ORDERED = { before: /(?:order(?:ed)?|paid|bought)\D{0,16}$/i, after: /^\D{0,4}(?:주문|결제)/ };
-const LATER_STEP = {
-  before: /(?:(?:보낸|반품한|취소한|신청한|요청한) ?지|(?:returned|cancell?ed|sent|asked)\D{0,16}) ?$/i,
-  after: /^\D{0,3}(?:반품|취소|신청|요청|보[냈내])\S{0,2}[했냈는]/,
+const BOUGHT = {
+  before: /(?:bought|purchased|signed|joined|ordered|paid|(?:산|구[입매]한|계약한|가입한) ?지)\D{0,40}$/i,
+  after: /^\D{0,24}?(?:샀|산 |구[입매]|계약|가입|등록|주문|결제|bought|purchased|signed)/i,
 };
+const LATER_STEP = {
+  before:
+    /(?:(?:보낸|반품한|취소한|신청한|요청한) ?지|(?:returned|cancell?ed|sent|asked|called|broke|stopped|noticed)\D{0,16}) ?$/i,
+  after: /^\D{0,3}(?:(?:반품|취소|신청|요청|전화|연락|문의|보[냈내])\S{0,2}[했냈는]|고장|망가|깨[졌져])/,
+};
+// A reply to "when did it arrive?" has next to nothing but the date.
+const SHORT_REPLY_LETTERS = 8;
 
-/** The day that a message says the goods or the contract arrived. The day of an online order, or of a return, is not it. */
+/** The day that a message says the goods or the contract arrived. The day of an online order, a return or a fault is not it. */
 export function receivedIn(text: string, online: boolean, today: Day): Day | undefined {
-  const dates = [...text.matchAll(DATES)].map(({ 0: typed, index }) => {
+  const dates = [...text.matchAll(DATES)].flatMap(({ 0: typed, index }) => {
     const beside = ({ before, after }: typeof ARRIVED): boolean =>
       before.test(text.slice(0, index)) || after.test(text.slice(index + typed.length));
     const day = valueIn(readDay(typed.replace('됐', '전'), today));
-    return { day: beside(LATER_STEP) ? undefined : day, arrived: beside(ARRIVED), ordered: beside(ORDERED) };
+    const bought = beside(BOUGHT) || text.length - typed.length <= SHORT_REPLY_LETTERS;
+    return beside(LATER_STEP) ? [] : { day, arrived: beside(ARRIVED), ordered: beside(ORDERED), bought };
   });
   const arrival = dates.find(({ arrived, ordered }) => arrived && !ordered) ?? dates.findLast(({ arrived }) => arrived);
-  const only = dates.length === 1 && !(online && dates[0]?.ordered) ? dates[0] : undefined;
+  const only = dates.length === 1 && dates[0]?.bought && !(online && dates[0]?.ordered) ? dates[0] : undefined;
   return (arrival ?? only)?.day;
 }
 

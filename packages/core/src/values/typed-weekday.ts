@@ -32,7 +32,7 @@ export function readWeekday(compact: string, today: Day): Reading<Day> | undefin
   const [named, korean, english = ''] = WEEKDAY.exec(compact) ?? [];
   if (!named) return undefined;
   const weekday = korean ? KOREAN_DAYS.indexOf(korean) : ENGLISH_DAYS.indexOf(english);
-  const week = compact.replace(named, '').replace(/^on|on$|of|,/g, '');
+  const week = compact.replace(named, '').replace(/^on|on$|of|,|(?:오[전후]|아침|저녁|밤)?에?$/g, '');
   const latest = addDays(today, -(daysSince(weekday, today) || 7));
 
   if (week === '지난' || week === '저번') return readingOf(latest);
