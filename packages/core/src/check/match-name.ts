@@ -3,16 +3,14 @@ import type { Phrase } from '../search/match.ts';
 import { inNames } from '../search/ranks.ts';
 import { tokenText } from '../search/tokens.ts';
 import { type Term, understand } from '../search/understand.ts';
+import { MODEL_YEAR } from './owned/model-year.ts';
 
 /** A size, a count or a model year: an owner adds them, and a notice words them otherwise or not at all. */
 const MEASURE =
-  /^(?:(?:19|20)\d\d|\d+(?:[./]\d+)*\s?(?:m?[gl]|kg|oz|lbs?|mah|[cm]m|ct|pack|pcs|inch)|spf\d*|\d|년[식형]?|개입?|단계?|인치|호|구|밀리그램|팩|봉|매)$/;
-
-/** Without its unit, the 19 of 19년식 would pass for a model's number. */
-const SHORT_YEAR = /(?<![^\s(])\d\d ?년[식형]/g;
+  /^(?:(?:19|20)\d\d|\d+(?:[./]\d+)*\s?(?:m?[gl]|kg|oz|lbs?|mah|cc|[cm]m|ct|pack|pcs|inch)|spf\d*|\d|년[식형]?|개입?|단계?|인치|호|구|밀리그램|팩|봉|매)$/;
 
 export function termsOf(name: string): Term[] {
-  return understand(name.replace(SHORT_YEAR, ' ')).terms.filter((term) => !MEASURE.test(term.text));
+  return understand(name.replace(MODEL_YEAR, ' ')).terms.filter((term) => !MEASURE.test(term.text));
 }
 
 /** Both read the result of `namesOf`. */

@@ -30,12 +30,12 @@ async function afterSyncs(...notices) {
   return { alerts: scheduleNotificationAsync.mock.calls.length, matches };
 }
 
-test("another body's notice of a known recall is listed with its lots, and raises nothing", async () => {
+test("another body's notice of a known recall is shown with its lots, and sends no notification", async () => {
   expect(await afterSyncs(US, CANADA)).toMatchObject({
     alerts: 1,
     matches: [
+      { id: 'ca', seen: false, modelOrLot: 'Lot 7' },
       { id: 'us', seen: true },
-      { id: 'ca', seen: true, modelOrLot: 'Lot 7' },
     ],
   });
   expect((await afterSyncs(CANADA, US)).alerts).toBe(1);

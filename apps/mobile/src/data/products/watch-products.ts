@@ -50,7 +50,7 @@ function tellsOf(hit: Hit<RecallEntry>, known: Match): boolean {
 
 /**
  * Records the hits, and resolves to those that are news. An amended notice replaces its old copy, and is none. Nor is
- * another body's notice of a known recall, which is kept for its lots.
+ * another body's notice of a known recall, though Home shows it, since its lots may be others.
  */
 async function record(
   productId: string,
@@ -66,15 +66,11 @@ async function record(
         seen: match.seen,
       }));
       const added = hits.filter((hit) => !hit.withdrawn && !amended.some(({ id }) => id === hit.id));
-      const repeats = added.flatMap((hit) => {
-        const known = amended.find((match) => tellsOf(hit, match));
-        return known ? [{ ...hit, seen: known.seen }] : [];
-      });
-      news = added.filter((hit) => !repeats.some(({ id }) => id === hit.id));
+      news = added.filter((hit) => !amended.some((known) => tellsOf(hit, known)));
       return {
         ...product,
         checked: options.checked ?? product.checked,
-        matches: [...news.map((hit) => ({ ...hit, seen: options.seen })), ...amended, ...repeats],
+        matches: [...added.map((hit) => ({ ...hit, seen: options.seen })), ...amended],
       };
     }),
   );
