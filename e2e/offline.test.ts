@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { start, tempDir } from '../apps/server/src/testing/processes.ts';
 import { setOffline, storedTexts, untilSynced } from './harness/browser.ts';
-import { enter, press, see, seen, skipOnboarding } from './harness/person.ts';
+import { enter, press, rows, see, seen, skipOnboarding } from './harness/person.ts';
 import { browserSuite } from './harness/suite.ts';
 
 const suite = browserSuite();
@@ -56,13 +56,14 @@ test('saved items say when they may be out of date, and a retry brings the real 
 
 test('a launch shows the last feed before the backend answers, but not after the interests change', async () => {
   const page = await suite.phone(undefined, { serviceWorkers: 'block', viewport: { width: 390, height: 1600 } });
+  await page.route(/\/snapshot/, (route) => route.abort());
   await skipOnboarding(page);
   await expect.poll(async () => (await storedTexts(page))['last-feed.json']).toContain('구름아기 조제분유');
-  // With neither the backend's list nor the saved items to be had, only the last feed can show.
-  await page.route(/\/search\?|language-tools/, () => {});
+  await page.route(/\/search\?/, () => {});
   await page.reload();
   await see(page, '구름아기 조제분유');
   await see(page, 'Offline – last updated');
+  expect((await rows(page)).join()).toContain('구름아기 조제분유');
 
   await press(page, 'Settings', 'tab');
   await press(page, 'Vehicles', 'checkbox');

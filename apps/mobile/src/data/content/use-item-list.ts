@@ -43,12 +43,12 @@ export function prefetchItemList(request: SearchRequest): void {
   void queryClient.prefetchInfiniteQuery(remoteList(request));
 }
 
-/** The backend's answer, page by page, or else the same search of what is saved. `meanwhile` shows until there is either. */
+/** The backend's answer, page by page, or else the same search of what is saved. `meanwhile` heads the list until the backend answers. */
 export function useItemList(request: SearchRequest, meanwhile?: FetchedRows): ItemList {
   const remote = useInfiniteQuery(remoteList(request));
   const unanswered = !remote.data && remote.errorUpdateCount > 0;
   // A search waits for the whole answer: a few saved hits that looked like all of them would mislead.
-  const fillsWait = useSlow(remote.isPending && !meanwhile) && !request.q;
+  const fillsWait = useSlow(remote.isPending) && !request.q;
   const saved = useInfiniteQuery({
     queryKey: ['saved', 'search', request],
     queryFn: async ({ pageParam }) => {
@@ -62,8 +62,12 @@ export function useItemList(request: SearchRequest, meanwhile?: FetchedRows): It
 
   const shown = remote.data ? remote : saved;
   const pages: SearchReply[] | undefined = shown.data?.pages;
-  const listed = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const rows = pages || !meanwhile ? listed : meanwhile.rows;
+  const syncedAt = saved.data?.pages[0]?.syncedAt ?? null;
+  const newer = !remote.data && meanwhile && meanwhile.fetchedAt > (syncedAt ?? 0) ? meanwhile : undefined;
+  const rows = useMemo(() => {
+    const listed = pages?.flatMap((page) => page.items) ?? [];
+    return newer ? [...newer.rows, ...listed.filter(({ id }) => !newer.rows.some((row) => row.id === id))] : listed;
+  }, [pages, newer]);
 
   function status(): ItemList['status'] {
     if (remote.data || rows.length > 0 || (unanswered && saved.data)) return 'ready';
@@ -72,9 +76,7 @@ export function useItemList(request: SearchRequest, meanwhile?: FetchedRows): It
 
   function offline(): ItemList['offline'] {
     if (remote.isRefetchError) return { updatedAt: remote.dataUpdatedAt };
-    if (!unanswered) return undefined;
-    if (saved.data) return { updatedAt: saved.data.pages[0]?.syncedAt ?? null };
-    return meanwhile && { updatedAt: meanwhile.fetchedAt };
+    return unanswered && (saved.data || newer) ? { updatedAt: syncedAt ?? newer?.fetchedAt ?? null } : undefined;
   }
 
   function more(): ItemList['more'] {
