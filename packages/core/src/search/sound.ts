@@ -94,15 +94,27 @@ export function startOf(sound: string): string {
   return 'aeiou'.includes(first) ? 'a' : first;
 }
 
-/** Vowels, and an r that may or may not be spoken, are where the two spellings differ most. */
+// Vowels, and an r that may or may not be spoken, are where the two spellings differ most.
+const UNSTEADY = new Set('aeioul');
+
 export function skeletonOf(sound: string): string {
-  return (startOf(sound) + sound.slice(1).replace(/[aeioul]/g, '')).replace(/(.)\1+/g, '$1');
+  let skeleton = startOf(sound);
+  let last = skeleton;
+  for (let at = 1; at < sound.length; at++) {
+    const letter = sound[at] as string;
+    if (letter === last || UNSTEADY.has(letter)) continue;
+    skeleton += letter;
+    last = letter;
+  }
+  return skeleton;
 }
 
 /** How far apart two sounds are, or Infinity where they cannot be one word in two scripts. */
 export function soundsApart(sound: string, other: string): number {
-  const apart = skeletonOf(sound) === skeletonOf(other) ? distance(sound, other) : Number.POSITIVE_INFINITY;
+  const skeleton = skeletonOf(sound);
+  if (skeleton !== skeletonOf(other)) return Number.POSITIVE_INFINITY;
+  const apart = distance(sound, other);
   // The more consonants agree, the less the vowels need to.
-  const share = skeletonOf(sound).length >= 4 ? 2.5 : 3;
+  const share = skeleton.length >= 4 ? 2.5 : 3;
   return apart < Math.max(sound.length, other.length) / share ? apart : Number.POSITIVE_INFINITY;
 }

@@ -36,46 +36,63 @@ function hasKey(words: string[], key: string): boolean {
   });
 }
 
-const soundsByWord = new Map<string, string[]>();
-
-function heard(word: string): string[] {
-  const sounds = soundsByWord.get(word) ?? soundsOf(word);
-  soundsByWord.set(word, sounds);
-  return sounds;
+/** The notices use the same words over and over. */
+function remembered<T>(workOut: (text: string) => T): (text: string) => T {
+  const known = new Map<string, T>();
+  return (text) => {
+    if (!known.has(text)) known.set(text, workOut(text));
+    return known.get(text) as T;
+  };
 }
 
-/** How well words in the other script have this sound: 디펜더 is Defender. Korean writes a name of two words as one. */
-function soundIn(words: string[], sound: string, mayStart: RegExp): Sureness {
-  let best = 0;
-  for (const [at, word] of words.entries()) {
-    if (!mayStart.test(word)) continue;
-    for (const first of heard(word).filter((each) => startOf(each) === startOf(sound))) {
-      const pairs = heard(words[at + 1] ?? '').map((second) => first + second);
-      best = Math.max(
-        best,
-        sound.length - soundsApart(sound, first),
-        // Two words make a given sound by chance more often than one does.
-        ...pairs.map((pair) => sound.length - 2 * soundsApart(sound, pair)),
-      );
+const heard = remembered(soundsOf);
+
+/** Tells how well words in the other script have this sound: 디펜더 is Defender. Korean writes a name of two words as one. */
+function soundFinder(sound: string, mayStart: RegExp): (words: string[]) => Sureness {
+  const skeleton = skeletonOf(sound);
+  const beginnings = remembered((word) =>
+    mayStart.test(word)
+      ? heard(word).filter((each) => startOf(each) === startOf(sound) && skeleton.startsWith(skeletonOf(each)))
+      : [],
+  );
+  return (words) => {
+    let best = 0;
+    for (let at = 0; at < words.length; at++) {
+      for (const first of beginnings(words[at] as string)) {
+        const pairs = heard(words[at + 1] ?? '').map((second) => first + second);
+        best = Math.max(
+          best,
+          sound.length - soundsApart(sound, first),
+          // Two words make a given sound by chance more often than one does.
+          ...pairs.map((pair) => sound.length - 2 * soundsApart(sound, pair)),
+        );
+      }
     }
-  }
-  return best >= FEWEST_SOUNDS.alike ? best : 0;
+    return best >= FEWEST_SOUNDS.alike ? best : 0;
+  };
 }
 
-/** Whether one to three words in a row are this one in the other script. */
-function hasTransliteration(words: string[], typed: string, sound: string, mayStart: RegExp): boolean {
-  return words.some((word, start) => {
-    if (!mayStart.test(word) || !heard(word).some((each) => startOf(each) === startOf(sound))) return false;
-    let [run, runSound] = ['', ''];
-    return words.slice(start, start + MOST_WORDS_AS_ONE).some((next) => {
-      run += next;
-      runSound += heard(next)[0];
-      // Rules out nearly every word at a small part of the cost.
-      if (Math.abs(runSound.length - sound.length) > 3 || distance(skeletonOf(runSound), skeletonOf(sound)) > 1)
-        return false;
-      return transliterates(typed, run);
+/** Tells whether one to three words in a row are this one in the other script. */
+function transliterationFinder(typed: string, sound: string, mayStart: RegExp): (words: string[]) => boolean {
+  const skeleton = skeletonOf(sound);
+  const startsAlike = remembered(
+    (word) => mayStart.test(word) && heard(word).some((each) => startOf(each) === startOf(sound)),
+  );
+  const isTyped = remembered((run) => transliterates(typed, run));
+  return (words) =>
+    words.some((word, start) => {
+      if (!startsAlike(word)) return false;
+      let [run, runSound] = ['', ''];
+      for (const next of words.slice(start, start + MOST_WORDS_AS_ONE)) {
+        run += next;
+        runSound += heard(next)[0];
+        // These rule out nearly every word at a small part of the cost.
+        if (runSound.length > sound.length + 3) return false;
+        if (runSound.length >= sound.length - 3 && distance(skeletonOf(runSound), skeleton) <= 1 && isTyped(run))
+          return true;
+      }
+      return false;
     });
-  });
 }
 
 /** A capital inside a word starts another, as in EKXBike. */
@@ -150,10 +167,11 @@ export function finderOf(terms: Term[], at: number): Finder {
     return false;
   }
   const mayStart = startHint(sounds, !isHangul(typed));
+  const hasTransliteration = transliterationFinder(spoken, sound, mayStart);
+  const soundFinders = sounds.map((each) => soundFinder(each, mayStart));
   function soundedIn(words: string[]): Sureness {
-    if (sound.length >= FEWEST_SOUNDS.letterForLetter && hasTransliteration(words, spoken, sound, mayStart))
-      return sound.length;
-    return Math.max(0, ...sounds.map((each) => soundIn(words, each, mayStart)));
+    if (sound.length >= FEWEST_SOUNDS.letterForLetter && hasTransliteration(words)) return sound.length;
+    return Math.max(0, ...soundFinders.map((find) => find(words)));
   }
   const hint = spellingHint([...keys], allowsSlip);
   function mayBeIn(recall: Named): boolean {
