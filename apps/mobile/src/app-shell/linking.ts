@@ -34,6 +34,8 @@ export const linking: LinkingOptions<Routes> = {
     const path = withoutUnlisted(address)
       .replace(/^\/?app(?=[/?]|$)/, '')
       .replace(/\?.*/, (query) => query.replaceAll('+', '%20'));
+    // Most launches, which are spared compiling a pattern for every screen.
+    if (path === '/') return { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home' }] } }] };
     const state = getStateFromPath(path, config);
     // The library would put this path back in the address bar as it is, without /app.
     Object.assign((state && findFocusedRoute(state)) ?? {}, { path: undefined });

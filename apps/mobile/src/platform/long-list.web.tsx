@@ -12,7 +12,7 @@ import {
 import type { LongListProps } from './long-list.types.ts';
 import { type ListWindow, windowOver } from './long-list-window.ts';
 
-const GROUP_ROWS = 3;
+const GROUP_ROWS = 2;
 const SCREENS_AROUND = 2;
 const AT_FIRST: ListWindow = { first: 0, end: 1, above: 0, below: 0 };
 

@@ -4,6 +4,11 @@ import type { TextFiles } from './text-files.types.ts';
 const texts = createStore('consumer-safety', 'texts');
 const otherTabs = new BroadcastChannel('consumer-safety-texts');
 
+/** Lets the browser open the database while the app's modules load. A failure shows at the first read. */
+export function openTextFiles(): void {
+  texts('readonly', () => undefined).catch(() => undefined);
+}
+
 export const textFiles: TextFiles = {
   read: (name) => get<string>(name, texts),
 
