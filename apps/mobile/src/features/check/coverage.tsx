@@ -44,7 +44,7 @@ export function StaleSources({ sources }: { sources: SourceStatus[] }): ReactNod
   const named = showsAll ? lines : lines.slice(0, MAX_NAMED);
   const number = lines.length - named.length;
   return (
-    <Notice tone="caution" glyph={ClockAlert} text={[t('behind'), ...named].join('\n')}>
+    <Notice tone="caution" glyph={ClockAlert} text={[t('behind'), ...named].join('\n• ')}>
       {number > 0 && <Button small kind="plain" label={t('others', { number })} onPress={() => setShowsAll(true)} />}
     </Notice>
   );
