@@ -1,6 +1,7 @@
+import { perValue } from '@consumer-safety/core/search/per-value';
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
-import { type ColorName, perValue, styleFor, TYPE, useTheme } from './theme.ts';
+import { type ColorName, styleFor, TYPE, useTheme } from './theme.ts';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;

@@ -1,3 +1,4 @@
+import { perValue } from '@consumer-safety/core/search/per-value';
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
@@ -78,14 +79,6 @@ export function useTheme(): Theme {
 }
 
 export type ThemedStyles<T> = (colors: Colors) => T;
-
-export function perValue<Value, Made>(make: (value: Value) => Made): (value: Value) => Made {
-  const made = new Map<Value, Made>();
-  return (value) => {
-    if (!made.has(value)) made.set(value, make(value));
-    return made.get(value) as Made;
-  };
-}
 
 /** Styles that depend on the palette. Each palette's sheet is made once. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: ThemedStyles<T>): ThemedStyles<T> {

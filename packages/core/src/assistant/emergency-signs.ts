@@ -1,4 +1,4 @@
-import { anyOf } from './any-of.ts';
+import { anyOf } from '../search/any-of.ts';
 import type { FIRST_STEPS } from './first-steps.ts';
 import { HOT_LIQUID, LIFE_IN_DANGER, OF_SOMEONE_IN_DANGER, ONTO_A_BODY } from './life-signs.ts';
 

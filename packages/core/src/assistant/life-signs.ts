@@ -1,4 +1,4 @@
-import { anyOf } from './any-of.ts';
+import { anyOf } from '../search/any-of.ts';
 
 // Each kind is told by its name, by what caused it, or by what a bystander sees. Korean has its spaces removed.
 

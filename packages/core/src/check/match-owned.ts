@@ -1,4 +1,5 @@
 import { isDrug } from '../lexicon/lexicon.ts';
+import { anyOf } from '../search/any-of.ts';
 import { isHangul } from '../search/tokens.ts';
 import type { Term } from '../search/understand.ts';
 import { modelsOf, type Named } from './names-of-recall.ts';
@@ -35,9 +36,7 @@ function surenessNeeded(kind: KindAgreement | undefined, atTheHead: boolean, has
 }
 
 function eitherOf(hints: (RegExp | undefined)[]): RegExp | undefined {
-  return hints.every((hint) => hint !== undefined)
-    ? new RegExp(hints.map(({ source }) => source).join('|'))
-    : undefined;
+  return hints.every((hint) => hint !== undefined) ? anyOf(...hints) : undefined;
 }
 
 function matcherOf({ own, kinds, doubt }: OwnedName): OwnedMatcher {

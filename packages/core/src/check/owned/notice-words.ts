@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { perValue } from '../../search/per-value.ts';
 import { slipsBetween } from '../../search/slips.ts';
 import { skeletonOf, soundsApart, soundsOf, startOf } from '../../search/sound.ts';
 import { fold, isHangul, stem, wordsOf } from '../../search/tokens.ts';
@@ -36,24 +37,14 @@ function hasKey(words: string[], key: string): boolean {
   });
 }
 
-/** The notices use the same words over and over. */
-function remembered<T>(workOut: (text: string) => T): (text: string) => T {
-  const known = new Map<string, T>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, workOut(text));
-    return known.get(text) as T;
-  };
-}
-
-const heard = remembered(soundsOf);
+// The notices use the same words over and over.
+const heard = perValue(soundsOf);
 
 /** Tells how well words in the other script have this sound: 디펜더 is Defender. Korean writes a name of two words as one. */
 function soundFinder(sound: string, mayStart: RegExp): (words: string[]) => Sureness {
   const skeleton = skeletonOf(sound);
-  const beginnings = remembered((word) =>
-    mayStart.test(word)
-      ? heard(word).filter((each) => startOf(each) === startOf(sound) && skeleton.startsWith(skeletonOf(each)))
-      : [],
+  const beginnings = perValue((word: string) =>
+    mayStart.test(word) ? heard(word).filter((each) => skeleton.startsWith(skeletonOf(each))) : [],
   );
   return (words) => {
     let best = 0;
@@ -75,10 +66,10 @@ function soundFinder(sound: string, mayStart: RegExp): (words: string[]) => Sure
 /** Tells whether one to three words in a row are this one in the other script. */
 function transliterationFinder(typed: string, sound: string, mayStart: RegExp): (words: string[]) => boolean {
   const skeleton = skeletonOf(sound);
-  const startsAlike = remembered(
-    (word) => mayStart.test(word) && heard(word).some((each) => startOf(each) === startOf(sound)),
+  const startsAlike = perValue(
+    (word: string) => mayStart.test(word) && heard(word).some((each) => startOf(each) === startOf(sound)),
   );
-  const isTyped = remembered((run) => transliterates(typed, run));
+  const isTyped = perValue((run: string) => transliterates(typed, run));
   return (words) =>
     words.some((word, start) => {
       if (!startsAlike(word)) return false;
@@ -110,12 +101,7 @@ const BEFORE_A_BRAND = /\b(?:recalls|warns(?: consumers)? that)\b/i;
 
 /** Works a value out once for each notice, since one notice is compared with every product in turn. */
 function perNotice<T>(workOut: (recall: Named) => T): (recall: Named) => T {
-  const known = new WeakMap<Named, T>();
-  return (recall) => {
-    const value = known.get(recall) ?? workOut(recall);
-    known.set(recall, value);
-    return value;
-  };
+  return perValue(workOut, new WeakMap());
 }
 
 const textsOf = perNotice((recall) => {
